@@ -1,0 +1,57 @@
+const SCREEN_TEST_PATTERN = '<rootDir>/**/*.test.tsx';
+const ADAPTER_TEST_PATTERN = '<rootDir>/services/**/*.device.test.ts';
+
+const TRANSFORMED_PACKAGE_PREFIXES = [
+  'react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  'standard-navigation',
+  '@gorhom/bottom-sheet',
+  '@native-html',
+];
+
+const sharedConfig = {
+  modulePathIgnorePatterns: ['<rootDir>/dist/', '<rootDir>/dev/dist/'],
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
+};
+
+function createPlatformProject(platform) {
+  return {
+    ...sharedConfig,
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: [SCREEN_TEST_PATTERN, ADAPTER_TEST_PATTERN],
+    setupFiles: ['react-native-gesture-handler/jestSetup'],
+    setupFilesAfterEnv: ['<rootDir>/test/setUpNativeModules.ts'],
+    transformIgnorePatterns: [
+      `/node_modules/(?!(${TRANSFORMED_PACKAGE_PREFIXES.join('|')}))`,
+      '/node_modules/react-native-reanimated/plugin/',
+      '/node_modules/@react-native/babel-preset/',
+    ],
+    moduleNameMapper: {
+      ...sharedConfig.moduleNameMapper,
+      // The compiled files lack the worklet markers that the Babel plugin adds to the sources.
+      '^(@gorhom/bottom-sheet|react-native-reorderable-list)$': '<rootDir>/node_modules/$1/src',
+      '^react-native-gesture-handler$': '<rootDir>/node_modules/react-native-gesture-handler/src',
+      '^react-native-gesture-handler/ReanimatedSwipeable$':
+        '<rootDir>/node_modules/react-native-gesture-handler/src/components/ReanimatedSwipeable',
+    },
+  };
+}
+
+module.exports = {
+  testTimeout: 120_000,
+  workerIdleMemoryLimit: '1500MB',
+  projects: [
+    {
+      ...sharedConfig,
+      displayName: 'logic',
+      testEnvironment: 'node',
+      testMatch: ['<rootDir>/**/*.test.ts'],
+      testPathIgnorePatterns: ['/node_modules/', '\\.device\\.test\\.ts$'],
+    },
+    createPlatformProject('ios'),
+    createPlatformProject('android'),
+  ],
+};
