@@ -1,0 +1,30 @@
+import { format } from 'date-fns/format';
+
+import type { FormatContext } from '@/lib/i18n/formatContext';
+import type { Instant, LocalDate } from '@/lib/model/values';
+
+import { getDay, getTime, toDate, toLocalDateTime } from './localDate';
+
+/** Formats the day as "Sat, Jan 16", or as "Jan 16, 2025" outside the current year. */
+export function formatDay(localDate: LocalDate, { now }: FormatContext): string {
+  const date = toDate(getDay(localDate));
+  return format(date, date.getFullYear() === now.getFullYear() ? 'EEE, MMM d' : 'MMM d, yyyy');
+}
+
+/** Formats an `HH:mm` time. */
+export function formatTime(time: string, { uses24HourClock }: FormatContext): string {
+  // A fixed day keeps a time that daylight saving skips, such as 02:30, as it was entered.
+  return uses24HourClock ? time : format(toDate(`2000-01-01T${time}`), 'h:mm a');
+}
+
+export function formatLocalDate(localDate: LocalDate, context: FormatContext): string {
+  const time = getTime(localDate);
+  const day = formatDay(localDate, context);
+  return time ? `${day} · ${formatTime(time, context)}` : day;
+}
+
+export function formatInstant(instant: Instant, context: FormatContext): string {
+  const date = new Date(instant);
+  const time = toLocalDateTime(date).slice(11);
+  return `${format(date, 'MMM d, yyyy')} · ${formatTime(time, context)}`;
+}

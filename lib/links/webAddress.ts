@@ -1,0 +1,14 @@
+// A colon followed by digits is a port, as in "example.com:8080".
+const SCHEME_PATTERN = /^[a-z][a-z\d+.-]*:(?!\d+(\/|$))/i;
+
+/** Returns `text` as an http or https URL, or undefined for any other scheme or invalid text. */
+export function toWebAddress(text: string): string | undefined {
+  const trimmedText = text.trim();
+  const address = SCHEME_PATTERN.test(trimmedText) ? trimmedText : `https://${trimmedText}`;
+  if (!/^https?:\/\/[^\s/?#]+([/?#]|$)/i.test(address)) return undefined;
+  try {
+    return new URL(address).href;
+  } catch {
+    return undefined;
+  }
+}

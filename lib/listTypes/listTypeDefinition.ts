@@ -1,0 +1,69 @@
+import type { IconName } from '@/lib/design/iconName';
+import type { TintName } from '@/lib/design/theme';
+import type { FieldDefinition } from '@/lib/fields/fieldDefinition';
+import type { FormatContext } from '@/lib/i18n/formatContext';
+import type { Item } from '@/lib/model/item';
+import type { List, ListOptions, ListTypeId, Marker } from '@/lib/model/list';
+import type { Totals } from '@/lib/totals/totals';
+
+/** What a list's card and header say about it. */
+export interface ListSummary {
+  text: string;
+  /** Follows `text` in the warning colour, such as "1 overdue". */
+  alertText?: string;
+  /** The card's headline figure, such as a balance. It replaces the progress ring. */
+  amountText?: string;
+  /** From 0 to 1. */
+  progress?: number;
+}
+
+export interface FieldError {
+  fieldKey: string;
+  message: string;
+}
+
+/** Everything that differs between list types. Shared code reads this and never the type id. */
+export interface ListTypeDefinition {
+  id: ListTypeId;
+  pickerGroup: 'basics' | 'travel' | 'money' | 'people' | 'reference';
+  /** The options of a new list, where they differ from the general defaults. */
+  defaultOptions: Partial<ListOptions> & { icon: IconName; tint: TintName };
+  /** The markers that the List Editor offers. */
+  markers: readonly Marker[];
+
+  /** The type's own fields, in editor order. `getItemFields` adds the remaining common ones. */
+  fields: readonly FieldDefinition[];
+  /** Fields of the list itself, stored in `list.fields`. */
+  listFields?: readonly FieldDefinition[];
+  /** Items also have the user-defined fields in `list.columns`. */
+  hasColumns?: boolean;
+  hasLevels?: boolean;
+  subitemStyle?: 'checkboxes' | 'steps';
+  hasCellLayouts?: boolean;
+  hasCondensedMode?: boolean;
+  /** The editor shows the category row without being asked. */
+  showsCategories?: boolean;
+  /** List Detail has an add field. Without one, items are added in the editor. */
+  hasAddField?: boolean;
+  /** A tick means cleared or packed, so "Delete completed" is not offered. */
+  keepsCompletedItems?: boolean;
+  /** Dates record the past: they have no tag, sort newest first and stay out of Today. */
+  hasLogDates?: boolean;
+  /** The automatic groups of the date sort. */
+  dateGrouping?: 'day' | 'month';
+  /** The title sort groups by first letter. */
+  hasLetterGroups?: boolean;
+  hasPlaceLookup?: boolean;
+  hasMap?: boolean;
+
+  /** Initial values of a new item. `existingItems` is in manual order. */
+  getNewItemValues?(existingItems: readonly Item[], now: Date): Partial<Item>;
+  /** Checks rules that span several fields. */
+  validateItem?(item: Item, context: FormatContext): FieldError | undefined;
+  /**
+   * The integers that one active item adds to the list's totals. They are stored, so they may
+   * depend only on `item` and `list.columns`.
+   */
+  getItemTotals?(item: Item, list: List): Totals;
+  summarize(totals: Totals, list: List, context: FormatContext): ListSummary;
+}

@@ -1,0 +1,14 @@
+import { NO_CATEGORY } from '@/lib/model/item';
+
+/** Splits on commas, trims, removes duplicates in any letter case, and appends `NO_CATEGORY`. */
+export function parseCategories(text: string): string[] {
+  const usedKeys = new Set(['', NO_CATEGORY.toLowerCase()]);
+  const categories: string[] = [];
+  for (const part of text.split(',')) {
+    const category = part.trim();
+    if (usedKeys.has(category.toLowerCase())) continue;
+    usedKeys.add(category.toLowerCase());
+    categories.push(category);
+  }
+  return [...categories, NO_CATEGORY];
+}
