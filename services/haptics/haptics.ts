@@ -1,0 +1,3 @@
+export interface Haptics {
+  play(event: 'tick' | 'add' | 'drag' | 'refusal'): void;
+}

@@ -1,0 +1,14 @@
+import type { ColorSchemeSource } from './colorScheme/colorSchemeSource';
+import type { ListRepository } from './database/listRepository';
+import type { Haptics } from './haptics/haptics';
+import type { LocaleSource } from './locale/localeSource';
+
+/** Everything that the app needs from outside JavaScript. An entry point supplies it. */
+export interface Services {
+  repository: ListRepository;
+  getNow(): Date;
+  createId(): string;
+  colorScheme: ColorSchemeSource;
+  haptics: Haptics;
+  locale: LocaleSource;
+}

@@ -1,0 +1,55 @@
+import { applyRowChanges, type ChangeSet } from '@/lib/changes/changeSet';
+import { getReshapedListIds, prepareCommit, type Commit } from '@/lib/changes/prepareCommit';
+import { updateItemIndex, type ItemIndex } from '@/lib/items/itemIndex';
+import { addTotals, EMPTY_TOTALS } from '@/lib/totals/totals';
+
+import type { AppState, AppStore } from './appStore';
+
+/** Stores `changeSet` in one transaction and then publishes it. Call it only from a queued task. */
+export async function commitChangeSet(store: AppStore, changeSet: ChangeSet): Promise<void> {
+  const { repository, getNow } = store.services;
+  const reshapedItems = await Promise.all(
+    getReshapedListIds(changeSet).map((listId) => repository.loadItems(listId)),
+  );
+  const { lists } = store.getState();
+  const commit = prepareCommit(changeSet, lists, reshapedItems.flat(), getNow().toISOString());
+
+  await repository.commit(commit);
+
+  store.setState((state) => applyCommit(state, commit));
+  for (const listener of store.commitListeners) listener(commit.changeSet);
+}
+
+function applyCommit(state: AppState, commit: Commit): Partial<AppState> {
+  const { changeSet } = commit;
+  const lists = applyRowChanges(state.lists, changeSet.lists);
+
+  const totalsByListId = new Map(state.totalsByListId);
+  const updatedAtByListId = new Map(state.updatedAtByListId);
+  for (const [listId, delta] of commit.totalsDeltasByListId) {
+    totalsByListId.set(listId, addTotals(totalsByListId.get(listId) ?? EMPTY_TOTALS, delta));
+    updatedAtByListId.set(listId, commit.committedAt);
+  }
+  for (const { id, after } of changeSet.lists ?? []) {
+    if (after) continue;
+    totalsByListId.delete(id);
+    updatedAtByListId.delete(id);
+  }
+
+  const itemIndexesByListId = new Map<string, ItemIndex>();
+  for (const [listId, index] of state.itemIndexesByListId) {
+    if (!lists.has(listId)) continue;
+    itemIndexesByListId.set(listId, updateItemIndex(index, listId, changeSet.items ?? []));
+  }
+
+  return {
+    settings: changeSet.settings?.[0]?.after ?? state.settings,
+    bundles: applyRowChanges(state.bundles, changeSet.bundles),
+    sections: applyRowChanges(state.sections, changeSet.sections),
+    media: applyRowChanges(state.media, changeSet.media),
+    lists,
+    totalsByListId,
+    updatedAtByListId,
+    itemIndexesByListId,
+  };
+}

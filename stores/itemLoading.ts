@@ -1,0 +1,82 @@
+import { yieldToEventLoop } from '@/lib/async/yieldToEventLoop';
+import { createItemIndex, type ItemIndex } from '@/lib/items/itemIndex';
+import type { Item } from '@/lib/model/item';
+
+import type { AppStore } from './appStore';
+
+/** A longer list shows its opening items first and loads the rest afterwards. */
+export const MAX_SINGLE_LOAD_ITEM_COUNT = 200;
+export const OPENING_ITEM_COUNT = 30;
+const PAGE_SIZE = 1000;
+
+function getOpeningItemsKey(listId: string): string {
+  return `openingItems:${listId}`;
+}
+
+/** Remembers which items a long list shows first, which SQL cannot derive for every sort. */
+export function saveOpeningItemIds(store: AppStore, listId: string, itemIds: readonly string[]) {
+  return store.services.repository.writeValue(getOpeningItemsKey(listId), itemIds);
+}
+
+/** Keeps the list's items in memory until the returned function is called. */
+export function retainItems({ retainCountsByListId }: AppStore, listId: string): () => void {
+  const changeRetainCount = (difference: number) => {
+    retainCountsByListId.set(listId, (retainCountsByListId.get(listId) ?? 0) + difference);
+  };
+  changeRetainCount(1);
+  return () => changeRetainCount(-1);
+}
+
+/** Loads a list for display, in a time to the first rows that does not depend on its length. */
+export function openList(store: AppStore, listId: string): Promise<void> {
+  return store.enqueue(async () => {
+    const { itemIndexesByListId, totalsByListId } = store.getState();
+    const itemCount = totalsByListId.get(listId)?.itemCount ?? 0;
+    if (!itemIndexesByListId.has(listId) && itemCount > MAX_SINGLE_LOAD_ITEM_COUNT) {
+      const openingIndex = createItemIndex(await loadOpeningItems(store, listId), false);
+      publishItemIndex(store, listId, openingIndex, [listId]);
+      await yieldToEventLoop();
+    }
+    await ensureItemsLoaded(store, [listId]);
+  });
+}
+
+/** Loads all items of those lists that exist. Call it only from a queued task. */
+export async function ensureItemsLoaded(store: AppStore, listIds: readonly string[]) {
+  for (const listId of listIds) {
+    const { lists, itemIndexesByListId } = store.getState();
+    if (!lists.has(listId) || itemIndexesByListId.get(listId)?.isComplete) continue;
+    publishItemIndex(store, listId, createItemIndex(await loadAllItems(store, listId)), listIds);
+  }
+}
+
+async function loadOpeningItems({ services: { repository } }: AppStore, listId: string) {
+  const savedIds = (await repository.readValue(getOpeningItemsKey(listId))) as string[] | undefined;
+  const savedItems = await repository.loadItemsById(savedIds ?? []);
+  const items = savedItems.filter((item) => item.listId === listId);
+  return items.length > 0 ? items : repository.loadItems(listId, { limit: OPENING_ITEM_COUNT });
+}
+
+/** Reads in pages, so that no single step blocks input. */
+async function loadAllItems({ services: { repository } }: AppStore, listId: string) {
+  const items: Item[] = [];
+  let page: Item[];
+  do {
+    page = await repository.loadItems(listId, { limit: PAGE_SIZE, after: items.at(-1) });
+    items.push(...page);
+  } while (page.length === PAGE_SIZE);
+  return items;
+}
+
+/** Also unloads every list that is neither on screen nor in `requiredListIds`. */
+function publishItemIndex(
+  store: AppStore,
+  listId: string,
+  index: ItemIndex,
+  requiredListIds: readonly string[],
+) {
+  const keptEntries = [...store.getState().itemIndexesByListId].filter(
+    ([id]) => store.retainCountsByListId.get(id) || requiredListIds.includes(id),
+  );
+  store.setState({ itemIndexesByListId: new Map(keptEntries).set(listId, index) });
+}
