@@ -1,0 +1,47 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useTheme } from '@/contexts/ThemeContext';
+import type { IconName } from '@/lib/design/iconName';
+import { radii, spacing } from '@/lib/design/metrics';
+import type { TintName } from '@/lib/design/theme';
+
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+
+interface BannerProps {
+  message: string;
+  tint?: TintName;
+  icon?: IconName;
+  trailing?: ReactNode;
+}
+
+/** A warning or a piece of information that stays in place while it holds. */
+export function Banner({
+  message,
+  tint = 'yellow',
+  icon = 'alert-outline',
+  trailing,
+}: BannerProps) {
+  const { tints } = useTheme();
+  return (
+    <View aria-live="polite" style={[styles.banner, { backgroundColor: tints[tint].fill }]}>
+      <Icon name={icon} tint={tint} size={20} />
+      <AppText variant="secondary" tint={tint} style={styles.message}>
+        {message}
+      </AppText>
+      {trailing}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+    borderRadius: radii.input,
+  },
+  message: { flex: 1, paddingVertical: spacing.md },
+});

@@ -1,0 +1,123 @@
+import { useLayoutEffect, useRef, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
+import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
+
+import { useOverlays, type MenuAction } from '@/contexts/OverlayContext';
+import { useTheme } from '@/contexts/ThemeContext';
+
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { Touchable } from './Touchable';
+
+const BUTTON_WIDTH = 68;
+
+/** Spread these on the row's main pressable element. */
+export interface RowActionProps {
+  onLongPress(): void;
+  accessibilityActions: { name: string; label: string }[];
+  onAccessibilityAction(event: AccessibilityActionEvent): void;
+}
+
+interface SwipeableRowProps {
+  /** The id of the row's subject. An open row closes when it is recycled for another. */
+  subjectId: string;
+  /** The title of the long-press sheet. */
+  title: string;
+  actions: readonly MenuAction[];
+  borderRadius?: number;
+  /** Must render an opaque background, because the buttons lie beneath it. */
+  children(actionProps: RowActionProps): ReactNode;
+}
+
+/** Offers `actions` on both swipes, on long press and as screen reader actions. */
+export function SwipeableRow({
+  subjectId,
+  title,
+  actions,
+  borderRadius,
+  children,
+}: SwipeableRowProps) {
+  const { t } = useTranslation();
+  const { showActionSheet } = useOverlays();
+  const swipeable = useRef<SwipeableMethods>(null);
+  // Mounting the buttons of every row slows scrolling, so they mount when a swipe starts.
+  const [swipedId, setSwipedId] = useState<string>();
+  const isSwiped = swipedId === subjectId;
+
+  useLayoutEffect(() => {
+    if (swipedId !== undefined && !isSwiped) swipeable.current?.reset();
+  }, [swipedId, isSwiped]);
+
+  const showAllActions = () => showActionSheet(title, actions);
+  const directActions = actions.filter((action) => action.swipeTint);
+  const moreAction: MenuAction = {
+    key: 'more',
+    label: t('common.more'),
+    icon: 'dots-horizontal',
+    run: showAllActions,
+  };
+  const swipeActions = [
+    ...directActions.filter((action) => !action.isDestructive),
+    ...(directActions.length < actions.length ? [moreAction] : []),
+    ...directActions.filter((action) => action.isDestructive),
+  ];
+
+  const renderButtons = () => (
+    <View style={[styles.buttons, { width: swipeActions.length * BUTTON_WIDTH }]}>
+      {isSwiped &&
+        swipeActions.map((action) => (
+          <SwipeButton
+            key={action.key}
+            action={action}
+            onPress={() => {
+              swipeable.current?.close();
+              action.run();
+            }}
+          />
+        ))}
+    </View>
+  );
+
+  return (
+    <Swipeable
+      ref={swipeable}
+      overshootLeft={false}
+      overshootRight={false}
+      renderLeftActions={renderButtons}
+      renderRightActions={renderButtons}
+      onSwipeableOpenStartDrag={() => setSwipedId(subjectId)}
+      onSwipeableClose={() => setSwipedId(undefined)}
+      containerStyle={{ borderRadius }}
+    >
+      {children({
+        onLongPress: showAllActions,
+        accessibilityActions: actions.map(({ key, label }) => ({ name: key, label })),
+        onAccessibilityAction: ({ nativeEvent }) =>
+          actions.find(({ key }) => key === nativeEvent.actionName)?.run(),
+      })}
+    </Swipeable>
+  );
+}
+
+function SwipeButton({ action, onPress }: { action: MenuAction; onPress(): void }) {
+  const { tints } = useTheme();
+  const tint = action.swipeTint ?? 'blue';
+  return (
+    <Touchable
+      aria-label={action.label}
+      onPress={onPress}
+      style={[styles.button, { backgroundColor: tints[tint].fill }]}
+    >
+      <Icon name={action.icon} tint={tint} size={20} />
+      <AppText variant="captionStrong" tint={tint} numberOfLines={1} adjustsFontSizeToFit>
+        {action.label}
+      </AppText>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row' },
+  button: { width: BUTTON_WIDTH, alignItems: 'center', justifyContent: 'center', gap: 2 },
+});

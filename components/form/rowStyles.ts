@@ -1,0 +1,15 @@
+import { StyleSheet } from 'react-native';
+
+import { spacing } from '@/lib/design/metrics';
+
+export const rowStyles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    columnGap: spacing.md,
+    minHeight: 52,
+    paddingHorizontal: spacing.lg,
+  },
+  labelColumn: { width: '29%', maxWidth: 160, paddingVertical: spacing.sm },
+  text: { flex: 1, paddingVertical: spacing.sm },
+});

@@ -1,0 +1,79 @@
+import { useIsFocused } from 'expo-router';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useTheme } from '@/contexts/ThemeContext';
+import { sizes, spacing } from '@/lib/design/metrics';
+
+import { Snackbar } from './Snackbar';
+
+interface ScreenProps {
+  /** The tab bar below the screen already covers the bottom inset. */
+  isTab?: boolean;
+  floatingButton?: ReactNode;
+  /** A bar at the bottom edge, which rises with the keyboard. */
+  bottomBar?: ReactNode;
+  children: ReactNode;
+}
+
+/** The frame of a screen: background, safe areas, readable width and the snackbar. */
+export function Screen({ isTab, floatingButton, bottomBar, children }: ScreenProps) {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const isFocused = useIsFocused();
+  const bottomInset = isTab ? 0 : insets.bottom;
+
+  return (
+    <View
+      style={[
+        styles.screen,
+        {
+          backgroundColor: colors.background,
+          paddingTop: insets.top,
+          paddingLeft: insets.left,
+          paddingRight: insets.right,
+        },
+      ]}
+    >
+      <View style={[styles.screen, styles.column]}>{children}</View>
+      <KeyboardStickyView enabled={!isTab} offset={{ opened: bottomInset }} style={styles.footer}>
+        <View style={styles.floatingAnchor}>
+          <View style={[styles.floatingRow, styles.column]}>
+            <View style={styles.snackbarSlot}>{isFocused && <Snackbar />}</View>
+            {floatingButton}
+          </View>
+        </View>
+        <View
+          style={[
+            { paddingBottom: bottomInset },
+            bottomBar
+              ? [styles.bar, { backgroundColor: colors.card, borderColor: colors.hairline }]
+              : null,
+          ]}
+        >
+          <View style={styles.column}>{bottomBar}</View>
+        </View>
+      </KeyboardStickyView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  column: { width: '100%', maxWidth: sizes.readableWidth, alignSelf: 'center' },
+  footer: { pointerEvents: 'box-none' },
+  floatingAnchor: { zIndex: 1, pointerEvents: 'box-none' },
+  floatingRow: {
+    position: 'absolute',
+    bottom: spacing.lg,
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    gap: spacing.md,
+    paddingHorizontal: spacing.gutter,
+    pointerEvents: 'box-none',
+  },
+  snackbarSlot: { flex: 1, pointerEvents: 'box-none' },
+  bar: { borderTopWidth: StyleSheet.hairlineWidth },
+});

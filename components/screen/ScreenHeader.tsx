@@ -1,0 +1,63 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { IconButton } from '@/components/IconButton';
+import { useNavigator } from '@/hooks/useNavigator';
+import { spacing } from '@/lib/design/metrics';
+
+interface ScreenHeaderProps {
+  title?: string;
+  subtitle?: ReactNode;
+  /** Shown between the back button and the title. */
+  leading?: ReactNode;
+  /** Replaces the back button with a close button, as in an editor. */
+  onClose?(): void;
+  /** Buttons at the end of the header. */
+  children?: ReactNode;
+}
+
+export function ScreenHeader({ title, subtitle, leading, onClose, children }: ScreenHeaderProps) {
+  const { t } = useTranslation();
+  const { goBack } = useNavigator();
+  return (
+    <View style={styles.header}>
+      {onClose ? (
+        <IconButton isRaised icon="close" label={t('common.close')} onPress={onClose} />
+      ) : (
+        <IconButton isRaised icon="chevron-left" label={t('common.back')} onPress={goBack} />
+      )}
+      {leading}
+      <View style={styles.titles}>
+        {title ? (
+          <AppText variant="heading" role="heading" numberOfLines={2} maxFontSizeMultiplier={1.5}>
+            {title}
+          </AppText>
+        ) : null}
+        {subtitle ? (
+          <AppText
+            variant={title ? 'caption' : 'secondary'}
+            color="secondaryText"
+            numberOfLines={2}
+          >
+            {subtitle}
+          </AppText>
+        ) : null}
+      </View>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    paddingHorizontal: spacing.gutter,
+    paddingTop: spacing.md,
+    paddingBottom: spacing.sm,
+  },
+  titles: { flex: 1 },
+});

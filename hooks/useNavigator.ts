@@ -1,0 +1,31 @@
+import { router } from 'expo-router';
+
+import type { Item } from '@/lib/model/item';
+
+type ItemReference = Pick<Item, 'id' | 'listId'>;
+
+/** The destinations that several features lead to. */
+const navigator = {
+  /** A screen opened from a link has no history, so Back leads to the Lists tab. */
+  goBack() {
+    if (router.canGoBack()) router.back();
+    else router.replace('/');
+  },
+  goToLists: () => router.dismissTo('/'),
+  /** Scrolls to `itemId`, if given. */
+  openList(listId: string, itemId?: string) {
+    router.navigate({ pathname: '/lists/[listId]', params: { listId, itemId } });
+  },
+  openBundle: (bundleId: string) => router.navigate(`/bundles/${bundleId}`),
+  editList: (listId: string) => router.navigate(`/lists/${listId}/edit`),
+  openQuickLook: ({ id, listId }: ItemReference) => router.navigate(`/lists/${listId}/items/${id}`),
+  editItem: ({ id, listId }: ItemReference) => router.navigate(`/lists/${listId}/items/${id}/edit`),
+  /** The new item follows `afterItemId`, or goes to the end of `sectionId` or of the list. */
+  createItem(listId: string, position: { sectionId?: string; afterItemId?: string } = {}) {
+    router.navigate({ pathname: '/lists/[listId]/items/new', params: { listId, ...position } });
+  },
+};
+
+export function useNavigator() {
+  return navigator;
+}

@@ -1,0 +1,75 @@
+import type { BottomTabBarProps } from 'expo-router/js-tabs';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { Icon } from '@/components/Icon';
+import { Touchable } from '@/components/Touchable';
+import { useTheme } from '@/contexts/ThemeContext';
+import { radii, sizes, spacing } from '@/lib/design/metrics';
+
+export const TABS = [
+  { routeName: 'index', labelKey: 'common.tabs.lists', icon: 'format-list-checks' },
+  { routeName: 'settings', labelKey: 'common.tabs.settings', icon: 'cog-outline' },
+] as const;
+
+export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+  const { t } = useTranslation();
+  const { colors, tints } = useTheme();
+  const selectedRouteName = state.routes[state.index]?.name;
+
+  return (
+    <View
+      style={[
+        styles.bar,
+        { backgroundColor: colors.card, borderColor: colors.hairline },
+        { paddingBottom: insets.bottom, paddingLeft: insets.left, paddingRight: insets.right },
+      ]}
+    >
+      <View role="tablist" style={styles.tabs}>
+        {TABS.map(({ routeName, labelKey, icon }) => {
+          const isSelected = routeName === selectedRouteName;
+          const tint = isSelected ? 'red' : undefined;
+          return (
+            <Touchable
+              key={routeName}
+              role="tab"
+              aria-label={t(labelKey)}
+              aria-selected={isSelected}
+              onPress={() => navigation.navigate(routeName)}
+              style={styles.tab}
+            >
+              <View
+                collapsable={false}
+                style={[styles.indicator, isSelected && { backgroundColor: tints.red.fill }]}
+              >
+                <Icon name={icon} size={22} tint={tint} />
+              </View>
+              <AppText
+                variant="captionStrong"
+                color="secondaryText"
+                tint={tint}
+                maxFontSizeMultiplier={1.3}
+              >
+                {t(labelKey)}
+              </AppText>
+            </Touchable>
+          );
+        })}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { alignItems: 'center', borderTopWidth: StyleSheet.hairlineWidth },
+  tabs: { flexDirection: 'row', width: '100%', maxWidth: sizes.readableWidth },
+  tab: { flex: 1, alignItems: 'center', gap: 2, paddingVertical: spacing.sm },
+  indicator: {
+    width: 56,
+    height: 30,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.round,
+  },
+});

@@ -1,0 +1,19 @@
+import { useTranslation } from 'react-i18next';
+
+import { FormScrollView } from '@/components/form/FormScrollView';
+import { Screen } from '@/components/screen/Screen';
+import { TabHeader } from '@/components/screen/TabHeader';
+
+import { AppearanceGroup } from './AppearanceGroup';
+
+export function SettingsScreen() {
+  const { t } = useTranslation();
+  return (
+    <Screen isTab>
+      <TabHeader title={t('common.tabs.settings')} />
+      <FormScrollView>
+        <AppearanceGroup />
+      </FormScrollView>
+    </Screen>
+  );
+}
