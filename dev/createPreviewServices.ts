@@ -1,0 +1,30 @@
+import { deviceColorSchemeSource } from '@/services/colorScheme/deviceColorSchemeSource';
+import { connectToExpoSqlite, DATABASE_NAME } from '@/services/database/expoSqliteConnection';
+import { createSqlDriver } from '@/services/database/sqlDriver';
+import { SqliteListRepository } from '@/services/database/sqliteListRepository';
+import { deviceLocaleSource } from '@/services/locale/deviceLocaleSource';
+import type { Services } from '@/services/services';
+
+/** The services of the browser preview. `parameters` are those of the page's URL. */
+export function createPreviewServices(parameters: URLSearchParams): Services {
+  const driver = createSqlDriver(() => connectToExpoSqlite(DATABASE_NAME));
+  return {
+    repository: new SqliteListRepository(driver),
+    getNow: createClock(parameters.get('now')),
+    createId: () => crypto.randomUUID(),
+    colorScheme: {
+      ...deviceColorSchemeSource,
+      applyAppearance(_appearance, backgroundColor) {
+        document.body.style.backgroundColor = backgroundColor;
+      },
+    },
+    haptics: { play: () => undefined },
+    locale: deviceLocaleSource,
+  };
+}
+
+/** `?now=2027-01-10T09:41` starts the clock at that local time. */
+function createClock(startTime: string | null): () => Date {
+  const offsetMs = startTime ? new Date(startTime).getTime() - Date.now() : 0;
+  return () => new Date(Date.now() + offsetMs);
+}

@@ -1,0 +1,19 @@
+import type { Services } from '@/services/services';
+
+import { TEST_LOCALE, TEST_NOW } from '../builders';
+import { createFakeColorSchemeSource } from './fakeColorSchemeSource';
+import { InMemoryListRepository } from './inMemoryListRepository';
+
+export type FakeServices = ReturnType<typeof createFakeServices>;
+
+export function createFakeServices() {
+  let idCount = 0;
+  return {
+    repository: new InMemoryListRepository(),
+    getNow: () => new Date(TEST_NOW),
+    createId: () => `id-${String(++idCount).padStart(6, '0')}`,
+    colorScheme: createFakeColorSchemeSource(),
+    haptics: { play: () => undefined },
+    locale: { getLocale: () => TEST_LOCALE },
+  } satisfies Services;
+}

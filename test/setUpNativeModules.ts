@@ -1,0 +1,14 @@
+jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
+// expo-router's testing library installs this incomplete mock, which breaks the bottom sheet.
+jest.mock('react-native-reanimated/mock', () => jest.requireActual('react-native-reanimated'));
+jest.mock('react-native-keyboard-controller', () =>
+  require('react-native-keyboard-controller/jest'),
+);
+
+// Jest has no layout. FlashList gets a phone-sized window and rows of a fixed height instead.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
+  ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+  measureParentSize: () => ({ x: 0, y: 0, width: 390, height: 844 }),
+  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 844 }),
+  measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 48 }),
+}));
