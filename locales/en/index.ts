@@ -2,6 +2,7 @@ import { common } from './common';
 import { fields } from './fields';
 import { lists } from './lists';
 import { listTypes } from './listTypes';
+import { sections } from './sections';
 import { settings } from './settings';
 
 export const en = {
@@ -9,5 +10,6 @@ export const en = {
   fields,
   lists,
   listTypes,
+  sections,
   settings,
 } as const;

@@ -1,0 +1,17 @@
+import { useTranslation } from 'react-i18next';
+
+import { useOverlays, type PromptOptions } from '@/contexts/OverlayContext';
+import { getNameError } from '@/lib/lists/names';
+
+/** Returns a function that asks for the name of a section or a bundle, and validates it. */
+export function useNamePrompt() {
+  const { t } = useTranslation();
+  const { showPrompt } = useOverlays();
+  return (options: Pick<PromptOptions, 'title' | 'initialText' | 'submit'>) =>
+    showPrompt({
+      fieldLabel: t('sections.nameLabel'),
+      submitLabel: t(options.initialText === undefined ? 'sections.create' : 'common.save'),
+      getError: (name) => getNameError(name, t),
+      ...options,
+    });
+}
