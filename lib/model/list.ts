@@ -8,7 +8,27 @@ import type { FieldValues, Instant } from './values';
 /** Maximum character count of a list, bundle or section name. */
 export const MAX_NAME_LENGTH = 80;
 
-export const LIST_TYPE_IDS = ['standard', 'outline'] as const;
+export const LIST_TYPE_IDS = [
+  'standard',
+  'outline',
+  'todo',
+  'shopping',
+  'miniList',
+  'multiList',
+  'itinerary',
+  'packWeight',
+  'waypoints',
+  'mileage',
+  'expenditures',
+  'account',
+  'contacts',
+  'business',
+  'diary',
+  'catalog',
+  'faq',
+  'faq2',
+  'data',
+] as const;
 export type ListTypeId = (typeof LIST_TYPE_IDS)[number];
 
 export const MARKERS = ['checkbox', 'bullet', 'dash', 'number', 'plain'] as const;

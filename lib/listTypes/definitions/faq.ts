@@ -1,0 +1,17 @@
+import { defineField, relabelField } from '../defineField';
+import type { ListTypeDefinition } from '../listTypeDefinition';
+import { createCountSummarizer } from '../summarizeCount';
+
+export const faq: ListTypeDefinition = {
+  id: 'faq',
+  pickerGroup: 'reference',
+  defaultOptions: { icon: 'frequently-asked-questions', tint: 'blue', marker: 'plain' },
+  markers: ['plain', 'number', 'checkbox'],
+  fields: [
+    // The question is the primary text, as in FAQ2, so a change between the two types keeps it.
+    defineField('topic', 'text', { key: 'title', storageKey: 'topic' }),
+    relabelField('title', 'question', 'question'),
+    relabelField('content', 'answer', 'answer'),
+  ],
+  summarize: createCountSummarizer('question'),
+};

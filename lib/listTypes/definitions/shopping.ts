@@ -1,0 +1,47 @@
+import type { Item } from '@/lib/model/item';
+import { isWeightOrVolumeUnit } from '@/lib/shopping/shoppingUnits';
+
+import { defineField, relabelField } from '../defineField';
+import { formatAmount, joinTexts } from '../formatTotals';
+import type { ListTypeDefinition } from '../listTypeDefinition';
+import { getAmount, getQuantity, getText } from '../storedValues';
+
+/** `price` is per piece, or for the whole amount when `unit` is a weight or a volume. */
+function getLineTotal(item: Item): number | undefined {
+  const price = getAmount(item, 'price');
+  if (price === undefined || isWeightOrVolumeUnit(getText(item, 'unit') ?? '')) return price;
+  return Math.round(price * getQuantity(item));
+}
+
+export const shopping: ListTypeDefinition = {
+  id: 'shopping',
+  pickerGroup: 'basics',
+  defaultOptions: { icon: 'cart-outline', tint: 'green', completedSection: true },
+  markers: ['checkbox'],
+  fields: [
+    relabelField('title', 'item'),
+    defineField('quantity', 'decimal', { minimum: 0 }),
+    defineField('unit', 'text'),
+    defineField('price', 'money', { minimum: 0 }),
+    defineField('storeName', 'text'),
+    relabelField('content', 'note'),
+  ],
+  hasCondensedMode: true,
+  showsCategories: true,
+  hasAddField: true,
+  getItemTotals: (item) => ({
+    [item.state === 'completed' ? 'cartAmount' : 'remainingAmount']: getLineTotal(item),
+  }),
+  summarize({ activeCount = 0, completedCount = 0, remainingAmount = 0 }, _list, context) {
+    const { t } = context;
+    if (activeCount === 0) return { text: t('listTypes.summary.empty') };
+    const openCount = activeCount - completedCount;
+    return {
+      text: joinTexts(
+        openCount ? t('listTypes.summary.toBuy', { openCount }) : t('listTypes.summary.allBought'),
+        remainingAmount !== 0 && formatAmount(remainingAmount, context),
+      ),
+      progress: completedCount / activeCount,
+    };
+  },
+};

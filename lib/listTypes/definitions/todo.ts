@@ -1,0 +1,39 @@
+import { isPast } from '@/lib/dates/localDate';
+import type { Item } from '@/lib/model/item';
+
+import { defineField, relabelField } from '../defineField';
+import { getKeyedTotals, getTotalsKey } from '../keyedTotals';
+import type { ListTypeDefinition } from '../listTypeDefinition';
+
+function isDueDateOpen({ state, dateKind = 'due', fields }: Item): boolean {
+  return state === 'normal' && dateKind === 'due' && fields.dueDone !== true;
+}
+
+export const todo: ListTypeDefinition = {
+  id: 'todo',
+  pickerGroup: 'basics',
+  defaultOptions: { icon: 'checkbox-marked-circle-outline', tint: 'red', sortMode: 'date' },
+  markers: ['checkbox'],
+  fields: [
+    relabelField('title', 'task', 'task'),
+    relabelField('content', 'note', 'note'),
+    relabelField('date', 'dueDate'),
+    defineField('dueDone', 'boolean'),
+  ],
+  hasAddField: true,
+  getItemTotals: (item) =>
+    item.date && isDueDateOpen(item) ? { [getTotalsKey('due', item.date)]: 1 } : {},
+  summarize(totals, _list, { t, now }) {
+    const { activeCount = 0, completedCount = 0 } = totals;
+    if (activeCount === 0) return { text: t('listTypes.summary.empty') };
+    const openCount = activeCount - completedCount;
+    const overdueCount = getKeyedTotals(totals, 'due')
+      .filter(({ member }) => isPast(member, now))
+      .reduce((count, { sum }) => count + sum, 0);
+    return {
+      text: openCount ? t('listTypes.summary.open', { openCount }) : t('listTypes.summary.allDone'),
+      alertText: overdueCount ? t('listTypes.summary.overdue', { overdueCount }) : undefined,
+      progress: completedCount / activeCount,
+    };
+  },
+};
