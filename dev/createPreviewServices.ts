@@ -5,6 +5,9 @@ import { SqliteListRepository } from '@/services/database/sqliteListRepository';
 import { deviceLocaleSource } from '@/services/locale/deviceLocaleSource';
 import type { Services } from '@/services/services';
 
+import { previewDatePicker } from './previewDatePicker';
+import { previewLinkOpener } from './previewLinkOpener';
+
 /** The services of the browser preview. `parameters` are those of the page's URL. */
 export function createPreviewServices(parameters: URLSearchParams): Services {
   const driver = createSqlDriver(() => connectToExpoSqlite(DATABASE_NAME));
@@ -18,6 +21,8 @@ export function createPreviewServices(parameters: URLSearchParams): Services {
         document.body.style.backgroundColor = backgroundColor;
       },
     },
+    datePicker: previewDatePicker,
+    links: previewLinkOpener,
     haptics: { play: () => undefined },
     locale: deviceLocaleSource,
   };

@@ -1,6 +1,8 @@
 import type { ColorSchemeSource } from './colorScheme/colorSchemeSource';
 import type { ListRepository } from './database/listRepository';
+import type { DatePicker } from './datePicker/datePicker';
 import type { Haptics } from './haptics/haptics';
+import type { LinkOpener } from './links/linkOpener';
 import type { LocaleSource } from './locale/localeSource';
 
 /** Everything that the app needs from outside JavaScript. An entry point supplies it. */
@@ -9,6 +11,8 @@ export interface Services {
   getNow(): Date;
   createId(): string;
   colorScheme: ColorSchemeSource;
+  datePicker: DatePicker;
   haptics: Haptics;
+  links: LinkOpener;
   locale: LocaleSource;
 }

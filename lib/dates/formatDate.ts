@@ -3,7 +3,7 @@ import { format } from 'date-fns/format';
 import type { FormatContext } from '@/lib/i18n/formatContext';
 import type { Instant, LocalDate } from '@/lib/model/values';
 
-import { getDay, getTime, toDate, toLocalDateTime } from './localDate';
+import { getDay, getTime, timeToDate, toDate, toLocalDateTime } from './localDate';
 
 /** Formats the day as "Sat, Jan 16", or as "Jan 16, 2025" outside the current year. */
 export function formatDay(localDate: LocalDate, { now }: FormatContext): string {
@@ -13,8 +13,7 @@ export function formatDay(localDate: LocalDate, { now }: FormatContext): string 
 
 /** Formats an `HH:mm` time. */
 export function formatTime(time: string, { uses24HourClock }: FormatContext): string {
-  // A fixed day keeps a time that daylight saving skips, such as 02:30, as it was entered.
-  return uses24HourClock ? time : format(toDate(`2000-01-01T${time}`), 'h:mm a');
+  return uses24HourClock ? time : format(timeToDate(time), 'h:mm a');
 }
 
 export function formatLocalDate(localDate: LocalDate, context: FormatContext): string {

@@ -37,3 +37,13 @@ export function toDate(localDate: LocalDate): Date {
 export function isPast(localDate: LocalDate, now: Date): boolean {
   return localDate < (getTime(localDate) ? toLocalDateTime(now) : toLocalDay(now));
 }
+
+/** Replaces the `HH:mm` part. An undefined `time` gives an all-day date. */
+export function setTime(localDate: LocalDate, time: string | undefined): LocalDate {
+  return time ? `${getDay(localDate)}T${time}` : getDay(localDate);
+}
+
+/** Returns `time` on a fixed day, which keeps a time that daylight saving skips, such as 02:30. */
+export function timeToDate(time: string): Date {
+  return toDate(`2000-01-01T${time}`);
+}

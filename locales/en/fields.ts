@@ -10,6 +10,7 @@ export const fields = {
     category: 'Category',
   },
   dateKinds: { due: 'Due', reservation: 'Reservation', appointment: 'Appointment', about: 'About' },
+  picker: { date: 'Choose a date', time: 'Choose a time' },
   yes: 'Yes',
   no: 'No',
   errors: {

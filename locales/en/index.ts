@@ -1,5 +1,7 @@
 import { common } from './common';
+import { drafts } from './drafts';
 import { fields } from './fields';
+import { links } from './links';
 import { lists } from './lists';
 import { listTypes } from './listTypes';
 import { sections } from './sections';
@@ -7,7 +9,9 @@ import { settings } from './settings';
 
 export const en = {
   common,
+  drafts,
   fields,
+  links,
   lists,
   listTypes,
   sections,

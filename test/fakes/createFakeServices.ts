@@ -2,6 +2,8 @@ import type { Services } from '@/services/services';
 
 import { TEST_LOCALE, TEST_NOW } from '../builders';
 import { createFakeColorSchemeSource } from './fakeColorSchemeSource';
+import { createFakeDatePicker } from './fakeDatePicker';
+import { FakeLinkOpener } from './fakeLinkOpener';
 import { InMemoryListRepository } from './inMemoryListRepository';
 
 export type FakeServices = ReturnType<typeof createFakeServices>;
@@ -13,6 +15,8 @@ export function createFakeServices() {
     getNow: () => new Date(TEST_NOW),
     createId: () => `id-${String(++idCount).padStart(6, '0')}`,
     colorScheme: createFakeColorSchemeSource(),
+    datePicker: createFakeDatePicker(),
+    links: new FakeLinkOpener(),
     haptics: { play: () => undefined },
     locale: { getLocale: () => TEST_LOCALE },
   } satisfies Services;
