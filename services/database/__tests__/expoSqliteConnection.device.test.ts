@@ -1,0 +1,26 @@
+import { openDatabaseAsync } from 'expo-sqlite';
+
+import { connectToExpoSqlite } from '../expoSqliteConnection';
+import { createSqlDriver } from '../sqlDriver';
+
+jest.mock('expo-sqlite', () => ({ openDatabaseAsync: jest.fn() }));
+
+const database = { getAllAsync: jest.fn(async () => [{ count: 1 }]) };
+
+test('a query passes its parameters to expo-sqlite separately from the SQL', async () => {
+  jest.mocked(openDatabaseAsync).mockResolvedValue(database);
+  const connection = await connectToExpoSqlite('test.db');
+
+  expect(await connection.query('SELECT ?', ['text'])).toEqual([{ count: 1 }]);
+  expect(database.getAllAsync).toHaveBeenCalledWith('SELECT ?', ['text']);
+});
+
+test('after opening has failed, the next query opens the database again', async () => {
+  jest.mocked(openDatabaseAsync).mockRejectedValueOnce(new Error('Locked'));
+  jest.mocked(openDatabaseAsync).mockResolvedValue(database);
+  const driver = createSqlDriver(() => connectToExpoSqlite('test.db'));
+
+  await expect(driver.query('SELECT 1', [])).rejects.toThrow('Locked');
+
+  expect(await driver.query('SELECT 1', [])).toEqual([{ count: 1 }]);
+});

@@ -1,0 +1,59 @@
+import { buildItem, buildList } from '@/test/builders';
+import { createTestStore } from '@/test/createTestStore';
+
+import type { AppStore } from '../appStore';
+import { OPENING_ITEM_COUNT, openList, retainItems, saveOpeningItemIds } from '../itemLoading';
+
+const list = buildList();
+const otherList = buildList();
+const items = Array.from({ length: 2500 }, () => buildItem(list));
+
+function recordLoadedIds(store: AppStore) {
+  const loadedIds: (readonly string[])[] = [];
+  store.subscribe((state) => loadedIds.push(state.itemIndexesByListId.get(list.id).orderedIds));
+  return loadedIds;
+}
+
+test('start-up loads no items', async () => {
+  const store = await createTestStore({ lists: [list], items });
+
+  expect(store.getState().itemIndexesByListId.size).toBe(0);
+});
+
+test('a long list publishes its opening items first and then all items', async () => {
+  const store = await createTestStore({ lists: [list], items });
+  const loadedIds = recordLoadedIds(store);
+
+  await openList(store, list.id);
+
+  expect(loadedIds.map(({ length }) => length)).toEqual([OPENING_ITEM_COUNT, items.length]);
+});
+
+test('a long list opens with the items that it last showed first', async () => {
+  const store = await createTestStore({ lists: [list], items });
+  await saveOpeningItemIds(store, list.id, [items[2000].id]);
+  const loadedIds = recordLoadedIds(store);
+
+  await openList(store, list.id);
+
+  expect(loadedIds[0]).toEqual([items[2000].id]);
+});
+
+test('opening another list unloads a list that is not on screen', async () => {
+  const store = await createTestStore({ lists: [list, otherList] });
+  await openList(store, list.id);
+
+  await openList(store, otherList.id);
+
+  expect([...store.getState().itemIndexesByListId.keys()]).toEqual([otherList.id]);
+});
+
+test('opening another list keeps a list that is on screen', async () => {
+  const store = await createTestStore({ lists: [list, otherList] });
+  retainItems(store, list.id);
+  await openList(store, list.id);
+
+  await openList(store, otherList.id);
+
+  expect(store.getState().itemIndexesByListId.has(list.id)).toBe(true);
+});

@@ -1,0 +1,110 @@
+import { updateRow } from '@/lib/changes/changeSet';
+import { getItem } from '@/lib/items/itemIndex';
+import { changeItemStates } from '@/lib/items/itemState';
+import type { Item } from '@/lib/model/item';
+import { buildItem, buildList, TEST_NOW } from '@/test/builders';
+import { createTestStore } from '@/test/createTestStore';
+import { createFakeServices } from '@/test/fakes/createFakeServices';
+import { createSqliteRepository } from '@/test/fakes/createSqliteRepository';
+
+import { toggleItem } from '../actions/itemState';
+import type { AppStore } from '../appStore';
+import { runOperation, undoChangeSet } from '../runOperation';
+
+const list = buildList();
+const item = buildItem(list, { title: 'Tent' });
+
+async function loadItem(store: AppStore) {
+  const [storedItem] = await store.services.repository.loadItemsById([item.id]);
+  return storedItem;
+}
+
+function editItem(store: AppStore, changedValues: Partial<Item>) {
+  return runOperation(store, {
+    listIds: [list.id],
+    computeChanges: (context) => ({
+      items: [updateRow(getItem(context.getItemIndex(list.id), item.id), changedValues)],
+    }),
+  });
+}
+
+test('a tick completes an item at the current time', async () => {
+  const store = await createTestStore({ lists: [list], items: [item] });
+
+  await toggleItem(store, item);
+
+  expect(await loadItem(store)).toMatchObject({
+    state: 'completed',
+    completedAt: TEST_NOW.toISOString(),
+  });
+});
+
+test('two ticks without waiting reopen the item and clear its completion time', async () => {
+  const store = await createTestStore({ lists: [list], items: [item] });
+
+  await Promise.all([toggleItem(store, item), toggleItem(store, item)]);
+
+  expect(await loadItem(store)).toEqual({ ...item, revision: 2 });
+});
+
+test('a failed commit shows an error and leaves the item in the store unchanged', async () => {
+  jest.spyOn(console, 'warn').mockImplementationOnce(() => undefined);
+  const services = createFakeServices();
+  const store = await createTestStore({ lists: [list], items: [item] }, services);
+  services.repository.commitError = new Error('Disk full');
+
+  await toggleItem(store, item);
+
+  const { notice, itemIndexesByListId } = store.getState();
+  expect(notice?.isError).toBe(true);
+  expect(itemIndexesByListId.get(list.id)?.itemsById.get(item.id)).toEqual(item);
+});
+
+test('undoing an edit keeps a tick that was made after it', async () => {
+  const store = await createTestStore({ lists: [list], items: [item] });
+  const edit = await editItem(store, { title: 'Tarp' });
+  await toggleItem(store, item);
+
+  await undoChangeSet(store, edit);
+
+  expect(await loadItem(store)).toMatchObject({ title: 'Tent', state: 'completed' });
+});
+
+test('undoing a change to one field keeps a later change to another field', async () => {
+  const store = await createTestStore({ lists: [list], items: [item] });
+  const edit = await editItem(store, { fields: { weight: 100 } });
+  await editItem(store, { fields: { weight: 100, quantity: 2 } });
+
+  await undoChangeSet(store, edit);
+
+  expect((await loadItem(store)).fields).toEqual({ quantity: 2 });
+});
+
+test('the Undo of a notice reverts the state and raises the revision again', async () => {
+  const store = await createTestStore({ lists: [list], items: [item] });
+  await runOperation(store, {
+    computeChanges: (context) => changeItemStates(context, [item], 'completed'),
+    undoMessage: 'Completed',
+  });
+
+  store.getState().notice?.action?.run();
+  await store.enqueue(async () => undefined);
+
+  expect(await loadItem(store)).toEqual({ ...item, revision: 2 });
+});
+
+test('a tick in a list of 10,000 long items sends under 2 KB to SQLite', async () => {
+  const { connection, repository } = await createSqliteRepository();
+  const items = Array.from({ length: 10_000 }, () => buildItem(list));
+  items[5000] = { ...items[5000], content: 'A long note. '.repeat(1000) };
+  const store = await createTestStore(
+    { lists: [list], items },
+    { ...createFakeServices(), repository },
+  );
+  const run = jest.spyOn(connection, 'run');
+
+  await toggleItem(store, items[5000]);
+
+  expect(store.getState().totalsByListId.get(list.id)?.completedCount).toBe(1);
+  expect(Buffer.byteLength(JSON.stringify(run.mock.calls))).toBeLessThan(2048);
+});
