@@ -9,6 +9,7 @@ const TRANSFORMED_PACKAGE_PREFIXES = [
   'standard-navigation',
   '@gorhom/bottom-sheet',
   '@native-html',
+  '@exodus/bytes',
 ];
 
 const sharedConfig = {
@@ -48,6 +49,7 @@ module.exports = {
       ...sharedConfig,
       displayName: 'logic',
       testEnvironment: 'node',
+      transformIgnorePatterns: ['/node_modules/(?!@exodus/bytes)'],
       testMatch: ['<rootDir>/**/*.test.ts'],
       testPathIgnorePatterns: ['/node_modules/', '\\.device\\.test\\.ts$'],
     },
