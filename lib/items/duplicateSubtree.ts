@@ -1,0 +1,23 @@
+import type { ChangeSet } from '@/lib/changes/changeSet';
+import type { OperationContext } from '@/lib/changes/operationContext';
+
+import { insertItems } from './insertItems';
+import { findSubtreesById } from './subtrees';
+import type { ItemReference } from './sectionItems';
+
+/** Inserts a copy of the item and its descendants directly after them. */
+export function duplicateSubtree(
+  context: OperationContext,
+  { id, listId }: ItemReference,
+): ChangeSet {
+  const [subtree = []] = findSubtreesById(context, listId, [id]);
+  const copies = subtree.map((item) => ({
+    ...item,
+    id: context.createId(),
+    createdAt: context.now.toISOString(),
+    revision: 0,
+    repeat: item.repeat && { ...item.repeat, nextItemId: undefined },
+    subitems: item.subitems.map((subitem) => ({ ...subitem, id: context.createId() })),
+  }));
+  return insertItems(context, listId, copies, { afterItemId: id });
+}
