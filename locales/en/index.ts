@@ -2,6 +2,7 @@ import { common } from './common';
 import { drafts } from './drafts';
 import { fields } from './fields';
 import { links } from './links';
+import { listDetail } from './listDetail';
 import { lists } from './lists';
 import { listTypes } from './listTypes';
 import { sections } from './sections';
@@ -12,6 +13,7 @@ export const en = {
   drafts,
   fields,
   links,
+  listDetail,
   lists,
   listTypes,
   sections,
