@@ -1,48 +1,64 @@
-import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Circle, Ellipse } from 'react-native-svg';
 
 import { useTheme } from '@/contexts/ThemeContext';
-import { illustrationColors as colors, sceneDiscColors } from '@/lib/design/illustrationColors';
+import type { IconName } from '@/lib/design/iconName';
+import { illustrationColors, sceneDiscColors } from '@/lib/design/illustrationColors';
 import type { TintName } from '@/lib/design/theme';
 
+import { IconTile } from '../IconTile';
+import { Placard } from './listDrawings';
 import { Puffin } from './Puffin';
+import { scenes, type Scene } from './scenes';
 
-const SCENE_TINTS = {
-  noLists: 'yellow',
-  noItems: 'teal',
-  emptyBundle: 'teal',
-  noResults: 'blue',
-  notFound: 'purple',
-  error: 'red',
-  recovery: 'red',
-  today: 'green',
-  documents: 'yellow',
-  sharedFiles: 'blue',
-  media: 'purple',
-  trash: 'green',
-  backups: 'teal',
-  offline: 'blue',
-  places: 'green',
-  map: 'green',
-  watch: 'purple',
-} satisfies Record<string, TintName>;
+export type SceneName = keyof typeof scenes;
 
-export type SceneName = keyof typeof SCENE_TINTS;
+const VIEW_BOX = { x: -16, y: -8, width: 256, height: 240 };
+const PLACARD_TILE = { x: 164, y: 116, size: 60 };
+const DEFAULT_WIDTH = 224;
 
-export function MascotScene({ name, width = 224 }: { name: SceneName; width?: number }) {
+export function MascotScene({ name, width = DEFAULT_WIDTH }: { name: SceneName; width?: number }) {
+  return <SceneImage {...scenes[name]} width={width} />;
+}
+
+interface PlacardSceneProps {
+  icon: IconName;
+  tint: TintName;
+  width?: number;
+}
+
+/** The mascot beside a placard that shows `icon`. */
+export function PlacardScene({ icon, tint, width = DEFAULT_WIDTH }: PlacardSceneProps) {
+  const scale = width / VIEW_BOX.width;
+  const left = (PLACARD_TILE.x - VIEW_BOX.x) * scale;
+  const top = (PLACARD_TILE.y - VIEW_BOX.y) * scale;
+  return (
+    <View>
+      <SceneImage tint={tint} Drawing={Placard} width={width} />
+      <View style={[styles.tile, { left, top }]}>
+        <IconTile icon={icon} tint={tint} size={PLACARD_TILE.size * scale} />
+      </View>
+    </View>
+  );
+}
+
+function SceneImage({ tint, Drawing, eye, width }: Scene & { width: number }) {
   const { scheme } = useTheme();
   return (
-    <Svg aria-hidden width={width} height={(width * 240) / 256} viewBox="-16 -8 256 240">
-      <Circle cx={112} cy={112} r={108} fill={sceneDiscColors[scheme][SCENE_TINTS[name]]} />
-      <G transform="translate(14 2) rotate(-6 176 130)">
-        <Rect x={146} y={88} width={66} height={86} rx={10} fill={colors.white} />
-        <Path
-          d="M160 110.5h42M160 132.5h36M160 154.5h40"
-          stroke={colors.paperLine}
-          strokeWidth={5}
-          strokeLinecap="round"
-        />
-      </G>
-      <Puffin />
+    <Svg
+      aria-hidden
+      width={width}
+      height={(width * VIEW_BOX.height) / VIEW_BOX.width}
+      viewBox={Object.values(VIEW_BOX).join(' ')}
+    >
+      <Circle cx={112} cy={112} r={108} fill={sceneDiscColors[scheme][tint]} />
+      <Ellipse cx={100} cy={214} rx={66} ry={8} fill={illustrationColors.ink} opacity={0.12} />
+      <Puffin eye={eye} />
+      <Drawing />
     </Svg>
   );
 }
+
+const styles = StyleSheet.create({
+  tile: { position: 'absolute' },
+});

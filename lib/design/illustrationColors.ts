@@ -34,7 +34,7 @@ export const sceneDiscColors = {
   dark: {
     red: '#9A655C',
     teal: '#4F827D',
-    yellow: '#96804A',
+    yellow: '#C9A052',
     green: '#5E8568',
     blue: '#587A9C',
     purple: '#786A9E',
