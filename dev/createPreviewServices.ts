@@ -1,3 +1,4 @@
+import { deviceClipboard } from '@/services/clipboard/deviceClipboard';
 import { deviceColorSchemeSource } from '@/services/colorScheme/deviceColorSchemeSource';
 import { connectToExpoSqlite, DATABASE_NAME } from '@/services/database/expoSqliteConnection';
 import { createSqlDriver } from '@/services/database/sqlDriver';
@@ -5,15 +6,20 @@ import { SqliteListRepository } from '@/services/database/sqliteListRepository';
 import { deviceLocaleSource } from '@/services/locale/deviceLocaleSource';
 import type { Services } from '@/services/services';
 
+import { browserDocumentPicker, browserIncomingFiles, browserSharing } from './browserFileExchange';
+import { openBrowserFileStore } from './browserFileStore';
+import { createBrowserNetwork } from './browserNetwork';
 import { previewDatePicker } from './previewDatePicker';
 import { previewLinkOpener } from './previewLinkOpener';
+import { webCryptography } from './webCryptography';
 
 /** The services of the browser preview. `parameters` are those of the page's URL. */
-export function createPreviewServices(parameters: URLSearchParams): Services {
+export async function createPreviewServices(parameters: URLSearchParams): Promise<Services> {
+  const getNow = createClock(parameters.get('now'));
   const driver = createSqlDriver(() => connectToExpoSqlite(DATABASE_NAME));
   return {
     repository: new SqliteListRepository(driver),
-    getNow: createClock(parameters.get('now')),
+    getNow,
     createId: () => crypto.randomUUID(),
     colorScheme: {
       ...deviceColorSchemeSource,
@@ -25,6 +31,13 @@ export function createPreviewServices(parameters: URLSearchParams): Services {
     links: previewLinkOpener,
     haptics: { play: () => undefined },
     locale: deviceLocaleSource,
+    clipboard: deviceClipboard,
+    cryptography: webCryptography,
+    documentPicker: browserDocumentPicker,
+    fileStore: await openBrowserFileStore(getNow),
+    incomingFiles: browserIncomingFiles,
+    network: createBrowserNetwork(parameters.has('offline')),
+    sharing: browserSharing,
   };
 }
 

@@ -1,14 +1,21 @@
 import { randomUUID } from 'expo-crypto';
 
+import { deviceClipboard } from './clipboard/deviceClipboard';
 import { deviceColorSchemeSource } from './colorScheme/deviceColorSchemeSource';
+import { deviceCryptography } from './cryptography/deviceCryptography';
 import { connectToExpoSqlite, DATABASE_NAME } from './database/expoSqliteConnection';
 import { createSqlDriver } from './database/sqlDriver';
 import { SqliteListRepository } from './database/sqliteListRepository';
 import { deviceDatePicker } from './datePicker/deviceDatePicker';
+import { deviceDocumentPicker } from './documentPicker/deviceDocumentPicker';
+import { deviceFileStore } from './fileStore/deviceFileStore';
 import { deviceHaptics } from './haptics/deviceHaptics';
+import { deviceIncomingFiles } from './incomingFiles/deviceIncomingFiles';
 import { deviceLinkOpener } from './links/deviceLinkOpener';
 import { deviceLocaleSource } from './locale/deviceLocaleSource';
+import { createDeviceNetwork } from './network/deviceNetwork';
 import type { Services } from './services';
+import { deviceSharing } from './sharing/deviceSharing';
 
 export function createDeviceServices(): Services {
   const driver = createSqlDriver(() => connectToExpoSqlite(DATABASE_NAME));
@@ -21,5 +28,12 @@ export function createDeviceServices(): Services {
     haptics: deviceHaptics,
     links: deviceLinkOpener,
     locale: deviceLocaleSource,
+    clipboard: deviceClipboard,
+    cryptography: deviceCryptography,
+    documentPicker: deviceDocumentPicker,
+    fileStore: deviceFileStore,
+    incomingFiles: deviceIncomingFiles,
+    network: createDeviceNetwork(),
+    sharing: deviceSharing,
   };
 }

@@ -1,9 +1,17 @@
+import type { Cryptography } from '@/lib/files/cryptography';
+
+import type { Clipboard } from './clipboard/clipboard';
 import type { ColorSchemeSource } from './colorScheme/colorSchemeSource';
 import type { ListRepository } from './database/listRepository';
 import type { DatePicker } from './datePicker/datePicker';
+import type { DocumentPicker } from './documentPicker/documentPicker';
+import type { FileStore } from './fileStore/fileStore';
 import type { Haptics } from './haptics/haptics';
+import type { IncomingFiles } from './incomingFiles/incomingFiles';
 import type { LinkOpener } from './links/linkOpener';
 import type { LocaleSource } from './locale/localeSource';
+import type { Network } from './network/network';
+import type { Sharing } from './sharing/sharing';
 
 /** Everything that the app needs from outside JavaScript. An entry point supplies it. */
 export interface Services {
@@ -15,4 +23,11 @@ export interface Services {
   haptics: Haptics;
   links: LinkOpener;
   locale: LocaleSource;
+  clipboard: Clipboard;
+  cryptography: Cryptography;
+  documentPicker: DocumentPicker;
+  fileStore: FileStore;
+  incomingFiles: IncomingFiles;
+  network: Network;
+  sharing: Sharing;
 }

@@ -1,6 +1,7 @@
 import { common } from './common';
 import { drafts } from './drafts';
 import { fields } from './fields';
+import { files } from './files';
 import { links } from './links';
 import { listDetail } from './listDetail';
 import { lists } from './lists';
@@ -12,6 +13,7 @@ export const en = {
   common,
   drafts,
   fields,
+  files,
   links,
   listDetail,
   lists,

@@ -1,9 +1,12 @@
 import type { Services } from '@/services/services';
 
 import { TEST_LOCALE, TEST_NOW } from '../builders';
+import { createFakeClipboard } from './fakeClipboard';
 import { createFakeColorSchemeSource } from './fakeColorSchemeSource';
 import { createFakeDatePicker } from './fakeDatePicker';
+import { createFakeFileServices } from './fakeFileServices';
 import { FakeLinkOpener } from './fakeLinkOpener';
+import { createFakeNetwork } from './fakeNetwork';
 import { InMemoryListRepository } from './inMemoryListRepository';
 
 export type FakeServices = ReturnType<typeof createFakeServices>;
@@ -19,5 +22,8 @@ export function createFakeServices() {
     links: new FakeLinkOpener(),
     haptics: { play: () => undefined },
     locale: { getLocale: () => TEST_LOCALE },
+    clipboard: createFakeClipboard(),
+    network: createFakeNetwork(),
+    ...createFakeFileServices(),
   } satisfies Services;
 }

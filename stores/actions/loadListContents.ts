@@ -1,0 +1,26 @@
+import { insertListContents, type ContentsToLoad } from '@/lib/files/insertListContents';
+import type { Bundle } from '@/lib/model/bundle';
+import type { List } from '@/lib/model/list';
+
+import type { AppStore } from '../appStore';
+import { runOperation } from '../runOperation';
+
+export interface LoadedLists {
+  bundle?: Bundle;
+  lists: List[];
+}
+
+/** Stores `contents` as new lists in one transaction. Resolves to undefined if that failed. */
+export async function loadListContents(
+  store: AppStore,
+  contents: ContentsToLoad,
+): Promise<LoadedLists | undefined> {
+  const changeSet = await runOperation(store, {
+    computeChanges: (context) => insertListContents(context, contents),
+  });
+  if (!changeSet) return undefined;
+  return {
+    bundle: changeSet.bundles?.[0]?.after,
+    lists: changeSet.lists?.flatMap(({ after }) => after ?? []) ?? [],
+  };
+}
