@@ -4,6 +4,7 @@ import { fields } from './fields';
 import { files } from './files';
 import { links } from './links';
 import { listDetail } from './listDetail';
+import { listEditor } from './listEditor';
 import { lists } from './lists';
 import { listTypes } from './listTypes';
 import { sections } from './sections';
@@ -16,6 +17,7 @@ export const en = {
   files,
   links,
   listDetail,
+  listEditor,
   lists,
   listTypes,
   sections,

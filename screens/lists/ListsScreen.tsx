@@ -1,19 +1,12 @@
-import { useTranslation } from 'react-i18next';
-
-import { EmptyState } from '@/components/screen/EmptyState';
 import { Screen } from '@/components/screen/Screen';
-import { TabHeader } from '@/components/screen/TabHeader';
+
+import { CreateButton } from './CreateButton';
+import { ListsPane } from './ListsPane';
 
 export function ListsScreen() {
-  const { t } = useTranslation();
   return (
-    <Screen isTab>
-      <TabHeader title={t('common.tabs.lists')} />
-      <EmptyState
-        scene="noLists"
-        title={t('lists.empty.title')}
-        message={t('lists.empty.message')}
-      />
+    <Screen isTab floatingButton={<CreateButton />}>
+      <ListsPane />
     </Screen>
   );
 }

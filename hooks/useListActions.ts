@@ -1,0 +1,80 @@
+import { useTranslation } from 'react-i18next';
+
+import { useOverlays, type MenuAction } from '@/contexts/OverlayContext';
+import { useAppState, useAppStore } from '@/contexts/StoreContext';
+import { BUNDLE_ICON } from '@/lib/bundles/bundleAppearance';
+import type { List } from '@/lib/model/list';
+import { deleteList, duplicateList } from '@/stores/actions/lists';
+
+import { useDuplicateAction } from './useDuplicateAction';
+import { useMoveMenus } from './useMoveMenus';
+import { useNavigator } from './useNavigator';
+
+/** The actions on a whole list. `onDelete` is called when the user confirms its deletion. */
+export function useListActions(list: List, onDelete?: () => void): MenuAction[] {
+  const { t } = useTranslation();
+  const store = useAppStore();
+  const { showDialog } = useOverlays();
+  const { editList, openList } = useNavigator();
+  const { showSectionChoices, showBundleChoices, moveOutOfBundle } = useMoveMenus(list);
+  const isInBundle = useAppState((state) => state.bundles.has(list.bundleId ?? ''));
+  const duplicateAction = useDuplicateAction({
+    name: list.name,
+    getCopiedLists: () => [list],
+    duplicate: (options) => duplicateList(store, list.id, options),
+    openCopy: openList,
+  });
+
+  async function confirmDeletion() {
+    const itemCount = store.getState().totalsByListId.get(list.id)?.itemCount;
+    const isConfirmed = await showDialog({
+      title: t('lists.delete.title', { name: list.name }),
+      message: itemCount
+        ? t('lists.delete.listMessage', { count: itemCount })
+        : t('lists.delete.emptyListMessage'),
+      buttons: [{ label: t('lists.delete.list'), value: true, isDestructive: true }],
+    });
+    if (!isConfirmed) return;
+    onDelete?.();
+    await deleteList(store, list);
+  }
+
+  const removeFromBundleAction: MenuAction = {
+    key: 'removeFromBundle',
+    label: t('lists.actions.removeFromBundle'),
+    icon: 'folder-remove-outline',
+    run: moveOutOfBundle,
+  };
+
+  return [
+    {
+      key: 'edit',
+      label: t('common.edit'),
+      icon: 'pencil-outline',
+      swipeTint: 'teal',
+      run: () => editList(list.id),
+    },
+    duplicateAction,
+    {
+      key: 'moveToSection',
+      label: t('lists.actions.moveToSection'),
+      icon: 'view-agenda-outline',
+      run: showSectionChoices,
+    },
+    {
+      key: 'moveToBundle',
+      label: t('lists.actions.moveToBundle'),
+      icon: BUNDLE_ICON,
+      run: showBundleChoices,
+    },
+    ...(isInBundle ? [removeFromBundleAction] : []),
+    {
+      key: 'delete',
+      label: t('common.delete'),
+      icon: 'trash-can-outline',
+      swipeTint: 'red',
+      isDestructive: true,
+      run: () => void confirmDeletion(),
+    },
+  ];
+}

@@ -1,0 +1,110 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AddButton } from '@/components/AddButton';
+import { Button } from '@/components/Button';
+import { IconButton } from '@/components/IconButton';
+import { IconTile } from '@/components/IconTile';
+import { EmptyState } from '@/components/screen/EmptyState';
+import { NotFoundScreen } from '@/components/screen/NotFoundScreen';
+import { Screen } from '@/components/screen/Screen';
+import { ScreenHeader } from '@/components/screen/ScreenHeader';
+import { useOverlays, type MenuAction } from '@/contexts/OverlayContext';
+import { useAppState } from '@/contexts/StoreContext';
+import { useBundleActions } from '@/hooks/useBundleActions';
+import { useNavigator } from '@/hooks/useNavigator';
+import { BUNDLE_ICON, BUNDLE_TINT } from '@/lib/bundles/bundleAppearance';
+import { buildListsTabRows } from '@/lib/lists/listsTabRows';
+import type { Bundle } from '@/lib/model/bundle';
+
+import { BundleListPicker } from './BundleListPicker';
+import { CardList } from './CardList';
+import { ReorderList } from './ReorderList';
+import { useCreateActions } from './useCreateActions';
+import { useListsTabData } from './useListsTabData';
+import { useReorderMode } from './useReorderMode';
+
+export function BundleScreen() {
+  const { bundleId } = useLocalSearchParams<{ bundleId: string }>();
+  const bundle = useAppState((state) => state.bundles.get(bundleId));
+  return bundle ? <BundleContent bundle={bundle} /> : <NotFoundScreen subject="bundle" />;
+}
+
+function BundleContent({ bundle }: { bundle: Bundle }) {
+  const { t } = useTranslation();
+  const { showActionSheet, showOverlay } = useOverlays();
+  const { goBack } = useNavigator();
+  const bundleId = bundle.id;
+  const bundleActions = useBundleActions(bundle, goBack);
+  const { newListAction, typedListAction } = useCreateActions({ bundleId });
+  const { isReordering, reorderAction, stopReordering } = useReorderMode();
+  const data = useListsTabData();
+  const rows = useMemo(() => buildListsTabRows(data, { bundleId }), [data, bundleId]);
+
+  const hasOtherLists = data.lists.size > rows.length;
+  const addExistingAction: MenuAction = {
+    key: 'addExisting',
+    label: t('lists.bundle.addExisting'),
+    icon: 'playlist-plus',
+    run: () => showOverlay((close) => <BundleListPicker bundleId={bundleId} onClose={close} />),
+  };
+  const addActions = [
+    newListAction,
+    typedListAction,
+    ...(hasOtherLists ? [addExistingAction] : []),
+  ];
+  const menuActions = [...(rows.length > 1 ? [reorderAction] : []), ...bundleActions];
+
+  function renderBody() {
+    if (isReordering) return <ReorderList bundleId={bundleId} />;
+    if (rows.length > 0) return <CardList rows={rows} />;
+    return (
+      <EmptyState
+        scene="emptyBundle"
+        title={t('lists.bundle.emptyTitle')}
+        message={t('lists.bundle.emptyMessage')}
+      >
+        {hasOtherLists && (
+          <Button
+            variant="link"
+            icon={addExistingAction.icon}
+            label={addExistingAction.label}
+            onPress={addExistingAction.run}
+          />
+        )}
+      </EmptyState>
+    );
+  }
+
+  return (
+    <Screen
+      floatingButton={
+        !isReordering && (
+          <AddButton
+            label={t('lists.bundle.add')}
+            onPress={() => showActionSheet(t('lists.bundle.add'), addActions)}
+          />
+        )
+      }
+    >
+      <ScreenHeader
+        title={bundle.name}
+        subtitle={t('lists.bundle.summary', { count: rows.length })}
+        leading={<IconTile icon={BUNDLE_ICON} tint={BUNDLE_TINT} size={36} />}
+      >
+        {isReordering ? (
+          <Button isRound label={t('common.done')} onPress={stopReordering} />
+        ) : (
+          <IconButton
+            isRaised
+            icon="dots-horizontal"
+            label={t('common.moreActions')}
+            onPress={() => showActionSheet(bundle.name, menuActions)}
+          />
+        )}
+      </ScreenHeader>
+      {renderBody()}
+    </Screen>
+  );
+}

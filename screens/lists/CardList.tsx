@@ -1,0 +1,35 @@
+import { FlashList } from '@shopify/flash-list';
+
+import type { ListsTabRow } from '@/lib/lists/listsTabRows';
+
+import { BundleCard } from './BundleCard';
+import { cardListProps } from './cardListProps';
+import { ListCard } from './ListCard';
+import { TabSectionHeader } from './TabSectionHeader';
+
+interface CardListProps {
+  rows: readonly ListsTabRow[];
+  selectedListId?: string;
+}
+
+export function CardList({ rows, selectedListId }: CardListProps) {
+  function renderRow({ item: row }: { item: ListsTabRow }) {
+    switch (row.kind) {
+      case 'section':
+        return <TabSectionHeader section={row.section} entryCount={row.entryCount} />;
+      case 'bundle':
+        return <BundleCard bundle={row.bundle} listCount={row.listCount} />;
+      case 'list':
+        return <ListCard list={row.list} isSelected={row.id === selectedListId} />;
+    }
+  }
+
+  return (
+    <FlashList
+      {...cardListProps}
+      data={rows}
+      getItemType={({ kind }) => kind}
+      renderItem={renderRow}
+    />
+  );
+}

@@ -1,0 +1,93 @@
+import { useIsFocused } from 'expo-router';
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useDebounce } from 'use-debounce';
+
+import { Button } from '@/components/Button';
+import { IconButton } from '@/components/IconButton';
+import { TabHeader } from '@/components/screen/TabHeader';
+import { SearchField } from '@/components/SearchField';
+import { useOverlays } from '@/contexts/OverlayContext';
+import { useHardwareBack } from '@/hooks/useHardwareBack';
+import { spacing } from '@/lib/design/metrics';
+import { buildListsTabRows } from '@/lib/lists/listsTabRows';
+import { normalizeQuery } from '@/lib/search/normalizeSearchText';
+
+import { CardList } from './CardList';
+import { NoListsState } from './NoListsState';
+import { ReorderList } from './ReorderList';
+import { SearchResults } from './SearchResults';
+import { useCreateActions } from './useCreateActions';
+import { useListsTabData } from './useListsTabData';
+import { useReorderMode } from './useReorderMode';
+
+const SEARCH_DEBOUNCE_MS = 150;
+
+/** The header, search and cards of the Lists tab. `selectedListId` marks the list open beside it. */
+export function ListsPane({ selectedListId }: { selectedListId?: string }) {
+  const { t } = useTranslation();
+  const { showActionSheet } = useOverlays();
+  const { newSectionAction } = useCreateActions();
+  const { isReordering, reorderAction, stopReordering } = useReorderMode();
+  const data = useListsTabData();
+  const rows = useMemo(() => buildListsTabRows(data), [data]);
+
+  const [searchText, setSearchText] = useState('');
+  const [query] = useDebounce(searchText.trim(), SEARCH_DEBOUNCE_MS);
+  const isSearching = searchText !== '' && normalizeQuery(query) !== '';
+  useHardwareBack(useIsFocused() && isSearching, () => setSearchText(''));
+
+  if (isReordering) {
+    return (
+      <>
+        <TabHeader title={t('common.tabs.lists')} subtitle={t('lists.reorder.hint')}>
+          <Button isRound label={t('common.done')} onPress={stopReordering} />
+        </TabHeader>
+        <ReorderList />
+      </>
+    );
+  }
+
+  const isEmpty = rows.length === 0;
+  const counts = [
+    t('common.listCount', { count: data.lists.size }),
+    ...(data.bundles.size > 0 ? [t('lists.bundleCount', { count: data.bundles.size })] : []),
+  ];
+  const menuActions = [newSectionAction, ...(isEmpty ? [] : [reorderAction])];
+
+  return (
+    <>
+      <TabHeader title={t('common.tabs.lists')} subtitle={isEmpty ? undefined : counts.join(' · ')}>
+        <IconButton
+          isRaised
+          icon="dots-horizontal"
+          label={t('common.moreActions')}
+          onPress={() => showActionSheet(t('common.tabs.lists'), menuActions)}
+        />
+      </TabHeader>
+      {isEmpty ? (
+        <NoListsState />
+      ) : (
+        <>
+          <View style={styles.search}>
+            <SearchField
+              label={t('lists.search.label')}
+              value={searchText}
+              onChangeText={setSearchText}
+            />
+          </View>
+          {isSearching ? (
+            <SearchResults query={query} />
+          ) : (
+            <CardList rows={rows} selectedListId={selectedListId} />
+          )}
+        </>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.xs },
+});
