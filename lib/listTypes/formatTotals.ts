@@ -7,6 +7,7 @@ import {
 } from '@/lib/money/money';
 import { formatNumber } from '@/lib/numbers/formatNumber';
 import { formatDistance, formatWeight } from '@/lib/units/formatMeasurement';
+import { METERS_PER_UNIT } from '@/lib/units/units';
 
 export function formatAmount(sumUnits: number, context: FormatContext): string {
   return formatMoney(fromSumUnits(sumUnits), context);
@@ -37,4 +38,10 @@ export function formatCount(count: number, context: FormatContext): string {
 /** Joins the texts that are present with a middle dot. */
 export function joinTexts(...texts: (string | false | undefined)[]): string {
   return texts.filter(Boolean).join(' · ');
+}
+
+/** The distance in the display unit, without the unit. */
+export function formatDistanceNumber(meters: number, context: FormatContext): string {
+  const options = { maximumFractionDigits: 1 };
+  return formatNumber(meters / METERS_PER_UNIT[context.units.distance], context, options);
 }

@@ -1,3 +1,4 @@
+import { toLocalDay } from '@/lib/dates/localDate';
 import type { LocalDate } from '@/lib/model/values';
 import type { Totals } from '@/lib/totals/totals';
 
@@ -22,7 +23,7 @@ export function getKeyedTotals(
 }
 
 /** Returns the `YYYY-MM` part. */
-export function getMonth(localDate: LocalDate): string {
+function getMonth(localDate: LocalDate): string {
   return localDate.slice(0, 7);
 }
 
@@ -33,4 +34,8 @@ export function createMonthTotal(
   value: number,
 ): Totals {
   return date ? { [getTotalsKey(family, getMonth(date))]: value } : {};
+}
+
+export function getMonthTotal(totals: Totals, family: TotalsFamily, date: Date): number {
+  return totals[getTotalsKey(family, getMonth(toLocalDay(date)))] ?? 0;
 }

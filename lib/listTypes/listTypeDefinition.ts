@@ -6,6 +6,9 @@ import type { Item } from '@/lib/model/item';
 import type { List, ListOptions, ListTypeId, Marker } from '@/lib/model/list';
 import type { Totals } from '@/lib/totals/totals';
 
+import type { DerivedListValues, RowDescription, RowOptions } from './rowDescription';
+import type { SummaryCardDescription } from './summaryCardDescription';
+
 /** What a list's card and header say about it. */
 export interface ListSummary {
   text: string;
@@ -66,4 +69,22 @@ export interface ListTypeDefinition {
    */
   getItemTotals?(item: Item, list: List): Totals;
   summarize(totals: Totals, list: List, context: FormatContext): ListSummary;
+
+  describeRow(item: Item, options: RowOptions, context: FormatContext): RowDescription;
+  /**
+   * Computes what depends on several items. `items` is in manual order. It does not run again
+   * when an item is completed or reopened.
+   */
+  deriveValues?(items: readonly Item[], list: List): DerivedListValues;
+  /** The sum in a group's header. */
+  subtotal?: {
+    getValue(item: Item): number | undefined;
+    format(sum: number, context: FormatContext): string;
+  };
+  /** The card above the rows. `derived` is undefined until all items are loaded. */
+  describeSummaryCard?(
+    totals: Totals,
+    options: { list: List; derived?: DerivedListValues },
+    context: FormatContext,
+  ): SummaryCardDescription | undefined;
 }

@@ -2,6 +2,7 @@ import { commonFields } from '@/lib/fields/commonFields';
 import type { FieldDefinition } from '@/lib/fields/fieldDefinition';
 import type { List, ListTypeId } from '@/lib/model/list';
 
+import { toColumnField } from './columnTotals';
 import { account } from './definitions/account';
 import { business } from './definitions/business';
 import { catalog } from './definitions/catalog';
@@ -51,12 +52,7 @@ type ListShape = Pick<List, 'type' | 'columns'>;
 export function getTypeFields({ type, columns }: ListShape): readonly FieldDefinition[] {
   const { fields, hasColumns } = listTypes[type];
   if (!hasColumns) return fields;
-  const columnFields = columns.map(({ id, name, kind }) => ({
-    key: id,
-    kind,
-    label: { userText: name },
-  }));
-  return [...fields, ...columnFields];
+  return [...fields, ...columns.map(toColumnField)];
 }
 
 /** Every field of the list's items: the type's fields, then the remaining common fields. */

@@ -1,15 +1,34 @@
 import { toLocalDay } from '@/lib/dates/localDate';
 import { commonFields } from '@/lib/fields/commonFields';
+import type { FormatContext } from '@/lib/i18n/formatContext';
+import { NO_CATEGORY } from '@/lib/model/item';
 import type { List } from '@/lib/model/list';
 
 import { defineField, relabelField } from '../defineField';
-import { formatAmount } from '../formatTotals';
-import { createMonthTotal } from '../keyedTotals';
+import { formatAmount, formatSignedAmount, joinTexts } from '../formatTotals';
+import { createMonthTotal, getMonthTotal } from '../keyedTotals';
 import type { ListTypeDefinition } from '../listTypeDefinition';
-import { getAmount } from '../storedValues';
+import type { DerivedRowValues } from '../rowDescription';
+import { sortChronologically } from '../sortChronologically';
+import { getAmount, getText } from '../storedValues';
+import type { ChartDescription } from '../summaryCardDescription';
+
+const MAX_CHART_BALANCE_COUNT = 40;
 
 function getOpeningBalance(list: List): number {
   return getAmount(list, 'openingBalance') ?? 0;
+}
+
+function describeBalanceChart(values: readonly number[], context: FormatContext): ChartDescription {
+  const name = context.t('listTypes.card.recentBalance');
+  if (values.length === 0) return { kind: 'steps', label: name, values };
+  const label = context.t('listTypes.card.balanceRange', {
+    first: formatAmount(values[0] ?? 0, context),
+    last: formatAmount(values.at(-1) ?? 0, context),
+    lowest: formatAmount(Math.min(...values), context),
+    highest: formatAmount(Math.max(...values), context),
+  });
+  return { kind: 'steps', label: `${name}: ${label}`, values };
 }
 
 export const account: ListTypeDefinition = {
@@ -42,4 +61,55 @@ export const account: ListTypeDefinition = {
     text: context.t('listTypes.summary.transactionCount', { count: activeCount }),
     amountText: formatAmount(getOpeningBalance(list) + amount, context),
   }),
+  deriveValues(items, list) {
+    const rowValuesByItemId = new Map<string, DerivedRowValues>();
+    let runningBalance = getOpeningBalance(list);
+    const balances = [runningBalance];
+    for (const item of sortChronologically(items)) {
+      if (item.state === 'inactive') continue;
+      runningBalance += getAmount(item, 'amount') ?? 0;
+      rowValuesByItemId.set(item.id, { runningBalance });
+      balances.push(runningBalance);
+    }
+    return { rowValuesByItemId, balanceHistory: balances.slice(-MAX_CHART_BALANCE_COUNT) };
+  },
+  describeRow(item, { derived }, context) {
+    const amount = getAmount(item, 'amount') ?? 0;
+    const runningBalance = derived?.runningBalance;
+    return {
+      leading: { kind: 'date', date: item.date },
+      includesDate: true,
+      includesCategory: true,
+      detail:
+        joinTexts(
+          item.category !== NO_CATEGORY && item.category,
+          getText(item, 'referenceNumber'),
+        ) || item.content,
+      amount: {
+        text: formatSignedAmount(amount, context),
+        detail: runningBalance === undefined ? undefined : formatAmount(runningBalance, context),
+        tint: amount > 0 ? 'green' : undefined,
+      },
+    };
+  },
+  describeSummaryCard(totals, { list, derived }, context) {
+    const { t, now } = context;
+    const formatBalance = (amount = 0) => formatAmount(getOpeningBalance(list) + amount, context);
+    const describeMonth = (family: 'deposits' | 'withdrawals') => ({
+      label: t(`listTypes.card.${family}`),
+      text: formatSignedAmount(getMonthTotal(totals, family, now), context),
+    });
+    return {
+      headline: { label: t('listTypes.card.balance'), text: formatBalance(totals.amount) },
+      pills: [
+        {
+          text: t('listTypes.card.cleared', { value: formatBalance(totals.clearedAmount) }),
+          tint: 'green',
+          icon: 'check',
+        },
+      ],
+      chart: describeBalanceChart(derived?.balanceHistory ?? [], context),
+      figures: [describeMonth('deposits'), describeMonth('withdrawals')],
+    };
+  },
 };

@@ -1,7 +1,10 @@
 import { commonFields } from '@/lib/fields/commonFields';
+import { formatNumber } from '@/lib/numbers/formatNumber';
 
 import { defineField, relabelField } from '../defineField';
+import { joinTexts } from '../formatTotals';
 import type { ListTypeDefinition } from '../listTypeDefinition';
+import { getNumber, getText } from '../storedValues';
 import { createCountSummarizer } from '../summarizeCount';
 
 const MAX_RATING = 5;
@@ -24,4 +27,24 @@ export const business: ListTypeDefinition = {
   ],
   hasPlaceLookup: true,
   summarize: createCountSummarizer('business'),
+  describeRow(item, { list }, context) {
+    const rating = getNumber(item, 'rating');
+    const openingHours = getText(item, 'openingHours');
+    return {
+      leading: { kind: 'icon', icon: 'storefront-outline', tint: list.tint },
+      detail: joinTexts(getText(item, 'businessKind'), item.address?.replace(/\s*\n\s*/g, ', ')),
+      pills: [
+        openingHours !== undefined && { text: openingHours, tint: 'teal', icon: 'clock-outline' },
+      ],
+      badge:
+        rating === undefined
+          ? undefined
+          : {
+              text: formatNumber(rating, context),
+              label: context.t('listTypes.row.rating', { rating, maxRating: MAX_RATING }),
+              tint: 'yellow',
+              icon: 'star',
+            },
+    };
+  },
 };

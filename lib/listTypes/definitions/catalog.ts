@@ -1,9 +1,9 @@
 import type { Item } from '@/lib/model/item';
 
 import { defineField, relabelField } from '../defineField';
-import { formatAmount } from '../formatTotals';
+import { formatAmount, formatCount, joinTexts } from '../formatTotals';
 import type { ListTypeDefinition } from '../listTypeDefinition';
-import { getAmount, getQuantity } from '../storedValues';
+import { getAmount, getQuantity, getText } from '../storedValues';
 
 function getValue(item: Item): number | undefined {
   const unitValue = getAmount(item, 'unitValue');
@@ -29,5 +29,35 @@ export const catalog: ListTypeDefinition = {
   summarize: ({ activeCount = 0, amount = 0 }, _list, context) => ({
     text: context.t('listTypes.summary.catalogItemCount', { count: activeCount }),
     amountText: amount === 0 ? undefined : formatAmount(amount, context),
+  }),
+  describeRow(item, { list }, context) {
+    const value = getValue(item);
+    const quantity = getQuantity(item);
+    const storageLocation = getText(item, 'storageLocation');
+    return {
+      leading: { kind: 'icon', icon: 'cube-outline', tint: list.tint },
+      thumbnail: 'leading',
+      detail: joinTexts(getText(item, 'manufacturer'), getText(item, 'model')),
+      pills: [
+        quantity !== 1 && { text: `× ${formatCount(quantity, context)}`, tint: 'yellow' },
+        storageLocation !== undefined && {
+          text: storageLocation,
+          tint: 'blue',
+          icon: 'map-marker-outline',
+        },
+      ],
+      amount: value === undefined ? undefined : { text: formatAmount(value, context) },
+    };
+  },
+  subtotal: { getValue, format: formatAmount },
+  describeSummaryCard: ({ activeCount = 0, pieceCount = 0, amount = 0 }, _options, context) => ({
+    figures: [
+      { label: context.t('listTypes.card.items'), text: formatCount(activeCount, context) },
+      pieceCount !== activeCount && {
+        label: context.t('listTypes.card.pieces'),
+        text: formatCount(pieceCount, context),
+      },
+      { label: context.t('listTypes.card.totalValue'), text: formatAmount(amount, context) },
+    ],
   }),
 };

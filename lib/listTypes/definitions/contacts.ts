@@ -1,7 +1,9 @@
 import { commonFields } from '@/lib/fields/commonFields';
 
 import { defineField, relabelField } from '../defineField';
+import { describeInitials } from '../initials';
 import type { ListTypeDefinition } from '../listTypeDefinition';
+import { getText } from '../storedValues';
 import { createCountSummarizer } from '../summarizeCount';
 
 export const contacts: ListTypeDefinition = {
@@ -21,4 +23,16 @@ export const contacts: ListTypeDefinition = {
   ],
   hasLetterGroups: true,
   summarize: createCountSummarizer('contact'),
+  describeRow(item) {
+    const company = getText(item, 'company');
+    const name = item.title || company;
+    const phone = item.phone ?? getText(item, 'secondaryPhone');
+    return {
+      title: name,
+      leading: describeInitials(name),
+      thumbnail: 'leading',
+      detail: (item.title ? company : undefined) ?? phone ?? getText(item, 'email'),
+      phone,
+    };
+  },
 };

@@ -1,7 +1,8 @@
 import { commonFields } from '@/lib/fields/commonFields';
+import { formatField } from '@/lib/fields/fieldAccess';
 import { listTypes as strings } from '@/locales/en/listTypes';
 
-import { getColumnTotals } from '../columnTotals';
+import { getColumnStatistics, getColumnTotals, toColumnField } from '../columnTotals';
 import type { ListTypeDefinition } from '../listTypeDefinition';
 import { createCountSummarizer } from '../summarizeCount';
 
@@ -19,4 +20,14 @@ export const data: ListTypeDefinition = {
   hasColumns: true,
   getItemTotals: (item, { columns }) => getColumnTotals(item, columns),
   summarize: createCountSummarizer('record'),
+  describeRow: (item, { list }, context) => ({
+    pairs: list.columns.flatMap((column) => {
+      const text = formatField(item, toColumnField(column), context);
+      return text ? [{ label: column.name, text }] : [];
+    }),
+  }),
+  describeSummaryCard(totals, { list }, context) {
+    const statistics = getColumnStatistics(totals, list.columns, context);
+    return statistics.length > 0 ? { statistics } : undefined;
+  },
 };

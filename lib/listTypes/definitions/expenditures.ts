@@ -1,11 +1,12 @@
 import { toLocalDay } from '@/lib/dates/localDate';
 import { commonFields } from '@/lib/fields/commonFields';
 
+import { getCategoryEntries } from '../categoryEntries';
 import { defineField, relabelField } from '../defineField';
-import { formatAmount } from '../formatTotals';
-import { createMonthTotal, getTotalsKey } from '../keyedTotals';
+import { formatAmount, joinTexts } from '../formatTotals';
+import { createMonthTotal, getMonthTotal, getTotalsKey } from '../keyedTotals';
 import type { ListTypeDefinition } from '../listTypeDefinition';
-import { getAmount } from '../storedValues';
+import { getAmount, getText } from '../storedValues';
 
 export const expenditures: ListTypeDefinition = {
   id: 'expenditures',
@@ -41,4 +42,40 @@ export const expenditures: ListTypeDefinition = {
     text: context.t('listTypes.summary.expenseCount', { count: activeCount }),
     amountText: formatAmount(amount, context),
   }),
+  describeRow(item, _options, context) {
+    const amount = getAmount(item, 'amount');
+    const payee = getText(item, 'payee');
+    const isRefund = amount !== undefined && amount < 0;
+    return {
+      title: item.title || payee,
+      leading: { kind: 'date', date: item.date },
+      includesDate: true,
+      detail: joinTexts(Boolean(item.title) && payee, getText(item, 'paymentMethod')),
+      amount:
+        amount === undefined
+          ? undefined
+          : {
+              text: formatAmount(amount, context),
+              detail: isRefund ? context.t('listTypes.row.refund') : undefined,
+              tint: isRefund ? 'green' : undefined,
+            },
+    };
+  },
+  subtotal: { getValue: (item) => getAmount(item, 'amount'), format: formatAmount },
+  describeSummaryCard(totals, _options, context) {
+    const { t, now } = context;
+    const entries = getCategoryEntries(totals, formatAmount, context);
+    const value = formatAmount(getMonthTotal(totals, 'month', now), context);
+    return {
+      headline: {
+        label: t('listTypes.card.totalSpent'),
+        text: formatAmount(totals.amount ?? 0, context),
+      },
+      pills: [{ text: t('listTypes.card.thisMonth', { value }), tint: 'yellow' }],
+      chart:
+        entries.length > 1
+          ? { kind: 'bars', label: t('listTypes.card.spendingByCategory'), entries }
+          : undefined,
+    };
+  },
 };

@@ -1,5 +1,6 @@
 import { defineField, relabelField } from '../defineField';
 import type { ListTypeDefinition } from '../listTypeDefinition';
+import { getText } from '../storedValues';
 import { createCountSummarizer } from '../summarizeCount';
 
 export const faq: ListTypeDefinition = {
@@ -14,4 +15,12 @@ export const faq: ListTypeDefinition = {
     relabelField('content', 'answer', 'answer'),
   ],
   summarize: createCountSummarizer('question'),
+  describeRow(item) {
+    const topic = getText(item, 'topic');
+    return {
+      title: item.title || topic,
+      overline: item.title ? topic : undefined,
+      expandedText: item.content,
+    };
+  },
 };

@@ -3,9 +3,10 @@ import { commonFields } from '@/lib/fields/commonFields';
 import type { Item } from '@/lib/model/item';
 
 import { defineField, relabelField } from '../defineField';
-import { formatTotalDistance } from '../formatTotals';
-import { createMonthTotal } from '../keyedTotals';
+import { formatDistanceNumber, formatTotalDistance, joinTexts } from '../formatTotals';
+import { createMonthTotal, getMonthTotal } from '../keyedTotals';
 import type { ListTypeDefinition } from '../listTypeDefinition';
+import { getMonthEntries } from '../monthEntries';
 import { sortChronologically } from '../sortChronologically';
 import { getNumber, getText } from '../storedValues';
 
@@ -53,4 +54,47 @@ export const mileage: ListTypeDefinition = {
     text: context.t('listTypes.summary.tripCount', { count: activeCount }),
     amountText: formatTotalDistance(millimeters, context),
   }),
+  describeRow(item, _options, context) {
+    const { t } = context;
+    const millimeters = getMillimeters(item);
+    const [startText, endText] = ['odometerStart', 'odometerEnd'].map((key) => {
+      const meters = getNumber(item, key);
+      return meters === undefined ? undefined : formatDistanceNumber(meters, context);
+    });
+    return {
+      title: item.title || t('listTypes.row.trip'),
+      leading: { kind: 'date', date: item.date },
+      includesDate: true,
+      detail: joinTexts(getText(item, 'vehicle'), startText && `${startText} – ${endText ?? '…'}`),
+      badge:
+        endText === undefined ? { text: t('listTypes.row.inProgress'), tint: 'yellow' } : undefined,
+      amount:
+        millimeters === undefined ? undefined : { text: formatTotalDistance(millimeters, context) },
+    };
+  },
+  subtotal: { getValue: getMillimeters, format: formatTotalDistance },
+  describeSummaryCard(totals, _options, context) {
+    const { t, now } = context;
+    const entries = getMonthEntries(
+      totals,
+      (millimeters) => formatDistanceNumber(millimeters / 1000, context),
+      context,
+    );
+    const distance = formatTotalDistance(getMonthTotal(totals, 'month', now), context);
+    return {
+      headline: {
+        label: t('listTypes.card.totalDistance'),
+        text: formatTotalDistance(totals.millimeters ?? 0, context),
+      },
+      pills: [{ text: t('listTypes.card.thisMonth', { value: distance }), tint: 'blue' }],
+      chart:
+        entries.length > 0
+          ? {
+              kind: 'columns',
+              label: t('listTypes.card.distanceByMonth', { unit: context.units.distance }),
+              entries,
+            }
+          : undefined,
+    };
+  },
 };

@@ -1,6 +1,7 @@
 import { commonFields } from '@/lib/fields/commonFields';
 
 import { relabelField } from '../defineField';
+import { describeSubitemRow } from '../describeSubitemRow';
 import type { ListTypeDefinition } from '../listTypeDefinition';
 import { summarizeProgress } from '../summarizeProgress';
 
@@ -14,4 +15,5 @@ export const miniList: ListTypeDefinition = {
   hasCondensedMode: true,
   hasAddField: true,
   summarize: summarizeProgress,
+  describeRow: describeSubitemRow,
 };

@@ -1,4 +1,5 @@
 import { relabelField } from '../defineField';
+import { describeSubitemRow } from '../describeSubitemRow';
 import type { ListTypeDefinition } from '../listTypeDefinition';
 import { summarizeProgress } from '../summarizeProgress';
 
@@ -11,4 +12,5 @@ export const multiList: ListTypeDefinition = {
   subitemStyle: 'steps',
   hasAddField: true,
   summarize: summarizeProgress,
+  describeRow: describeSubitemRow,
 };

@@ -1,5 +1,6 @@
 import { commonFields } from '@/lib/fields/commonFields';
 
+import { describeTextRow } from '../describeTextRow';
 import type { ListTypeDefinition } from '../listTypeDefinition';
 
 export const outline: ListTypeDefinition = {
@@ -14,4 +15,5 @@ export const outline: ListTypeDefinition = {
   summarize: ({ activeCount = 0 }, _list, { t }) => ({
     text: t('listTypes.summary.rowCount', { count: activeCount }),
   }),
+  describeRow: describeTextRow,
 };

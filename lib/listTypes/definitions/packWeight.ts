@@ -1,10 +1,12 @@
 import type { Item } from '@/lib/model/item';
+import { formatWeight } from '@/lib/units/formatMeasurement';
 
+import { getCategoryEntries } from '../categoryEntries';
 import { defineField, relabelField } from '../defineField';
-import { formatTotalWeight } from '../formatTotals';
+import { formatCount, formatTotalWeight } from '../formatTotals';
 import { getTotalsKey } from '../keyedTotals';
 import type { ListTypeDefinition } from '../listTypeDefinition';
-import { getAmount, getNumber, getQuantity } from '../storedValues';
+import { getNumber, getQuantity } from '../storedValues';
 
 function getMilligrams(item: Item): number {
   return Math.round((getNumber(item, 'weight') ?? 0) * getQuantity(item) * 1000);
@@ -39,7 +41,6 @@ export const packWeight: ListTypeDefinition = {
       milligrams,
       [getWeightClassKey(item)]: milligrams,
       [getTotalsKey('category', item.category)]: milligrams,
-      amount: Math.round((getAmount(item, 'price') ?? 0) * getQuantity(item)),
     };
   },
   summarize({ activeCount = 0, completedCount = 0, milligrams = 0 }, _list, context) {
@@ -48,6 +49,59 @@ export const packWeight: ListTypeDefinition = {
     return {
       text: t('listTypes.summary.packed', { completedCount, activeCount }),
       amountText: formatTotalWeight(milligrams, context),
+    };
+  },
+  describeRow(item, _options, context) {
+    const { t, units } = context;
+    const grams = getNumber(item, 'weight');
+    const quantity = getQuantity(item);
+    const unitWeightText =
+      grams === undefined ? undefined : formatWeight(grams, units.itemWeight, context);
+    const quantityText = formatCount(quantity, context);
+    return {
+      detail: item.content,
+      pills: [
+        quantity !== 1 && {
+          text: unitWeightText ? `${quantityText} × ${unitWeightText}` : `× ${quantityText}`,
+          tint: 'yellow',
+        },
+        item.fields.worn === true && {
+          text: t('listTypes.labels.worn'),
+          tint: 'blue',
+          icon: 'tshirt-crew-outline',
+        },
+        item.fields.consumable === true && {
+          text: t('listTypes.labels.consumable'),
+          tint: 'green',
+          icon: 'food-apple-outline',
+        },
+      ],
+      amount:
+        grams === undefined
+          ? undefined
+          : { text: formatWeight(grams * quantity, units.itemWeight, context) },
+    };
+  },
+  subtotal: { getValue: getMilligrams, format: formatTotalWeight },
+  describeSummaryCard(totals, { list }, context) {
+    const { t } = context;
+    if (!totals.milligrams) return undefined;
+    const describeWeight = (label: string, milligrams = 0) => ({
+      label,
+      text: formatTotalWeight(milligrams, context),
+    });
+    return {
+      chart: {
+        kind: 'donut',
+        label: t('listTypes.card.weightByCategory'),
+        entries: getCategoryEntries(totals, formatTotalWeight, context, list.categories),
+        center: describeWeight(t('listTypes.card.total'), totals.milligrams),
+      },
+      figures: [
+        describeWeight(t('listTypes.card.base'), totals.baseMilligrams),
+        describeWeight(t('listTypes.labels.worn'), totals.wornMilligrams),
+        describeWeight(t('listTypes.labels.consumable'), totals.consumableMilligrams),
+      ],
     };
   },
 };

@@ -1,10 +1,12 @@
 import type { Item } from '@/lib/model/item';
+import { formatQuantity } from '@/lib/shopping/formatQuantity';
 import { isWeightOrVolumeUnit } from '@/lib/shopping/shoppingUnits';
 
 import { defineField, relabelField } from '../defineField';
-import { formatAmount, joinTexts } from '../formatTotals';
+import { formatRoundedAmount, joinTexts } from '../formatTotals';
 import type { ListTypeDefinition } from '../listTypeDefinition';
-import { getAmount, getQuantity, getText } from '../storedValues';
+import type { PillDescription } from '../rowDescription';
+import { getAmount, getNumber, getQuantity, getText } from '../storedValues';
 
 /** `price` is per piece, or for the whole amount when `unit` is a weight or a volume. */
 function getLineTotal(item: Item): number | undefined {
@@ -39,9 +41,49 @@ export const shopping: ListTypeDefinition = {
     return {
       text: joinTexts(
         openCount ? t('listTypes.summary.toBuy', { openCount }) : t('listTypes.summary.allBought'),
-        remainingAmount !== 0 && formatAmount(remainingAmount, context),
+        remainingAmount !== 0 && formatRoundedAmount(remainingAmount, context),
       ),
       progress: completedCount / activeCount,
+    };
+  },
+  describeRow(item, { list }, context) {
+    const lineTotal = getLineTotal(item);
+    const storeName = getText(item, 'storeName');
+    const quantityText = formatQuantity(
+      getNumber(item, 'quantity'),
+      getText(item, 'unit'),
+      context,
+    );
+    const quantityPill: PillDescription | undefined = quantityText
+      ? { text: quantityText, tint: 'yellow' }
+      : undefined;
+    return {
+      detail: item.content,
+      pills: [
+        quantityPill,
+        storeName !== undefined && { text: storeName, tint: 'purple', icon: 'storefront-outline' },
+      ],
+      badge: list.condensed ? quantityPill : undefined,
+      amount:
+        lineTotal === undefined ? undefined : { text: formatRoundedAmount(lineTotal, context) },
+    };
+  },
+  subtotal: { getValue: getLineTotal, format: formatRoundedAmount },
+  describeSummaryCard({ remainingAmount = 0, cartAmount = 0 }, _options, context) {
+    if (remainingAmount === 0 && cartAmount === 0) return undefined;
+    const { t } = context;
+    return {
+      figures: [
+        {
+          label: t('listTypes.card.leftToBuy'),
+          text: formatRoundedAmount(remainingAmount, context),
+        },
+        { label: t('listTypes.card.inCart'), text: formatRoundedAmount(cartAmount, context) },
+        {
+          label: t('listTypes.card.total'),
+          text: formatRoundedAmount(remainingAmount + cartAmount, context),
+        },
+      ],
     };
   },
 };

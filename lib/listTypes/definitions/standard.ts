@@ -1,6 +1,7 @@
 import { commonFields } from '@/lib/fields/commonFields';
 import { MARKERS } from '@/lib/model/list';
 
+import { describeTextRow } from '../describeTextRow';
 import type { ListTypeDefinition } from '../listTypeDefinition';
 import { summarizeProgress } from '../summarizeProgress';
 
@@ -13,4 +14,5 @@ export const standard: ListTypeDefinition = {
   hasCellLayouts: true,
   hasAddField: true,
   summarize: summarizeProgress,
+  describeRow: describeTextRow,
 };

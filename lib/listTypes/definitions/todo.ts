@@ -1,12 +1,31 @@
-import { isPast } from '@/lib/dates/localDate';
+import { getDay, isPast, toLocalDay } from '@/lib/dates/localDate';
+import type { FormatContext } from '@/lib/i18n/formatContext';
 import type { Item } from '@/lib/model/item';
 
 import { defineField, relabelField } from '../defineField';
 import { getKeyedTotals, getTotalsKey } from '../keyedTotals';
 import type { ListTypeDefinition } from '../listTypeDefinition';
+import { formatRelativeDay, formatTimeOfDate } from '../rowDates';
+import type { RowDueDate } from '../rowDescription';
 
 function isDueDateOpen({ state, dateKind = 'due', fields }: Item): boolean {
   return state === 'normal' && dateKind === 'due' && fields.dueDone !== true;
+}
+
+function describeDueDate(item: Item, context: FormatContext): RowDueDate | undefined {
+  const { date, dateKind = 'due', state } = item;
+  if (!date || dateKind !== 'due' || state !== 'normal') return undefined;
+  const isMet = !isDueDateOpen(item);
+  const isOverdue = !isMet && isPast(date, context.now);
+  const upcomingTint = getDay(date) === toLocalDay(context.now) ? 'yellow' : 'teal';
+  const openTint = isOverdue ? 'red' : upcomingTint;
+  return {
+    text: formatRelativeDay(date, context),
+    timeText: formatTimeOfDate(date, context),
+    tint: isMet ? 'green' : openTint,
+    isOverdue,
+    isMet,
+  };
 }
 
 export const todo: ListTypeDefinition = {
@@ -35,5 +54,9 @@ export const todo: ListTypeDefinition = {
       alertText: overdueCount ? t('listTypes.summary.overdue', { overdueCount }) : undefined,
       progress: completedCount / activeCount,
     };
+  },
+  describeRow(item, _options, context) {
+    const dueDate = describeDueDate(item, context);
+    return { detail: item.content, dueDate, includesDate: dueDate !== undefined };
   },
 };

@@ -1,0 +1,111 @@
+import { isPast } from '@/lib/dates/localDate';
+import type { TintName } from '@/lib/design/theme';
+import type { FormatContext } from '@/lib/i18n/formatContext';
+import { getItemLabel } from '@/lib/items/itemLabel';
+import { NO_CATEGORY, type Item } from '@/lib/model/item';
+import type { List } from '@/lib/model/list';
+
+import { joinTexts } from './formatTotals';
+import { listTypes } from './listTypes';
+import { DATE_KIND_TINTS, formatRelativeDay, formatTimeOfDate } from './rowDates';
+import type { PillDescription, RowDescription, RowOptions } from './rowDescription';
+
+/** More than a row's lines can hold. Laying out the rest of a long text would slow scrolling. */
+const MAX_ROW_TEXT_LENGTH = 400;
+const CATEGORY_TINTS: readonly TintName[] = ['yellow', 'teal', 'purple', 'green', 'blue', 'red'];
+
+/** A type's description after the rules that all types share. */
+export interface ItemRowDescription extends RowDescription {
+  title: string;
+  pills: readonly PillDescription[];
+  /** One line of text, without details and pills. */
+  isCompact: boolean;
+  isStruckThrough: boolean;
+  isDimmed: boolean;
+}
+
+export function describeItemRow(
+  item: Item,
+  options: RowOptions,
+  context: FormatContext,
+): ItemRowDescription {
+  const { list } = options;
+  const definition = listTypes[list.type];
+  const row = definition.describeRow(item, options, context);
+  const title = row.title || getItemLabel(item) || context.t('common.untitled');
+  const isCompact = definition.hasCellLayouts
+    ? list.cellLayout === 'compact'
+    : Boolean(definition.hasCondensedMode) && list.condensed;
+  const isStruckThrough = item.state === 'completed' && !definition.keepsCompletedItems;
+  const pills =
+    isCompact || isStruckThrough
+      ? []
+      : [...(row.pills ?? []), ...describeCommonPills(item, row, options, context)];
+
+  return {
+    ...row,
+    title: title.slice(0, MAX_ROW_TEXT_LENGTH),
+    // An item without a title takes its label from the content, which must not show twice.
+    detail:
+      isCompact || row.detail === title ? undefined : row.detail?.slice(0, MAX_ROW_TEXT_LENGTH),
+    pills: pills.filter((pill) => typeof pill === 'object'),
+    thumbnail: isCompact ? undefined : row.thumbnail,
+    isCompact,
+    isStruckThrough,
+    isDimmed: isStruckThrough || item.state === 'inactive',
+  };
+}
+
+export function getCategoryTint(category: string, { categories }: List): TintName {
+  return CATEGORY_TINTS[categories.indexOf(category) % CATEGORY_TINTS.length] ?? 'yellow';
+}
+
+function describeCommonPills(
+  item: Item,
+  row: RowDescription,
+  { list, isGrouped }: RowOptions,
+  context: FormatContext,
+): (PillDescription | undefined)[] {
+  const { t } = context;
+  const { date, category, repeat, reminderLeadMinutes, mediaIds } = item;
+  const pills = [row.includesDate ? undefined : describeDatePill(item, context)];
+
+  if (date && reminderLeadMinutes !== undefined) {
+    pills.push({ text: t('listTypes.row.reminder'), tint: 'purple', icon: 'bell-outline' });
+  }
+  if (date && repeat) {
+    pills.push({
+      text: t(`listTypes.row.repeat.${repeat.frequency}`),
+      tint: 'blue',
+      icon: 'repeat',
+    });
+  }
+  const isCategoryShown = row.includesCategory || (isGrouped && list.sortMode === 'category');
+  if (category !== NO_CATEGORY && !isCategoryShown) {
+    pills.push({ text: category, tint: getCategoryTint(category, list), icon: 'tag-outline' });
+  }
+  if (mediaIds.length > 0) {
+    const label = t('listTypes.row.attachmentCount', { count: mediaIds.length });
+    pills.push({ text: String(mediaIds.length), label, tint: 'blue', icon: 'paperclip' });
+  }
+  return pills;
+}
+
+function describeDatePill(
+  { date, dateKind, state }: Item,
+  context: FormatContext,
+): PillDescription | undefined {
+  if (!date) return undefined;
+  const { t, now } = context;
+  const dateText = joinTexts(formatRelativeDay(date, context), formatTimeOfDate(date, context));
+  if (!dateKind) return { text: dateText, tint: 'blue', icon: 'calendar-blank-outline' };
+  if (dateKind === 'due' && state === 'normal' && isPast(date, now)) {
+    const text = joinTexts(t('listTypes.row.overdue'), dateText);
+    return { text, tint: 'red', icon: 'calendar-alert-outline' };
+  }
+  return {
+    text: joinTexts(t(`fields.dateKinds.${dateKind}`), dateText),
+    tint: DATE_KIND_TINTS[dateKind],
+    icon: 'calendar-blank-outline',
+  };
+}
