@@ -32,6 +32,16 @@ const TOOL_DIRECTORIES = {
   message: 'Production code imports nothing from the development directories.',
 };
 
+const WATCH_APP = {
+  regex: '^@/watch/',
+  message: 'The phone app imports nothing from the watch app.',
+};
+const PHONE_APP = {
+  regex: '^(@/(app|screens|stores)/|@/locales/(i18n|en)$|expo-router|@expo/vector-icons)',
+  message:
+    'The watch bundle leaves out the screens, store, strings and icon font of the phone app.',
+};
+
 const HERMES_GAPS = [
   { property: 'toSorted' },
   { object: 'Object', property: 'groupBy' },
@@ -45,7 +55,7 @@ const HERMES_GAPS = [
 ].map((gap) => ({ ...gap, message: 'Hermes does not implement this API.' }));
 
 function createLayerConfig(directory, layerIndex) {
-  const patterns = [TOOL_DIRECTORIES];
+  const patterns = [TOOL_DIRECTORIES, WATCH_APP];
   const upperDirectories = LAYERS.slice(0, layerIndex).flat();
   if (upperDirectories.length > 0) {
     patterns.push({
@@ -62,8 +72,33 @@ function createLayerConfig(directory, layerIndex) {
   };
 }
 
+/** The watch app has the layers screens, stores and services, and shares lib/ with the phone. */
+function createWatchLayerConfig(directory, layerIndex, directories) {
+  const patterns = [TOOL_DIRECTORIES, PHONE_APP];
+  if (layerIndex > 0) {
+    patterns.push({
+      regex: `^(\\.\\.|@/watch)/(${directories.slice(0, layerIndex).join('|')})/`,
+      message: `watch/${directory}/ imports only from the layers below it.`,
+    });
+  }
+  if (directory !== 'services') patterns.push(DEVICE_PACKAGES);
+  return {
+    files: [`watch/${directory}/**/*.{ts,tsx}`],
+    ignores: TEST_FILES,
+    rules: { '@typescript-eslint/no-restricted-imports': ['error', { patterns }] },
+  };
+}
+
 module.exports = defineConfig([
-  globalIgnores(['**/dist/', '**/.expo/', 'ios/', 'android/', 'screenshots/', 'test-results/']),
+  globalIgnores([
+    '**/dist/',
+    '**/.expo/',
+    'ios/',
+    'android/',
+    'watch/android/',
+    'screenshots/',
+    'test-results/',
+  ]),
   expoConfig,
   {
     rules: {
@@ -124,4 +159,5 @@ module.exports = defineConfig([
   ...LAYERS.flatMap((directories, layerIndex) =>
     directories.map((directory) => createLayerConfig(directory, layerIndex)),
   ),
+  ...['screens', 'stores', 'services'].map(createWatchLayerConfig),
 ]);

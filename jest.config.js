@@ -13,7 +13,7 @@ const TRANSFORMED_PACKAGE_PREFIXES = [
 ];
 
 const sharedConfig = {
-  modulePathIgnorePatterns: ['<rootDir>/dist/', '<rootDir>/dev/dist/'],
+  modulePathIgnorePatterns: ['<rootDir>/dist/', '<rootDir>/dev/dist/', '<rootDir>/watch/dist/'],
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
 };
 

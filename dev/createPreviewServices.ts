@@ -5,12 +5,14 @@ import { createSqlDriver } from '@/services/database/sqlDriver';
 import { SqliteListRepository } from '@/services/database/sqliteListRepository';
 import { deviceLocaleSource } from '@/services/locale/deviceLocaleSource';
 import type { Services } from '@/services/services';
+import { createStreamWatchLink } from '@/services/watch/streamWatchLink';
 
 import { browserDocumentPicker, browserIncomingFiles, browserSharing } from './browserFileExchange';
 import { openBrowserFileStore } from './browserFileStore';
 import { createBrowserNetwork } from './browserNetwork';
 import { previewDatePicker } from './previewDatePicker';
 import { previewLinkOpener } from './previewLinkOpener';
+import { createTabConnector } from './watch/tabStreams';
 import { webCryptography } from './webCryptography';
 
 /** The services of the browser preview. `parameters` are those of the page's URL. */
@@ -38,6 +40,7 @@ export async function createPreviewServices(parameters: URLSearchParams): Promis
     incomingFiles: browserIncomingFiles,
     network: createBrowserNetwork(parameters.has('offline')),
     sharing: browserSharing,
+    watchLink: createStreamWatchLink(createTabConnector(parameters.get('watch'))),
   };
 }
 

@@ -6,7 +6,11 @@ import { Platform } from 'react-native';
 
 // Dynamic imports keep each platform from evaluating the other's modules. A conditional require()
 // does not, because Metro keeps dead branches in development.
-const PreviewRoot = lazy(() => import('./PreviewRoot'));
+const PreviewRoot = lazy(() =>
+  new URLSearchParams(window.location.search).get('device') === 'watch'
+    ? import('./watch/WatchPreviewRoot')
+    : import('./PreviewRoot'),
+);
 const DeviceRoot = lazy(() => import('@/screens/root/DeviceRoot'));
 
 registerRootComponent(Platform.OS === 'web' ? PreviewRoot : DeviceRoot);

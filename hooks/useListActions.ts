@@ -9,6 +9,7 @@ import { deleteList, duplicateList } from '@/stores/actions/lists';
 import { useDuplicateAction } from './useDuplicateAction';
 import { useMoveMenus } from './useMoveMenus';
 import { useNavigator } from './useNavigator';
+import { useWatchActions } from './useWatchActions';
 
 /** The actions on a whole list. `onDelete` is called when the user confirms its deletion. */
 export function useListActions(list: List, onDelete?: () => void): MenuAction[] {
@@ -18,6 +19,7 @@ export function useListActions(list: List, onDelete?: () => void): MenuAction[] 
   const { editList, openList } = useNavigator();
   const { showSectionChoices, showBundleChoices, moveOutOfBundle } = useMoveMenus(list);
   const isInBundle = useAppState((state) => state.bundles.has(list.bundleId ?? ''));
+  const watchActions = useWatchActions(list);
   const duplicateAction = useDuplicateAction({
     name: list.name,
     getCopiedLists: () => [list],
@@ -68,6 +70,7 @@ export function useListActions(list: List, onDelete?: () => void): MenuAction[] 
       run: showBundleChoices,
     },
     ...(isInBundle ? [removeFromBundleAction] : []),
+    ...watchActions,
     {
       key: 'delete',
       label: t('common.delete'),

@@ -16,6 +16,8 @@ import { deviceLocaleSource } from './locale/deviceLocaleSource';
 import { createDeviceNetwork } from './network/deviceNetwork';
 import type { Services } from './services';
 import { deviceSharing } from './sharing/deviceSharing';
+import { createBluetoothConnector } from './watch/bluetooth';
+import { createStreamWatchLink } from './watch/streamWatchLink';
 
 export function createDeviceServices(): Services {
   const driver = createSqlDriver(() => connectToExpoSqlite(DATABASE_NAME));
@@ -35,5 +37,6 @@ export function createDeviceServices(): Services {
     incomingFiles: deviceIncomingFiles,
     network: createDeviceNetwork(),
     sharing: deviceSharing,
+    watchLink: createStreamWatchLink(createBluetoothConnector()),
   };
 }

@@ -12,6 +12,7 @@ import type { LinkOpener } from './links/linkOpener';
 import type { LocaleSource } from './locale/localeSource';
 import type { Network } from './network/network';
 import type { Sharing } from './sharing/sharing';
+import type { WatchLink } from './watch/watchLink';
 
 /** Everything that the app needs from outside JavaScript. An entry point supplies it. */
 export interface Services {
@@ -30,4 +31,5 @@ export interface Services {
   incomingFiles: IncomingFiles;
   network: Network;
   sharing: Sharing;
+  watchLink: WatchLink;
 }

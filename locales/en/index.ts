@@ -9,6 +9,8 @@ import { lists } from './lists';
 import { listTypes } from './listTypes';
 import { sections } from './sections';
 import { settings } from './settings';
+import { watch } from './watch';
+import { watchApp } from './watchApp';
 
 export const en = {
   common,
@@ -22,4 +24,6 @@ export const en = {
   listTypes,
   sections,
   settings,
+  watch,
+  watchApp,
 } as const;

@@ -11,6 +11,7 @@ import { FormatProvider } from '@/contexts/FormatContext';
 import { useServices } from '@/contexts/ServicesContext';
 import { StoreContext, useAppState } from '@/contexts/StoreContext';
 import { ThemeProvider, useTheme } from '@/contexts/ThemeContext';
+import { WatchSyncProvider } from '@/contexts/WatchSyncContext';
 import { useAppFonts } from '@/hooks/useAppFonts';
 import { i18n } from '@/locales/i18n';
 import { startApp } from '@/stores/actions/startApp';
@@ -36,9 +37,11 @@ export function RootLayout() {
           <StoreContext value={store}>
             <ThemeProvider>
               <FormatProvider>
-                <OverlayProvider>
-                  <RootContent />
-                </OverlayProvider>
+                <WatchSyncProvider>
+                  <OverlayProvider>
+                    <RootContent />
+                  </OverlayProvider>
+                </WatchSyncProvider>
               </FormatProvider>
             </ThemeProvider>
           </StoreContext>

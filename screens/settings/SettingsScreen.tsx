@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { FormScrollView } from '@/components/form/FormScrollView';
 import { Screen } from '@/components/screen/Screen';
 import { TabHeader } from '@/components/screen/TabHeader';
+import { WatchSettingsGroup } from '@/screens/watch/WatchSettingsGroup';
 
 import { AppearanceGroup } from './AppearanceGroup';
 
@@ -13,6 +14,7 @@ export function SettingsScreen() {
       <TabHeader title={t('common.tabs.settings')} />
       <FormScrollView>
         <AppearanceGroup />
+        <WatchSettingsGroup />
       </FormScrollView>
     </Screen>
   );

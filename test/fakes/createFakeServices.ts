@@ -7,6 +7,7 @@ import { createFakeDatePicker } from './fakeDatePicker';
 import { createFakeFileServices } from './fakeFileServices';
 import { FakeLinkOpener } from './fakeLinkOpener';
 import { createFakeNetwork } from './fakeNetwork';
+import { FakeWatchLink } from './fakeWatchLink';
 import { InMemoryListRepository } from './inMemoryListRepository';
 
 export type FakeServices = ReturnType<typeof createFakeServices>;
@@ -25,5 +26,6 @@ export function createFakeServices() {
     clipboard: createFakeClipboard(),
     network: createFakeNetwork(),
     ...createFakeFileServices(),
+    watchLink: new FakeWatchLink(),
   } satisfies Services;
 }

@@ -1,0 +1,1 @@
+export { WatchSettingsScreen as default } from '@/screens/watch/WatchSettingsScreen';

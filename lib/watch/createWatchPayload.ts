@@ -1,0 +1,46 @@
+import { getItemLabel } from '@/lib/items/itemLabel';
+import type { Item } from '@/lib/model/item';
+import type { List } from '@/lib/model/list';
+import type { Section } from '@/lib/model/section';
+import type { Totals } from '@/lib/totals/totals';
+
+import { MAX_WATCH_ITEM_COUNT, MAX_WATCH_TEXT_LENGTH, type WatchPayload } from './protocol';
+
+export function isChecklist({ marker }: List): boolean {
+  return marker === 'checkbox';
+}
+
+export function isTooLongForWatch(totals: Totals | undefined): boolean {
+  return (totals?.activeCount ?? 0) > MAX_WATCH_ITEM_COUNT;
+}
+
+/** `sections` and `items` are in manual order. Inactive items stay on the phone. */
+export function createWatchPayload(
+  list: List,
+  sections: readonly Section[],
+  items: readonly Item[],
+  now: Date,
+): WatchPayload {
+  const getSectionIndex = ({ sectionId }: Item) => sections.findIndex(({ id }) => id === sectionId);
+  return {
+    listId: list.id,
+    name: truncateText(list.name),
+    tint: list.tint,
+    sentAt: now.toISOString(),
+    items: items
+      .filter(({ state }) => state !== 'inactive')
+      .sort((first, second) => getSectionIndex(first) - getSectionIndex(second))
+      .map((item) => ({
+        id: item.id,
+        title: truncateText(getItemLabel(item) ?? ''),
+        state: item.state,
+        revision: item.revision,
+      })),
+  };
+}
+
+function truncateText(text: string): string {
+  if (text.length <= MAX_WATCH_TEXT_LENGTH) return text;
+  // The cut must not leave the first half of a surrogate pair.
+  return `${text.slice(0, MAX_WATCH_TEXT_LENGTH - 1).replace(/[\ud800-\udbff]$/, '')}…`;
+}

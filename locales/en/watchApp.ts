@@ -1,0 +1,21 @@
+/** The watch app loads only these strings. They use no plurals, so it needs no polyfill. */
+export const watchApp = {
+  title: 'Lists',
+  back: 'Back to lists',
+  progress: '{{completedCount}} of {{itemCount}} done',
+  listLabel: '{{name}}, {{progress}}',
+  allDone: 'All done',
+  noItems: 'No items',
+  untitled: 'Untitled',
+  emptyTitle: 'No lists yet',
+  emptyMessage: 'On your phone, hold a list and choose Send to watch.',
+  connected: 'Connected to phone',
+  disconnected: 'Phone not connected',
+  changesWaiting: 'Saved here until your phone connects',
+  bluetoothOff: 'Turn on Bluetooth to sync',
+  permissionDenied: 'Allow Nearby devices in Settings to sync',
+  saveFailed: 'Couldn’t save',
+  dismiss: 'OK',
+  loadFailed: 'Can’t open lists',
+  tryAgain: 'Try again',
+} as const;

@@ -1,0 +1,5 @@
+import { registerRootComponent } from 'expo';
+
+import { DeviceWatchRoot } from './DeviceWatchRoot';
+
+registerRootComponent(DeviceWatchRoot);
