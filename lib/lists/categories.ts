@@ -12,3 +12,14 @@ export function parseCategories(text: string): string[] {
   }
   return [...categories, NO_CATEGORY];
 }
+
+/** The text that `parseCategories` reads back as `categories`. */
+export function formatCategories(categories: readonly string[]): string {
+  return categories.filter((category) => category !== NO_CATEGORY).join(', ');
+}
+
+/** The entry of `categories` that equals `category` in any letter case, or else `NO_CATEGORY`. */
+export function matchCategory(category: string, categories: readonly string[]): string {
+  const key = category.toLowerCase();
+  return categories.find((candidate) => candidate.toLowerCase() === key) ?? NO_CATEGORY;
+}

@@ -6,6 +6,9 @@ import { TabHeader } from '@/components/screen/TabHeader';
 import { WatchSettingsGroup } from '@/screens/watch/WatchSettingsGroup';
 
 import { AppearanceGroup } from './AppearanceGroup';
+import { CurrencyGroup } from './CurrencyGroup';
+import { MapsGroup } from './MapsGroup';
+import { UnitsGroup } from './UnitsGroup';
 
 export function SettingsScreen() {
   const { t } = useTranslation();
@@ -14,6 +17,9 @@ export function SettingsScreen() {
       <TabHeader title={t('common.tabs.settings')} />
       <FormScrollView>
         <AppearanceGroup />
+        <CurrencyGroup />
+        <UnitsGroup />
+        <MapsGroup />
         <WatchSettingsGroup />
       </FormScrollView>
     </Screen>

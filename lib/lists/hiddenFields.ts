@@ -1,0 +1,43 @@
+import { getFieldLabel, getFieldValue } from '@/lib/fields/fieldAccess';
+import type { FieldDefinition } from '@/lib/fields/fieldDefinition';
+import type { FormatContext } from '@/lib/i18n/formatContext';
+import { getItemFields, listTypes } from '@/lib/listTypes/listTypes';
+import type { Item } from '@/lib/model/item';
+import type { List, ListTypeId } from '@/lib/model/list';
+
+function getStorageKey({ property, storageKey, key }: FieldDefinition): string {
+  return property ?? `fields.${storageKey ?? key}`;
+}
+
+/** The labels of what `list` has values for, and would stop showing as a list of `type`. */
+export function getHiddenFieldLabels(
+  list: List,
+  items: readonly Item[],
+  type: ListTypeId,
+  context: FormatContext,
+): string[] {
+  const before = listTypes[list.type];
+  const after = listTypes[type];
+  const shownKeys = new Set(getItemFields({ ...list, type }).map(getStorageKey));
+
+  const hiddenItemFields = getItemFields(list).filter(
+    (field) =>
+      !shownKeys.has(getStorageKey(field)) &&
+      items.some((item) => (getFieldValue(item, field) ?? false) !== false),
+  );
+  const hiddenListFields = (before.listFields ?? []).filter(
+    ({ key }) =>
+      list.fields[key] !== undefined && !after.listFields?.some((field) => field.key === key),
+  );
+  const labels = [...hiddenItemFields, ...hiddenListFields].map((field) =>
+    getFieldLabel(field, context),
+  );
+
+  if (before.subitemStyle && !after.subitemStyle && items.some((item) => item.subitems.length)) {
+    labels.push(context.t(`listEditor.hiddenFields.${before.subitemStyle}`));
+  }
+  if (before.hasLevels && !after.hasLevels && items.some(({ level }) => level > 1)) {
+    labels.push(context.t('listEditor.hiddenFields.levels'));
+  }
+  return labels;
+}
