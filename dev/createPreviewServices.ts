@@ -12,6 +12,7 @@ import { openBrowserFileStore } from './browserFileStore';
 import { createBrowserNetwork } from './browserNetwork';
 import { previewDatePicker } from './previewDatePicker';
 import { previewLinkOpener } from './previewLinkOpener';
+import { createPreviewNotifier } from './previewNotifier';
 import { createTabConnector } from './watch/tabStreams';
 import { webCryptography } from './webCryptography';
 
@@ -33,6 +34,7 @@ export async function createPreviewServices(parameters: URLSearchParams): Promis
     links: previewLinkOpener,
     haptics: { play: () => undefined },
     locale: deviceLocaleSource,
+    notifier: createPreviewNotifier(parameters.get('notifications') === 'denied', getNow),
     clipboard: deviceClipboard,
     cryptography: webCryptography,
     documentPicker: browserDocumentPicker,

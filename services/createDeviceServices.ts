@@ -14,6 +14,7 @@ import { deviceIncomingFiles } from './incomingFiles/deviceIncomingFiles';
 import { deviceLinkOpener } from './links/deviceLinkOpener';
 import { deviceLocaleSource } from './locale/deviceLocaleSource';
 import { createDeviceNetwork } from './network/deviceNetwork';
+import { deviceNotifier } from './notifications/deviceNotifier';
 import type { Services } from './services';
 import { deviceSharing } from './sharing/deviceSharing';
 import { createBluetoothConnector } from './watch/bluetooth';
@@ -30,6 +31,7 @@ export function createDeviceServices(): Services {
     haptics: deviceHaptics,
     links: deviceLinkOpener,
     locale: deviceLocaleSource,
+    notifier: deviceNotifier,
     clipboard: deviceClipboard,
     cryptography: deviceCryptography,
     documentPicker: deviceDocumentPicker,

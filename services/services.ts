@@ -10,6 +10,7 @@ import type { Haptics } from './haptics/haptics';
 import type { IncomingFiles } from './incomingFiles/incomingFiles';
 import type { LinkOpener } from './links/linkOpener';
 import type { LocaleSource } from './locale/localeSource';
+import type { Notifier } from './notifications/notifier';
 import type { Network } from './network/network';
 import type { Sharing } from './sharing/sharing';
 import type { WatchLink } from './watch/watchLink';
@@ -24,6 +25,7 @@ export interface Services {
   haptics: Haptics;
   links: LinkOpener;
   locale: LocaleSource;
+  notifier: Notifier;
   clipboard: Clipboard;
   cryptography: Cryptography;
   documentPicker: DocumentPicker;

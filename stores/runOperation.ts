@@ -16,7 +16,7 @@ export interface Operation {
   /** Runs inside the queue, so it sees every earlier operation. It must not run another one. */
   computeChanges(context: OperationContext): ChangeSet | Promise<ChangeSet>;
   /** Shown in the snackbar with an Undo button, if anything changed. */
-  undoMessage?: string | ((changeSet: ChangeSet) => string);
+  undoMessage?: string | ((changeSet: ChangeSet) => string | undefined);
 }
 
 /**
@@ -66,9 +66,10 @@ export function undoChangeSet(store: AppStore, changeSet: ChangeSet) {
 }
 
 function offerUndo(store: AppStore, changeSet: ChangeSet, { undoMessage }: Operation) {
-  if (undoMessage === undefined) return;
+  const message = typeof undoMessage === 'function' ? undoMessage(changeSet) : undoMessage;
+  if (message === undefined) return;
   showNotice(store, {
-    message: typeof undoMessage === 'string' ? undoMessage : undoMessage(changeSet),
+    message,
     action: { label: t('common.undo'), run: () => void undoChangeSet(store, changeSet) },
   });
 }

@@ -1,13 +1,17 @@
-import { updateRow, type ChangeSet } from '@/lib/changes/changeSet';
+import { insertRow, updateRow, type ChangeSet } from '@/lib/changes/changeSet';
 import type { OperationContext } from '@/lib/changes/operationContext';
 import type { Item, ItemState } from '@/lib/model/item';
+import { createNextOccurrence } from '@/lib/repeats/createNextOccurrence';
 
 /** The state after a tap on the marker. An inactive item becomes normal. */
 export function getToggledState(state: ItemState): ItemState {
   return state === 'normal' ? 'completed' : 'normal';
 }
 
-/** Every state change goes through here, on the phone and from the watch. */
+/**
+ * Every state change goes through here, on the phone and from the watch. The first completion of
+ * a repeating item also inserts its next occurrence.
+ */
 export function changeItemStates(
   context: OperationContext,
   items: readonly Item[],
@@ -15,8 +19,13 @@ export function changeItemStates(
 ): ChangeSet {
   const completedAt = state === 'completed' ? context.now.toISOString() : undefined;
   return {
-    items: items
-      .filter((item) => item.state !== state)
-      .map((item) => updateRow(item, { state, completedAt })),
+    items: items.flatMap((item) => {
+      if (item.state === state) return [];
+      const nextItem = state === 'completed' ? createNextOccurrence(context, item) : undefined;
+      if (!nextItem?.repeat) return updateRow(item, { state, completedAt });
+
+      const repeat = { ...nextItem.repeat, nextItemId: nextItem.id };
+      return [updateRow(item, { state, completedAt, repeat }), insertRow(nextItem)];
+    }),
   };
 }

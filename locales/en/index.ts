@@ -9,6 +9,8 @@ import { lists } from './lists';
 import { listTypes } from './listTypes';
 import { sections } from './sections';
 import { settings } from './settings';
+import { today } from './today';
+import { trash } from './trash';
 import { watch } from './watch';
 import { watchApp } from './watchApp';
 
@@ -24,6 +26,8 @@ export const en = {
   listTypes,
   sections,
   settings,
+  today,
+  trash,
   watch,
   watchApp,
 } as const;

@@ -17,6 +17,7 @@ import { i18n } from '@/locales/i18n';
 import { startApp } from '@/stores/actions/startApp';
 import { createAppStore } from '@/stores/appStore';
 
+import { BackgroundTasks } from './BackgroundTasks';
 import { RecoveryScreen } from './RecoveryScreen';
 import { RootStack } from './RootStack';
 
@@ -65,6 +66,7 @@ function RootContent() {
     <>
       <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
       {status === 'ready' ? <RootStack /> : <RecoveryScreen isNewer={status === 'newerDatabase'} />}
+      {status === 'ready' && <BackgroundTasks />}
     </>
   );
 }

@@ -8,6 +8,7 @@ import { createFakeFileServices } from './fakeFileServices';
 import { FakeLinkOpener } from './fakeLinkOpener';
 import { createFakeNetwork } from './fakeNetwork';
 import { FakeWatchLink } from './fakeWatchLink';
+import { createFakeNotifier } from './fakeNotifier';
 import { InMemoryListRepository } from './inMemoryListRepository';
 
 export type FakeServices = ReturnType<typeof createFakeServices>;
@@ -21,6 +22,7 @@ export function createFakeServices() {
     colorScheme: createFakeColorSchemeSource(),
     datePicker: createFakeDatePicker(),
     links: new FakeLinkOpener(),
+    notifier: createFakeNotifier(),
     haptics: { play: () => undefined },
     locale: { getLocale: () => TEST_LOCALE },
     clipboard: createFakeClipboard(),

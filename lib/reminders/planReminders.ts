@@ -1,0 +1,76 @@
+import { formatLocalDate } from '@/lib/dates/formatDate';
+import { getTime, setTime, toDate } from '@/lib/dates/localDate';
+import type { FormatContext } from '@/lib/i18n/formatContext';
+import { getItemLabel } from '@/lib/items/itemLabel';
+import type { Item } from '@/lib/model/item';
+import type { List } from '@/lib/model/list';
+import type { LocalDate } from '@/lib/model/values';
+import { isAgendaItem, isOpen } from '@/lib/today/agendaItems';
+
+/** iOS keeps at most 64 pending notifications. */
+export const MAX_SCHEDULED_REMINDER_COUNT = 60;
+/** The time from which the reminder of an all-day date counts. */
+export const ALL_DAY_REMINDER_TIME = '09:00';
+
+const MINUTE_MS = 60_000;
+
+export interface Reminder {
+  itemId: string;
+  listId: string;
+  title: string;
+  body: string;
+  /** Milliseconds since the epoch. */
+  fireAtMs: number;
+}
+
+export interface Snooze {
+  untilMs: number;
+  /** The item's date at the time. Rescheduling the item ends the snooze. */
+  itemDate: LocalDate;
+}
+
+export type SnoozesByItemId = Readonly<Record<string, Snooze | undefined>>;
+
+/** When a reminder fires, in the device's current time zone. */
+export function getReminderTimeMs(date: LocalDate, leadMinutes: number): number {
+  const start = toDate(setTime(date, getTime(date) ?? ALL_DAY_REMINDER_TIME));
+  // Whole days are counted on the calendar, so that daylight saving does not shift the hour.
+  start.setDate(start.getDate() - Math.floor(leadMinutes / 1440));
+  return start.getTime() - (leadMinutes % 1440) * MINUTE_MS;
+}
+
+/** The soonest future reminders of `items`. */
+export function planReminders(
+  items: readonly Item[],
+  lists: ReadonlyMap<string, List>,
+  snoozes: SnoozesByItemId,
+  context: FormatContext,
+): Reminder[] {
+  const upcoming = items.flatMap((item) => {
+    const list = lists.get(item.listId);
+    if (!list || !isAgendaItem(item, list) || !isOpen(item)) return [];
+    if (item.reminderLeadMinutes === undefined) return [];
+    const snooze = snoozes[item.id];
+    const snoozedUntilMs = snooze?.itemDate === item.date ? snooze.untilMs : 0;
+    const fireAtMs = Math.max(
+      getReminderTimeMs(item.date, item.reminderLeadMinutes),
+      snoozedUntilMs,
+    );
+    return fireAtMs > context.now.getTime() ? { item, list, fireAtMs } : [];
+  });
+
+  return upcoming
+    .sort((first, second) => first.fireAtMs - second.fireAtMs)
+    .slice(0, MAX_SCHEDULED_REMINDER_COUNT)
+    .map(({ item, list, fireAtMs }) => ({
+      itemId: item.id,
+      listId: list.id,
+      title: getItemLabel(item) ?? list.name,
+      body: [
+        context.t(`fields.dateKinds.${item.dateKind}`),
+        formatLocalDate(item.date, context),
+        list.name,
+      ].join(' · '),
+      fireAtMs,
+    }));
+}

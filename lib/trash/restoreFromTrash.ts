@@ -1,0 +1,88 @@
+import { deleteRow, insertRow, type ChangeSet } from '@/lib/changes/changeSet';
+import type { OperationContext } from '@/lib/changes/operationContext';
+import { diffSectionItems, getSectionItems, resolveSectionId } from '@/lib/items/sectionItems';
+import { createUniqueName } from '@/lib/lists/names';
+import { NO_CATEGORY, type Item } from '@/lib/model/item';
+import type { List } from '@/lib/model/list';
+import type { DeletedRows, TrashEntry } from '@/lib/model/trashEntry';
+import { sortByOrder } from '@/lib/ordering/order';
+import { closeLevelGaps } from '@/lib/outline/levels';
+
+/** Puts the entry's rows back and removes the entry. Name `entry.sourceList` in `listIds`. */
+export function restoreFromTrash(context: OperationContext, entry: TrashEntry): ChangeSet {
+  const { sourceList, rows } = entry;
+  const changeSet = sourceList
+    ? restoreItems(context, sourceList, rows.items)
+    : restoreContainers(context, rows);
+  return { ...changeSet, trashEntries: [deleteRow(entry)] };
+}
+
+/** A section or bundle that has since been deleted is left out of the restored rows' positions. */
+function restoreContainers(context: OperationContext, rows: DeletedRows): ChangeSet {
+  const keepSection = (sectionId?: string) =>
+    sectionId && context.sections.has(sectionId) ? sectionId : undefined;
+  const keepBundle = (bundleId?: string) =>
+    bundleId && (context.bundles.has(bundleId) || rows.bundles.some(({ id }) => id === bundleId))
+      ? bundleId
+      : undefined;
+
+  return {
+    bundles: rows.bundles.map((bundle) =>
+      insertRow({ ...bundle, sectionId: keepSection(bundle.sectionId) }),
+    ),
+    lists: rows.lists.map((list) =>
+      insertRow({
+        ...list,
+        sectionId: keepSection(list.sectionId),
+        bundleId: keepBundle(list.bundleId),
+      }),
+    ),
+    sections: rows.sections.map(insertRow),
+    items: rows.items.map(insertRow),
+  };
+}
+
+function restoreItems(context: OperationContext, sourceList: List, items: readonly Item[]) {
+  const list = context.lists.get(sourceList.id);
+  if (!list) return restoreItemsAsNewList(context, sourceList, items);
+
+  const restoredItems = items.map((item) => ({
+    ...item,
+    sectionId: resolveSectionId(context, list.id, item.sectionId),
+    category: list.categories.includes(item.category) ? item.category : NO_CATEGORY,
+  }));
+  const sectionIds = new Set(restoredItems.map(({ sectionId }) => sectionId));
+  return {
+    items: [...sectionIds].flatMap((sectionId) =>
+      diffSectionItems(
+        context,
+        list.id,
+        sortByOrder([
+          ...getSectionItems(context, list.id, sectionId),
+          ...restoredItems.filter((item) => item.sectionId === sectionId),
+        ]),
+      ),
+    ),
+  };
+}
+
+/** The list gets a new id, because the deleted original may still be restored beside it. */
+function restoreItemsAsNewList(
+  context: OperationContext,
+  sourceList: List,
+  items: readonly Item[],
+) {
+  const usedNames = [...context.lists.values()].map(({ name }) => name);
+  const list = {
+    ...sourceList,
+    id: context.createId(),
+    name: createUniqueName(sourceList.name, usedNames),
+  };
+  const movedItems = sortByOrder(items).map((item) => ({
+    ...item,
+    listId: list.id,
+    sectionId: undefined,
+  }));
+  const rows = { bundles: [], lists: [list], sections: [], items: closeLevelGaps(movedItems) };
+  return restoreContainers(context, rows);
+}

@@ -1,0 +1,9 @@
+import { useReminderScheduling } from '@/screens/today/useReminderScheduling';
+import { useTrashExpiry } from '@/screens/trash/useTrashExpiry';
+
+/** Hosts the work that goes on whichever screen is open. Its renders do not reach the screens. */
+export function BackgroundTasks() {
+  useReminderScheduling();
+  useTrashExpiry();
+  return null;
+}

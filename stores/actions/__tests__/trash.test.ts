@@ -1,0 +1,98 @@
+import { addDays } from 'date-fns/addDays';
+
+import { moveToTrash } from '@/lib/trash/moveToTrash';
+import type { DeletedRows } from '@/lib/model/trashEntry';
+import type { AppStore } from '@/stores/appStore';
+import { runOperation } from '@/stores/runOperation';
+import {
+  buildBundle,
+  buildItem,
+  buildItems,
+  buildList,
+  buildSection,
+  TEST_NOW,
+} from '@/test/builders';
+import { createTestStore } from '@/test/createTestStore';
+
+import { eraseExpiredTrashEntries, restoreTrashEntry } from '../trash';
+
+async function trashRows(store: AppStore, rows: Partial<DeletedRows>) {
+  const changeSet = await runOperation(store, {
+    computeChanges: (context) => moveToTrash(context, rows),
+  });
+  return changeSet.trashEntries[0].after;
+}
+
+const list = buildList({ name: 'Packing' });
+
+test('a restored list has its sections and items again and leaves the trash', async () => {
+  const sections = [buildSection(list.id)];
+  const items = [buildItem(list, { title: 'Tent', sectionId: sections[0].id })];
+  const store = await createTestStore({ lists: [list], sections, items });
+  const { repository } = store.services;
+
+  await restoreTrashEntry(store, await trashRows(store, { lists: [list], sections, items }));
+
+  expect(await repository.loadOverview()).toMatchObject({ lists: [list], sections });
+  expect(await repository.loadItems(list.id)).toEqual(items);
+  expect(await repository.loadTrashSummaries()).toEqual([]);
+});
+
+test('a list whose bundle is gone is restored outside any bundle', async () => {
+  const bundle = buildBundle();
+  const bundledList = { ...list, bundleId: bundle.id };
+  const store = await createTestStore({ bundles: [bundle], lists: [bundledList] });
+  const entry = await trashRows(store, { lists: [bundledList] });
+  await trashRows(store, { bundles: [bundle] });
+
+  await restoreTrashEntry(store, entry);
+
+  expect(store.getState().lists.get(list.id)).toEqual(list);
+});
+
+test('a restored item returns to its position', async () => {
+  const items = buildItems(list, ['Tent', 'Stove', 'Map']);
+  const store = await createTestStore({ lists: [list], items });
+
+  await restoreTrashEntry(store, await trashRows(store, { items: [items[1]] }));
+
+  expect(await store.services.repository.loadItems(list.id)).toEqual(items);
+});
+
+test('an outline row whose parent is gone is restored without a level gap', async () => {
+  const outline = buildList({ type: 'outline' });
+  const items = [buildItem(outline), buildItem(outline, { level: 2 })];
+  const store = await createTestStore({ lists: [outline], items });
+  const childEntry = await trashRows(store, { items: [items[1]] });
+  await trashRows(store, { items: [items[0]] });
+
+  await restoreTrashEntry(store, childEntry);
+
+  expect(await store.services.repository.loadItems(outline.id)).toMatchObject([{ level: 1 }]);
+});
+
+test('an item whose list is gone is restored into a new list of the same name', async () => {
+  const items = buildItems(list, ['Tent']);
+  const store = await createTestStore({ lists: [list], items });
+  const itemEntry = await trashRows(store, { items });
+  await trashRows(store, { lists: [list] });
+
+  await restoreTrashEntry(store, itemEntry);
+
+  const [newList] = store.getState().lists.values();
+  expect(newList.name).toBe('Packing');
+  expect(await store.services.repository.loadItems(newList.id)).toMatchObject([{ title: 'Tent' }]);
+});
+
+test.each([
+  [30, 1],
+  [31, 0],
+])('%i days after a deletion, the trash has %i entries', async (dayCount, expectedCount) => {
+  const store = await createTestStore({ lists: [list] });
+  await trashRows(store, { lists: [list] });
+  store.services.getNow = () => addDays(TEST_NOW, dayCount);
+
+  await eraseExpiredTrashEntries(store);
+
+  expect(await store.services.repository.loadTrashSummaries()).toHaveLength(expectedCount);
+});
