@@ -28,7 +28,8 @@ export function createNextOccurrence(context: OperationContext, item: Item): Ite
 
 /** Returns `item` on `date`. Its end date moves by as many days, and its due date is open again. */
 export function moveToDate(item: Item, date: LocalDate): Item {
-  const { dueDone: _dueDone, ...fields } = item.fields;
+  const fields = { ...item.fields };
+  delete fields.dueDone;
   const { endDate } = fields;
   if (item.date && typeof endDate === 'string' && isLocalDate(endDate)) {
     const dayCount = differenceInCalendarDays(toDate(getDay(date)), toDate(getDay(item.date)));
