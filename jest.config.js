@@ -14,7 +14,11 @@ const TRANSFORMED_PACKAGE_PREFIXES = [
 
 const sharedConfig = {
   modulePathIgnorePatterns: ['<rootDir>/dist/', '<rootDir>/dev/dist/', '<rootDir>/watch/dist/'],
-  moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
+  moduleNameMapper: {
+    '^@/(.*)$': '<rootDir>/$1',
+    // Jest's resolver misreads the package's export patterns, which Node and Metro follow.
+    '^chrono-node/en$': require.resolve('chrono-node/en'),
+  },
 };
 
 function createPlatformProject(platform) {

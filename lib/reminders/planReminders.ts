@@ -7,10 +7,10 @@ import type { List } from '@/lib/model/list';
 import type { LocalDate } from '@/lib/model/values';
 import { isAgendaItem, isOpen } from '@/lib/today/agendaItems';
 
+import { ALL_DAY_REMINDER_TIME, MINUTES_PER_DAY } from './reminderLeads';
+
 /** iOS keeps at most 64 pending notifications. */
 export const MAX_SCHEDULED_REMINDER_COUNT = 60;
-/** The time from which the reminder of an all-day date counts. */
-export const ALL_DAY_REMINDER_TIME = '09:00';
 
 const MINUTE_MS = 60_000;
 
@@ -35,8 +35,8 @@ export type SnoozesByItemId = Readonly<Record<string, Snooze | undefined>>;
 export function getReminderTimeMs(date: LocalDate, leadMinutes: number): number {
   const start = toDate(setTime(date, getTime(date) ?? ALL_DAY_REMINDER_TIME));
   // Whole days are counted on the calendar, so that daylight saving does not shift the hour.
-  start.setDate(start.getDate() - Math.floor(leadMinutes / 1440));
-  return start.getTime() - (leadMinutes % 1440) * MINUTE_MS;
+  start.setDate(start.getDate() - Math.floor(leadMinutes / MINUTES_PER_DAY));
+  return start.getTime() - (leadMinutes % MINUTES_PER_DAY) * MINUTE_MS;
 }
 
 /** The soonest future reminders of `items`. */

@@ -1,7 +1,5 @@
 export const today = {
-  overdue: 'Overdue',
-  days: { yesterday: 'Yesterday', today: 'Today', tomorrow: 'Tomorrow', nextWeek: 'Next week' },
-  dueOn: 'Due {{day}}',
+  nextWeek: 'Next week',
   pickDate: 'Pick a date',
   openList: 'Show in “{{name}}”',
   rescheduled: 'Moved to {{day}}',
@@ -14,11 +12,6 @@ export const today = {
   repeat: {
     label: 'Repeat',
     never: 'Never',
-    daily: 'Daily',
-    weekdays: 'Weekdays',
-    weekly: 'Weekly',
-    monthly: 'Monthly',
-    yearly: 'Yearly',
     next: 'Done. Next one: {{day}}',
   },
   reminder: {

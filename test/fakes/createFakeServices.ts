@@ -15,9 +15,11 @@ export type FakeServices = ReturnType<typeof createFakeServices>;
 
 export function createFakeServices() {
   let idCount = 0;
+  let now = TEST_NOW;
   return {
     repository: new InMemoryListRepository(),
-    getNow: () => new Date(TEST_NOW),
+    getNow: () => new Date(now),
+    setNow: (date: Date) => void (now = date),
     createId: () => `id-${String(++idCount).padStart(6, '0')}`,
     colorScheme: createFakeColorSchemeSource(),
     datePicker: createFakeDatePicker(),
@@ -29,5 +31,5 @@ export function createFakeServices() {
     network: createFakeNetwork(),
     ...createFakeFileServices(),
     watchLink: new FakeWatchLink(),
-  } satisfies Services;
+  } satisfies Services & Record<string, unknown>;
 }

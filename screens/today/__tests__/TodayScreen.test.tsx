@@ -1,0 +1,76 @@
+import { act, screen } from '@testing-library/react-native';
+
+import { buildItem, buildList } from '@/test/builders';
+import { createFakeServices } from '@/test/fakes/createFakeServices';
+import { advanceTime, renderApp } from '@/test/renderApp';
+
+const list = buildList({ name: 'Weekend jobs', type: 'todo' });
+const overdueItem = buildItem(list, { title: 'Return books', date: '2027-01-08', dateKind: 'due' });
+const todayItem = buildItem(list, {
+  title: 'Book the ferry',
+  date: '2027-01-10T18:00',
+  dateKind: 'due',
+  reminderLeadMinutes: 0,
+});
+const data = { lists: [list], items: [overdueItem, todayItem] };
+
+test('without dated items, Today shows its empty state', async () => {
+  await renderApp({ url: '/today' });
+
+  expect(await screen.findByText('Nothing coming up')).toBeOnTheScreen();
+});
+
+test('Today shows dated items without loading their list', async () => {
+  const services = createFakeServices();
+  const loadItems = jest.spyOn(services.repository, 'loadItems');
+
+  await renderApp({ data, services, url: '/today' });
+
+  expect(
+    await screen.findByLabelText('Return books, Due · Friday, Weekend jobs'),
+  ).toBeOnTheScreen();
+  expect(loadItems).not.toHaveBeenCalled();
+});
+
+test('a ticked overdue item stays in place as completed', async () => {
+  const { user } = await renderApp({ data, url: '/today' });
+
+  await user.press(await screen.findByLabelText('Return books, not completed'));
+
+  expect(await screen.findByLabelText('Return books, completed')).toBeOnTheScreen();
+});
+
+test('rescheduling an overdue item to tomorrow moves it to that group', async () => {
+  const { user } = await renderApp({ data, url: '/today' });
+  await user.longPress(await screen.findByLabelText(/^Return books, Due/));
+
+  await user.press(screen.getByLabelText('Tomorrow'));
+
+  expect(await screen.findByLabelText('Tomorrow, 1 item')).toBeOnTheScreen();
+  expect(screen.queryByLabelText(/^Overdue/)).toBeNull();
+});
+
+test('after midnight, an item that was due today is overdue', async () => {
+  const { services } = await renderApp({ data, url: '/today' });
+  await screen.findByLabelText('Overdue, 1 item');
+  services.setNow(new Date(2027, 0, 11, 0, 0));
+
+  await advanceTime(60_000);
+
+  expect(await screen.findByLabelText('Overdue, 2 items')).toBeOnTheScreen();
+  expect(screen.getByText('Monday, January 11')).toBeOnTheScreen();
+});
+
+test('the Complete action of a reminder completes its item and cancels the reminder', async () => {
+  const services = createFakeServices();
+  services.notifier.permission = 'granted';
+  await renderApp({ data, services, url: '/today' });
+  expect(await services.notifier.getScheduledReminders()).toHaveLength(1);
+
+  await act(async () =>
+    services.notifier.respond({ action: 'complete', itemId: todayItem.id, listId: list.id }),
+  );
+
+  expect(await screen.findByLabelText('Book the ferry, completed')).toBeOnTheScreen();
+  expect(await services.notifier.getScheduledReminders()).toEqual([]);
+});
