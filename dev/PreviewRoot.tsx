@@ -1,3 +1,5 @@
+import './preview.css';
+
 import { use } from 'react';
 
 import { AppRoot } from '@/screens/root/AppRoot';

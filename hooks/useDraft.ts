@@ -14,8 +14,8 @@ export interface Draft<Value> {
   isLoading: boolean;
   /** The draft that was stored when the component mounted. */
   restoredValue?: Value;
-  /** Stores `value`, which must be JSON, after a short delay. */
-  write(value: Value): void;
+  /** Stores `value`, which must be JSON, after a short delay. Undefined removes the draft. */
+  write(value: Value | undefined): void;
   /** Removes the stored draft and cancels a pending write. */
   remove(): void;
 }

@@ -27,3 +27,8 @@ export function formatInstant(instant: Instant, context: FormatContext): string 
   const time = toLocalDateTime(date).slice(11);
   return `${format(date, 'MMM d, yyyy')} · ${formatTime(time, context)}`;
 }
+
+/** Formats the day as "Jan 16, 2027", for a date such as a birthday, whose weekday is no help. */
+export function formatFullDay(localDate: LocalDate): string {
+  return format(toDate(getDay(localDate)), 'MMM d, yyyy');
+}

@@ -28,6 +28,12 @@ export interface FieldChoice {
   labelKey: TranslationKey;
 }
 
+/** Names the two signs of an amount, so that the user chooses one and types no minus. */
+export interface SignChoice {
+  defaultSign: 'positive' | 'negative';
+  labelKeys: Record<'positive' | 'negative', TranslationKey>;
+}
+
 export interface FieldDefinition {
   /** Unique within a list type. It is the CSV column name, except for a user-defined column. */
   key: string;
@@ -41,6 +47,7 @@ export interface FieldDefinition {
   choices?: readonly FieldChoice[];
   minimum?: number;
   maximum?: number;
+  signChoice?: SignChoice;
   /** For a date: the editor offers no time. */
   isDayOnly?: boolean;
 }

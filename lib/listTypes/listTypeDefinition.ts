@@ -20,6 +20,8 @@ export interface ListSummary {
   progress?: number;
 }
 
+export type SubitemStyle = 'checkboxes' | 'steps';
+
 export interface FieldError {
   fieldKey: string;
   message: string;
@@ -41,7 +43,7 @@ export interface ListTypeDefinition {
   /** Items also have the user-defined fields in `list.columns`. */
   hasColumns?: boolean;
   hasLevels?: boolean;
-  subitemStyle?: 'checkboxes' | 'steps';
+  subitemStyle?: SubitemStyle;
   hasCellLayouts?: boolean;
   hasCondensedMode?: boolean;
   /** The editor shows the category row without being asked. */

@@ -2,12 +2,14 @@ import { common } from './common';
 import { drafts } from './drafts';
 import { fields } from './fields';
 import { files } from './files';
+import { itemEditor } from './itemEditor';
 import { links } from './links';
 import { listDetail } from './listDetail';
 import { listEditor } from './listEditor';
 import { lists } from './lists';
 import { listTypes } from './listTypes';
 import { sections } from './sections';
+import { quickLook } from './quickLook';
 import { settings } from './settings';
 import { today } from './today';
 import { trash } from './trash';
@@ -19,12 +21,14 @@ export const en = {
   drafts,
   fields,
   files,
+  itemEditor,
   links,
   listDetail,
   listEditor,
   lists,
   listTypes,
   sections,
+  quickLook,
   settings,
   today,
   trash,

@@ -1,4 +1,4 @@
-import { formatLocalDate } from '@/lib/dates/formatDate';
+import { formatFullDay, formatLocalDate } from '@/lib/dates/formatDate';
 import { isLocalDate } from '@/lib/dates/localDate';
 import type { LocalDate } from '@/lib/model/values';
 
@@ -10,7 +10,8 @@ const parse: FieldKind<LocalDate>['parse'] = (text, _field, { t }) =>
 export const dateKind: FieldKind<LocalDate> = {
   isValue: (value): value is LocalDate => isString(value) && isLocalDate(value),
   parse,
-  format: (value, _field, context) => formatLocalDate(value, context),
+  format: (value, { isDayOnly }, context) =>
+    isDayOnly ? formatFullDay(value) : formatLocalDate(value, context),
   formatForEditing: (value) => value,
   formatCsv: (value) => value,
   parseCsv: parse,

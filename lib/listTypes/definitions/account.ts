@@ -38,8 +38,12 @@ export const account: ListTypeDefinition = {
   markers: ['checkbox'],
   fields: [
     relabelField('title', 'description'),
-    // A deposit is positive and a withdrawal is negative.
-    defineField('amount', 'money'),
+    defineField('amount', 'money', {
+      signChoice: {
+        defaultSign: 'negative',
+        labelKeys: { positive: 'fields.signs.deposit', negative: 'fields.signs.withdrawal' },
+      },
+    }),
     commonFields.date,
     defineField('referenceNumber', 'text'),
     relabelField('content', 'note'),

@@ -20,7 +20,12 @@ export const expenditures: ListTypeDefinition = {
   markers: ['plain', 'checkbox'],
   fields: [
     relabelField('title', 'description'),
-    defineField('amount', 'money'),
+    defineField('amount', 'money', {
+      signChoice: {
+        defaultSign: 'positive',
+        labelKeys: { positive: 'fields.signs.expense', negative: 'fields.signs.refund' },
+      },
+    }),
     commonFields.date,
     defineField('payee', 'text'),
     defineField('paymentMethod', 'text'),

@@ -1,0 +1,1 @@
+export { QuickLookScreen as default } from '@/screens/quickLook/QuickLookScreen';

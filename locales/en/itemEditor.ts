@@ -1,0 +1,25 @@
+export const itemEditor = {
+  newTitle: 'New {{noun}}',
+  editTitle: 'Edit {{noun}}',
+  empty: 'Enter some text or a value to save.',
+  addFields: 'Add {{names}}…',
+  dateKind: 'Kind of date',
+  level: 'Level',
+  levelOption: 'Level {{level}}',
+  category: {
+    create: 'New category…',
+    createTitle: 'New category',
+    name: 'Category name',
+    add: 'Add',
+    hasComma: 'Leave out the comma.',
+  },
+  subitems: {
+    checkboxes: { title: 'Subitems', add: 'Add subitem', label: 'Subitem {{position}}' },
+    steps: { title: 'Steps', add: 'Add step', label: 'Step {{position}}' },
+    showMore_one: 'Show {{count, number}} more',
+    showMore_other: 'Show more ({{count, number}} left)',
+    delete: 'Delete {{name}}',
+    move: 'Move {{name}}',
+    moves: { top: 'Move to top', up: 'Move up', down: 'Move down', bottom: 'Move to bottom' },
+  },
+} as const;

@@ -1,0 +1,105 @@
+import { useState } from 'react';
+import { FormProvider } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/Button';
+import { DraftBanner } from '@/components/form/DraftBanner';
+import { FormScrollView } from '@/components/form/FormScrollView';
+import { ItemUnavailableState } from '@/components/screen/ItemUnavailableState';
+import { LoadingState } from '@/components/screen/LoadingState';
+import { ScreenHeader } from '@/components/screen/ScreenHeader';
+import { useAppStore } from '@/contexts/StoreContext';
+import { useDraft, type Draft } from '@/hooks/useDraft';
+import { useItem, useItemLoading, useList } from '@/hooks/useListData';
+import { createPresetItem, type EditorTarget } from '@/lib/itemForm/editedItem';
+import { getEditorLayout } from '@/lib/itemForm/editorLayout';
+import type { ItemDraft } from '@/lib/itemForm/itemFormValues';
+import type { ItemPosition } from '@/lib/items/insertItems';
+import { listTypes } from '@/lib/listTypes/listTypes';
+import type { Item } from '@/lib/model/item';
+import type { List } from '@/lib/model/list';
+import { getItemSource } from '@/stores/actions/itemEditor';
+
+import { ExtraFieldGroup, TypeFieldGroup } from './FieldGroups';
+import { LevelGroup } from './LevelGroup';
+import { MainTextGroup } from './MainTextGroup';
+import { SubitemGroup } from './subitems/SubitemGroup';
+import { useItemForm } from './useItemForm';
+
+interface ItemEditorFormProps {
+  listId: string;
+  /** Without it, the form creates an item at `position`. */
+  itemId?: string;
+  position?: ItemPosition;
+  /** Called once, after the item was saved or the changes were discarded. */
+  onClose(): void;
+}
+
+/**
+ * The whole editor, with its header. It knows nothing of routes, so it also fits a window.
+ * Give it a new `key` to edit another item.
+ */
+export function ItemEditorForm({ listId, itemId, position = {}, onClose }: ItemEditorFormProps) {
+  const list = useList(listId);
+  const loading = useItemLoading(listId);
+  const item = useItem(listId, itemId ?? '');
+  const draft = useDraft<ItemDraft>(itemId ? `item:${itemId}` : `newItem:${listId}`);
+
+  if (!list || loading.status !== 'complete' || (itemId && !item)) {
+    return (
+      <>
+        <ScreenHeader onClose={onClose} />
+        <ItemUnavailableState isListMissing={!list} loading={loading} onLeave={onClose} />
+      </>
+    );
+  }
+  if (draft.isLoading) return <LoadingState />;
+  return <LoadedForm list={list} item={item} position={position} draft={draft} onClose={onClose} />;
+}
+
+interface LoadedFormProps {
+  list: List;
+  item?: Item;
+  position: ItemPosition;
+  draft: Draft<ItemDraft>;
+  onClose(): void;
+}
+
+function LoadedForm({ list, item, position, draft, onClose }: LoadedFormProps) {
+  const { t } = useTranslation();
+  const store = useAppStore();
+  const [target] = useState<EditorTarget>(() => {
+    const { createId, getNow } = store.services;
+    const initialItem =
+      item ?? createPresetItem(getItemSource(store), list, position, createId(), getNow());
+    return { initialItem, isNew: !item, position };
+  });
+  const { form, isDraftRestored, discardRestoredDraft, save, close } = useItemForm(
+    list,
+    target,
+    draft,
+    onClose,
+  );
+  const { hasLevels, subitemStyle } = listTypes[list.type];
+  const layout = getEditorLayout(list);
+  const noun = t(`listTypes.${list.type}.itemNoun`);
+
+  return (
+    <FormProvider {...form}>
+      <ScreenHeader
+        title={t(target.isNew ? 'itemEditor.newTitle' : 'itemEditor.editTitle', { noun })}
+        onClose={close}
+      >
+        <Button isRound label={t('common.save')} onPress={save} />
+      </ScreenHeader>
+      <FormScrollView>
+        {isDraftRestored && <DraftBanner onDiscard={discardRestoredDraft} />}
+        <MainTextGroup layout={layout} autoFocus={target.isNew} />
+        {hasLevels && <LevelGroup target={target} />}
+        <TypeFieldGroup list={list} fields={layout.typeFields} />
+        {subitemStyle && <SubitemGroup subitemStyle={subitemStyle} />}
+        <ExtraFieldGroup list={list} fields={layout.extraFields} />
+      </FormScrollView>
+    </FormProvider>
+  );
+}

@@ -1,0 +1,28 @@
+import { useLocalSearchParams } from 'expo-router';
+
+import { Screen } from '@/components/screen/Screen';
+import { useNavigator } from '@/hooks/useNavigator';
+
+import { ItemEditorForm } from './ItemEditorForm';
+
+/** The route of a new item has no `itemId`. */
+export function ItemEditorScreen() {
+  const { listId, itemId, sectionId, afterItemId } = useLocalSearchParams<{
+    listId: string;
+    itemId?: string;
+    sectionId?: string;
+    afterItemId?: string;
+  }>();
+  const { goBack } = useNavigator();
+  return (
+    <Screen>
+      <ItemEditorForm
+        key={`${listId}/${itemId}`}
+        listId={listId}
+        itemId={itemId}
+        position={{ sectionId, afterItemId }}
+        onClose={goBack}
+      />
+    </Screen>
+  );
+}

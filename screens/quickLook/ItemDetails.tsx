@@ -1,0 +1,72 @@
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { FieldViewer, ValueRow } from '@/components/fields/FieldViewer';
+import { FormGroup } from '@/components/form/FormGroup';
+import { useFormatContext } from '@/contexts/FormatContext';
+import { useAppState } from '@/contexts/StoreContext';
+import { formatInstant } from '@/lib/dates/formatDate';
+import { spacing } from '@/lib/design/metrics';
+import { getFieldValue } from '@/lib/fields/fieldAccess';
+import { getEditorLayout } from '@/lib/itemForm/editorLayout';
+import { listTypes } from '@/lib/listTypes/listTypes';
+import { NO_CATEGORY, type Item } from '@/lib/model/item';
+import type { List } from '@/lib/model/list';
+
+import { ActionTiles } from './ActionTiles';
+import { ItemHeading } from './ItemHeading';
+import { SubitemChecklist } from './SubitemChecklist';
+
+/** Every property of an item. */
+export function ItemDetails({ list, item }: { list: List; item: Item }) {
+  const { t } = useTranslation();
+  const context = useFormatContext(list);
+  const sectionTitle = useAppState((state) => state.sections.get(item.sectionId ?? '')?.title);
+  const { hasLevels, subitemStyle } = listTypes[list.type];
+  const { typeFields, extraFields } = getEditorLayout(list);
+  // The heading shows the item's own date.
+  const fields = [...typeFields, ...extraFields].filter(({ property }) => property !== 'date');
+
+  return (
+    <ScrollView contentContainerStyle={styles.content}>
+      <ItemHeading list={list} item={item} />
+      <ActionTiles item={item} fields={fields} />
+      <FormGroup>
+        {fields.map((field) => {
+          const value = getFieldValue(item, field);
+          if (value === undefined) return null;
+          return (
+            <FieldViewer
+              key={field.key}
+              field={field}
+              value={value}
+              context={context}
+              itemTitle={item.title}
+            />
+          );
+        })}
+        {item.category !== NO_CATEGORY && (
+          <ValueRow label={t('fields.labels.category')} text={item.category} />
+        )}
+      </FormGroup>
+      {subitemStyle && item.subitems.length > 0 && (
+        <SubitemChecklist item={item} subitemStyle={subitemStyle} />
+      )}
+      <FormGroup>
+        {sectionTitle ? <ValueRow label={t('quickLook.section')} text={sectionTitle} /> : null}
+        {hasLevels && <ValueRow label={t('itemEditor.level')} text={String(item.level)} />}
+        <ValueRow label={t('quickLook.created')} text={formatInstant(item.createdAt, context)} />
+        {item.completedAt ? (
+          <ValueRow
+            label={t('quickLook.completed')}
+            text={formatInstant(item.completedAt, context)}
+          />
+        ) : null}
+      </FormGroup>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.md, paddingHorizontal: spacing.gutter, paddingBottom: spacing.xxl },
+});
