@@ -17,8 +17,8 @@ import { addSectionAbove } from '@/stores/actions/itemSections';
 import { shiftItemLevel } from '@/stores/actions/outline';
 
 import { useListPicker } from './useListPicker';
+import { useNamePrompt } from './useNamePrompt';
 import { useNavigator } from './useNavigator';
-import { useSectionPrompt } from './useSectionPrompt';
 
 interface ItemActionOptions {
   /** Replaces the editor as the way to add a row below. */
@@ -38,7 +38,7 @@ export function useItemActions(
   const { editItem, createItem } = useNavigator();
   const { showActionSheet } = useOverlays();
   const pickList = useListPicker();
-  const promptForSection = useSectionPrompt();
+  const promptForName = useNamePrompt();
   const hasOtherLists = useAppState((state) => state.lists.size > 1);
   const allSections = useAppState((state) => state.sections);
 
@@ -96,7 +96,7 @@ export function useItemActions(
       key: 'addSectionAbove',
       label: t('listDetail.actions.addSectionAbove'),
       icon: 'format-list-group-plus',
-      run: () => promptForSection((title) => addSectionAbove(store, item, title)),
+      run: () => promptForName({ title: t('sections.new'), submit: (title) => addSectionAbove(store, item, title) }),
     },
     {
       key: 'duplicate',

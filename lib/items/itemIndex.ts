@@ -32,13 +32,13 @@ export function createItemIndex(items: Iterable<Item>, isComplete = true): ItemI
   return { itemsById, orderedIds, isComplete };
 }
 
-export function getItem({ itemsById }: ItemIndex, itemId: string): Item {
+export function getItem({ itemsById }: Pick<ItemIndex, 'itemsById'>, itemId: string): Item {
   const item = itemsById.get(itemId);
   if (!item) throw new Error(`Item ${itemId} is not in the index`);
   return item;
 }
 
-export function getOrderedItems(index: ItemIndex): Item[] {
+export function getOrderedItems(index: Omit<ItemIndex, 'isComplete'>): Item[] {
   return index.orderedIds.map((itemId) => getItem(index, itemId));
 }
 

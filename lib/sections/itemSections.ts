@@ -1,4 +1,4 @@
-import { deleteRow, insertRow, updateRow, type ChangeSet } from '@/lib/changes/changeSet';
+import { deleteRow, type ChangeSet } from '@/lib/changes/changeSet';
 import { getOwnedSections, type OperationContext } from '@/lib/changes/operationContext';
 import {
   diffSectionItems,
@@ -7,17 +7,8 @@ import {
   spliceItems,
   type ItemReference,
 } from '@/lib/items/sectionItems';
-import type { Section } from '@/lib/model/section';
-import { getOrderAfter, insertInOrder } from '@/lib/ordering/order';
 
-export function appendItemSection(
-  context: OperationContext,
-  listId: string,
-  title: string,
-): ChangeSet {
-  const order = getOrderAfter(getOwnedSections(context.sections, listId));
-  return { sections: [insertRow({ ...createSection(context, listId, title), order })] };
-}
+import { positionSection } from './sectionChanges';
 
 /**
  * Starts a new section at the item. In manual order it takes the rest of the item's section. In
@@ -33,7 +24,7 @@ export function splitSectionAt(
   if (!location) return {};
 
   const { sectionId, sectionItems, startIndex, endIndex } = location;
-  const section = createSection(context, listId, title);
+  const section = { id: context.createId(), ownerId: listId, title, collapsed: false, order: 0 };
   const sections = getOwnedSections(context.sections, listId);
   const sectionIndex = sections.findIndex(({ id }) => id === sectionId) + 1;
   const isManual = context.lists.get(listId)?.sortMode === 'manual';
@@ -41,52 +32,26 @@ export function splitSectionAt(
     .slice(startIndex, isManual ? undefined : endIndex)
     .map((movedItem) => ({ ...movedItem, sectionId: section.id }));
   return {
-    sections: positionSection(context, sections, sectionIndex, section),
+    ...positionSection(context, section, sectionIndex),
     items: diffSectionItems(context, listId, movedItems),
   };
 }
 
-/** Moves the section up for a `difference` of -1 and down for 1. */
-export function shiftItemSection(
-  context: OperationContext,
-  section: Section,
-  difference: 1 | -1,
-): ChangeSet {
-  const sections = getOwnedSections(context.sections, section.ownerId);
-  const targetIndex = sections.findIndex(({ id }) => id === section.id) + difference;
-  if (!sections[targetIndex]) return {};
-  const otherSections = sections.filter(({ id }) => id !== section.id);
-  return { sections: positionSection(context, otherSections, targetIndex, section) };
-}
-
 /** Deletes only the header: its items join the end of the items above it. */
-export function dissolveItemSection(context: OperationContext, section: Section): ChangeSet {
+export function dissolveItemSection(context: OperationContext, sectionId: string): ChangeSet {
+  const section = context.sections.get(sectionId);
+  if (!section) return {};
+
   const listId = section.ownerId;
   const sections = getOwnedSections(context.sections, listId);
-  const sectionId = sections[sections.findIndex(({ id }) => id === section.id) - 1]?.id;
-  const siblings = getSectionItems(context, listId, sectionId);
-  const movedItems = getSectionItems(context, listId, section.id).map((item) => ({
+  const previousSectionId = sections[sections.indexOf(section) - 1]?.id;
+  const siblings = getSectionItems(context, listId, previousSectionId);
+  const movedItems = getSectionItems(context, listId, sectionId).map((item) => ({
     ...item,
-    sectionId,
+    sectionId: previousSectionId,
   }));
   return {
     sections: [deleteRow(section)],
     items: diffSectionItems(context, listId, spliceItems(siblings, siblings.length, movedItems)),
   };
-}
-
-function createSection(context: OperationContext, listId: string, title: string): Section {
-  return { id: context.createId(), ownerId: listId, title, collapsed: false, order: 0 };
-}
-
-function positionSection(
-  context: OperationContext,
-  siblings: readonly Section[],
-  index: number,
-  section: Section,
-) {
-  return insertInOrder(siblings, index, [section]).map((row) => {
-    const storedRow = context.sections.get(row.id);
-    return storedRow ? updateRow(storedRow, { order: row.order }) : insertRow(row);
-  });
 }

@@ -10,6 +10,7 @@ import { runOperation } from '../runOperation';
 import { showNotice } from './notices';
 
 export function showLevelRefusal(store: AppStore, refusal: LevelRefusal | 'sorted'): void {
+  store.services.haptics.play('refusal');
   showNotice(store, { message: t(`listDetail.levelRefusals.${refusal}`) });
 }
 

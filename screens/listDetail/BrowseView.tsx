@@ -1,0 +1,103 @@
+import { useCallback, useRef, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View, type TextInput } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { AddButton } from '@/components/AddButton';
+import { Screen } from '@/components/screen/Screen';
+import { useNavigator } from '@/hooks/useNavigator';
+import { spacing } from '@/lib/design/metrics';
+import { listTypes } from '@/lib/listTypes/listTypes';
+import type { List } from '@/lib/model/list';
+
+import { ListAddField } from './add/ListAddField';
+import { OutlineAddBar } from './add/OutlineAddBar';
+import { ListHeader } from './ListHeader';
+import { ListToolbar } from './ListToolbar';
+import { NoRowsState } from './NoRowsState';
+import { RowList } from './RowList';
+import type { ItemReveal } from './useItemReveal';
+import type { ListRows } from './useListRows';
+import type { Search } from './useSearch';
+
+interface BrowseViewProps {
+  list: List;
+  listRows: ListRows;
+  search: Search;
+  reveal: ItemReveal;
+  onStartSelecting(): void;
+}
+
+/** List Detail outside the "Select and reorder" mode. */
+export function BrowseView({ list, listRows, search, reveal, onStartSelecting }: BrowseViewProps) {
+  const { t } = useTranslation();
+  const { createItem } = useNavigator();
+  const { hasLevels, hasAddField } = listTypes[list.type];
+  const { rows, groups, loading, itemCount } = listRows;
+  const canAdd = !search.isOpen && loading.status !== 'failed';
+
+  const addBarInput = useRef<TextInput>(null);
+  const [afterItemId, setAfterItemId] = useState<string>();
+  const startAddingBelow = useCallback((itemId: string) => {
+    setAfterItemId(itemId);
+    addBarInput.current?.focus();
+  }, []);
+
+  const addBar = canAdd && hasLevels && (
+    <OutlineAddBar
+      inputRef={addBarInput}
+      list={list}
+      groups={groups}
+      afterItemId={afterItemId}
+      onChangeAfterItemId={setAfterItemId}
+      onAdded={reveal.revealItem}
+    />
+  );
+  const addButton = canAdd && !hasLevels && (
+    <AddButton label={t('listDetail.newItem')} onPress={() => createItem(list.id)} />
+  );
+
+  return (
+    <Screen bottomBar={addBar} floatingButton={addButton}>
+      <ListHeader
+        list={list}
+        canSelect={loading.status === 'complete' && rows.length > 0}
+        onStartSelecting={onStartSelecting}
+      />
+      <ListToolbar list={list} search={search} />
+      {canAdd && hasAddField && !hasLevels && (
+        <View style={styles.addField}>
+          <ListAddField list={list} onAdded={reveal.revealItem} />
+        </View>
+      )}
+      <KeyboardClearance>
+        {rows.length > 0 && (loading.status === 'partial' || loading.status === 'complete') ? (
+          <RowList
+            list={list}
+            rows={rows}
+            query={search.query}
+            showsCounts={loading.status === 'complete'}
+            reveal={reveal}
+            onAddBelow={addBar ? startAddingBelow : undefined}
+          />
+        ) : (
+          <NoRowsState list={list} loading={loading} query={search.query} itemCount={itemCount} />
+        )}
+      </KeyboardClearance>
+    </Screen>
+  );
+}
+
+/** Ends above the keyboard, so that the last rows can be scrolled into view while typing. */
+function KeyboardClearance({ children }: { children: ReactNode }) {
+  const { bottom: bottomInset } = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
+  const marginBottom = Math.max(keyboardHeight - bottomInset, 0);
+  return <View style={[styles.content, { marginBottom }]}>{children}</View>;
+}
+
+const styles = StyleSheet.create({
+  addField: { paddingHorizontal: spacing.gutter, paddingVertical: spacing.xs },
+  content: { flex: 1 },
+});

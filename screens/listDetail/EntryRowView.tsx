@@ -1,0 +1,55 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ItemRow } from '@/components/itemRow/ItemRow';
+import { SwipeableRow } from '@/components/SwipeableRow';
+import { useItemActions } from '@/hooks/useItemActions';
+import { useItem } from '@/hooks/useListData';
+import { useNavigator } from '@/hooks/useNavigator';
+import { getItemLabel } from '@/lib/items/itemLabel';
+import { listTypes } from '@/lib/listTypes/listTypes';
+import type { Item } from '@/lib/model/item';
+import type { List } from '@/lib/model/list';
+import type { EntryRow } from '@/lib/rows/row';
+
+import { OutlineRow } from './OutlineRow';
+
+/** The entry's values are separate props, so a rebuilt but equal entry does not render the row. */
+interface EntryRowViewProps extends EntryRow {
+  list: List;
+  query: string;
+  onAddBelow?(itemId: string): void;
+}
+
+export const EntryRowView = memo(function EntryRowView(props: EntryRowViewProps) {
+  const item = useItem(props.list.id, props.id);
+  return item && <SwipeableEntry {...props} item={item} />;
+});
+
+function SwipeableEntry({
+  list,
+  item,
+  query,
+  onAddBelow,
+  ...entry
+}: EntryRowViewProps & { item: Item }) {
+  const { t } = useTranslation();
+  const { openQuickLook } = useNavigator();
+  const actions = useItemActions(list, item, {
+    onAddBelow: onAddBelow && (() => onAddBelow(item.id)),
+  });
+  const label = getItemLabel(item) ?? t('common.untitled');
+  const rowProps = { list, item, query, onPress: () => openQuickLook(item) };
+
+  return (
+    <SwipeableRow subjectId={item.id} title={label} actions={actions}>
+      {(actionProps) =>
+        listTypes[list.type].hasLevels ? (
+          <OutlineRow {...rowProps} entry={entry} actionProps={actionProps} />
+        ) : (
+          <ItemRow {...rowProps} number={entry.ordinal} actionProps={actionProps} />
+        )
+      }
+    </SwipeableRow>
+  );
+}

@@ -1,0 +1,50 @@
+import { useState } from 'react';
+
+import { NotFoundScreen } from '@/components/screen/NotFoundScreen';
+import { useList } from '@/hooks/useListData';
+import type { List } from '@/lib/model/list';
+
+import { BrowseView } from './BrowseView';
+import { SelectionView } from './selection/SelectionView';
+import { useItemReveal } from './useItemReveal';
+import { useListRows } from './useListRows';
+import { useSearch } from './useSearch';
+
+interface ListDetailPaneProps {
+  listId: string;
+  /** The pane scrolls to this item and highlights it. */
+  itemId?: string;
+}
+
+export function ListDetailPane({ listId, itemId }: ListDetailPaneProps) {
+  const list = useList(listId);
+  if (!list) return <NotFoundScreen subject="list" />;
+  return <ListDetail key={listId} list={list} linkedItemId={itemId} />;
+}
+
+function ListDetail({ list, linkedItemId }: { list: List; linkedItemId?: string }) {
+  const [isSelecting, setIsSelecting] = useState(false);
+  const search = useSearch();
+  const listRows = useListRows(list, search.query, linkedItemId);
+  const reveal = useItemReveal(list, listRows, linkedItemId);
+
+  if (isSelecting) {
+    return (
+      <SelectionView
+        list={list}
+        rows={listRows.rows}
+        query={search.query}
+        onClose={() => setIsSelecting(false)}
+      />
+    );
+  }
+  return (
+    <BrowseView
+      list={list}
+      listRows={listRows}
+      search={search}
+      reveal={reveal}
+      onStartSelecting={() => setIsSelecting(true)}
+    />
+  );
+}

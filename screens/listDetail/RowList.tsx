@@ -1,0 +1,65 @@
+import { FlashList } from '@shopify/flash-list';
+import { StyleSheet, View } from 'react-native';
+
+import { sizes } from '@/lib/design/metrics';
+import type { List } from '@/lib/model/list';
+import type { Row } from '@/lib/rows/row';
+
+import { EntryRowView } from './EntryRowView';
+import { HeaderRowView } from './HeaderRowView';
+import { RowHighlight } from './RowHighlight';
+import type { ItemReveal } from './useItemReveal';
+
+/** With this on, ticking the first visible row would scroll along with it to Completed. */
+const CONTENT_POSITION_OPTIONS = { disabled: true };
+
+interface RowListProps {
+  list: List;
+  rows: readonly Row[];
+  query: string;
+  showsCounts: boolean;
+  reveal: ItemReveal;
+  onAddBelow?(itemId: string): void;
+}
+
+export function RowList({ list, rows, query, showsCounts, reveal, onAddBelow }: RowListProps) {
+  const { listRef, highlightedItemId, onListLoad } = reveal;
+
+  const renderRow = ({ item: row }: { item: Row }) => {
+    if (row.kind === 'header') {
+      return <HeaderRowView list={list} row={row} showsCount={showsCounts} isSearching={!!query} />;
+    }
+    return (
+      <View>
+        <EntryRowView {...row} list={list} query={query} onAddBelow={onAddBelow} />
+        {row.id === highlightedItemId && <RowHighlight />}
+      </View>
+    );
+  };
+
+  return (
+    <FlashList
+      ref={listRef}
+      data={rows}
+      renderItem={renderRow}
+      keyExtractor={getRowId}
+      getItemType={getRowKind}
+      onLoad={onListLoad}
+      maintainVisibleContentPosition={CONTENT_POSITION_OPTIONS}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+function getRowId({ id }: Row): string {
+  return id;
+}
+
+function getRowKind({ kind }: Row): string {
+  return kind;
+}
+
+const styles = StyleSheet.create({
+  content: { paddingBottom: sizes.addButtonClearance },
+});

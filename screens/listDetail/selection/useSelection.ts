@@ -1,0 +1,27 @@
+import { useMemo, useState } from 'react';
+
+import type { Row } from '@/lib/rows/row';
+
+/** The selection among `rows`. An item that leaves the rows also leaves the selection. */
+export function useSelection(rows: readonly Row[]) {
+  const [chosenIds, setChosenIds] = useState<ReadonlySet<string>>(new Set());
+  const selectableIds = useMemo(
+    () => new Set(rows.filter(({ kind }) => kind === 'entry').map(({ id }) => id)),
+    [rows],
+  );
+  const itemIds: ReadonlySet<string> = new Set(
+    [...chosenIds].filter((id) => selectableIds.has(id)),
+  );
+  const isAllSelected = itemIds.size > 0 && itemIds.size === selectableIds.size;
+
+  return {
+    itemIds,
+    isAllSelected,
+    toggleAll: () => setChosenIds(isAllSelected ? new Set() : selectableIds),
+    toggleItem(itemId: string) {
+      const nextIds = new Set(itemIds);
+      if (!nextIds.delete(itemId)) nextIds.add(itemId);
+      setChosenIds(nextIds);
+    },
+  };
+}

@@ -1,0 +1,70 @@
+import { useTranslation } from 'react-i18next';
+
+import type { MenuAction } from '@/contexts/OverlayContext';
+import { useAppState, useAppStore } from '@/contexts/StoreContext';
+import { useNamePrompt } from '@/hooks/useNamePrompt';
+import { useNavigator } from '@/hooks/useNavigator';
+import { isChangeSetEmpty } from '@/lib/changes/changeSet';
+import { listTypes } from '@/lib/listTypes/listTypes';
+import type { List } from '@/lib/model/list';
+import { deleteCompletedItems, uncheckAllItems } from '@/stores/actions/items';
+import { showNotice } from '@/stores/actions/notices';
+import { addSection } from '@/stores/actions/sections';
+
+/** The actions of the header's menu. Without `onStartSelecting` it offers no selection. */
+export function useListMenuActions(list: List, onStartSelecting?: () => void): MenuAction[] {
+  const { t } = useTranslation();
+  const store = useAppStore();
+  const { editList } = useNavigator();
+  const promptForName = useNamePrompt();
+  const hasCompletedItems = useAppState(
+    (state) => !!state.totalsByListId.get(list.id)?.completedCount,
+  );
+  const canDeleteCompleted = hasCompletedItems && !listTypes[list.type].keepsCompletedItems;
+
+  async function deleteCompleted() {
+    const changeSet = await deleteCompletedItems(store, list.id);
+    if (changeSet && isChangeSetEmpty(changeSet)) {
+      showNotice(store, { message: t('listDetail.menu.nothingDeleted') });
+    }
+  }
+
+  const actions: (MenuAction | false)[] = [
+    {
+      key: 'edit',
+      label: t('listDetail.menu.editList'),
+      icon: 'pencil-outline',
+      run: () => editList(list.id),
+    },
+    {
+      key: 'addSection',
+      label: t('listDetail.menu.addSection'),
+      icon: 'format-list-group-plus',
+      run: () =>
+        promptForName({
+          title: t('sections.new'),
+          submit: (title) => addSection(store, list.id, title),
+        }),
+    },
+    onStartSelecting !== undefined && {
+      key: 'select',
+      label: t('listDetail.menu.select'),
+      icon: 'drag-horizontal-variant',
+      run: onStartSelecting,
+    },
+    hasCompletedItems && {
+      key: 'uncheckAll',
+      label: t('listDetail.menu.uncheckAll'),
+      icon: 'checkbox-multiple-blank-outline',
+      run: () => void uncheckAllItems(store, list.id),
+    },
+    canDeleteCompleted && {
+      key: 'deleteCompleted',
+      label: t('listDetail.menu.deleteCompleted'),
+      icon: 'delete-sweep-outline',
+      isDestructive: true,
+      run: () => void deleteCompleted(),
+    },
+  ];
+  return actions.filter((action) => action !== false);
+}
