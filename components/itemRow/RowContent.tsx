@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/lib/design/metrics';
+import type { TextVariant } from '@/lib/design/typography';
 import type { ItemRowDescription } from '@/lib/listTypes/describeItemRow';
 
 import { AppText } from '../AppText';
@@ -10,13 +11,14 @@ import { Pill } from '../Pill';
 
 interface RowContentProps {
   row: ItemRowDescription;
+  titleVariant?: TextVariant;
   query?: string;
   /** An excerpt of a search match in a text that the row does not show. */
   hiddenMatch?: string;
 }
 
 /** The texts, pills and amount of a row. It has no controls, so it can be inside the row's button. */
-export function RowContent({ row, query, hiddenMatch }: RowContentProps) {
+export function RowContent({ row, titleVariant, query, hiddenMatch }: RowContentProps) {
   const secondaryProps = { query, variant: 'secondary', color: 'secondaryText' } as const;
   return (
     <>
@@ -32,6 +34,7 @@ export function RowContent({ row, query, hiddenMatch }: RowContentProps) {
         ) : null}
         <HighlightedText
           text={row.title}
+          variant={titleVariant}
           query={query}
           color={row.isDimmed ? 'secondaryText' : 'text'}
           numberOfLines={row.isCompact ? 1 : 3}

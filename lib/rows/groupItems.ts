@@ -89,6 +89,8 @@ function createEntries(
   tree: OutlineTree | undefined,
   filterShown: (items: readonly Item[]) => readonly Item[],
 ): EntryGroup[] {
+  const isGrouped = rootGroups[0]?.heading !== undefined;
+
   function appendSubtree(entries: EntryRow[], item: Item, ordinal: number, parent?: EntryRow) {
     const entry: EntryRow = {
       kind: 'entry',
@@ -98,6 +100,7 @@ function createEntries(
       outlineNumber: '',
       descendantCount: 0,
       isCollapsed: false,
+      isGrouped,
     };
     const lengthWithRoot = entries.push(entry);
     if (!tree) return;
@@ -105,7 +108,9 @@ function createEntries(
     entry.outlineNumber = parent ? `${parent.outlineNumber}.${ordinal}` : `${ordinal}`;
     const children = tree.childrenByParentId.get(item.id);
     if (!children) return;
-    filterShown(children).forEach((child, index) => appendSubtree(entries, child, index + 1, entry));
+    filterShown(children).forEach((child, index) =>
+      appendSubtree(entries, child, index + 1, entry),
+    );
     entry.descendantCount = entries.length - lengthWithRoot;
     entry.isCollapsed = isRowCollapsed({ ...entry, collapsed: item.collapsed }, outlineShownLevel);
   }

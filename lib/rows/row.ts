@@ -11,9 +11,7 @@ export interface AutomaticHeading {
 }
 
 export type GroupHeading =
-  | AutomaticHeading
-  | { kind: 'section'; section: Section }
-  | { kind: 'completed' };
+  AutomaticHeading | { kind: 'section'; section: Section } | { kind: 'completed' };
 
 /** An item's position on screen. It holds no item, so it stays valid when the item is ticked. */
 export interface EntryRow {
@@ -28,6 +26,8 @@ export interface EntryRow {
   /** The descendants follow the row directly among the entries of its group. */
   descendantCount: number;
   isCollapsed: boolean;
+  /** The row is in an automatic group, whose header states its date, letter or category. */
+  isGrouped: boolean;
 }
 
 export interface HeaderRow {

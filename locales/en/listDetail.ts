@@ -27,8 +27,6 @@ export const listDetail = {
     shownLevel: 'Levels shown',
     showToLevel: 'Show to level {{level}}',
     rowLevel: 'level {{level}}',
-    expand: 'Expand {{label}}',
-    collapse: 'Collapse {{label}}',
     newRow: 'New row',
     newRowLevel: 'New row at level {{level}}',
     addLabel: 'Add a row',

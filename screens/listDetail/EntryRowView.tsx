@@ -47,7 +47,12 @@ function SwipeableEntry({
         listTypes[list.type].hasLevels ? (
           <OutlineRow {...rowProps} entry={entry} actionProps={actionProps} />
         ) : (
-          <ItemRow {...rowProps} number={entry.ordinal} actionProps={actionProps} />
+          <ItemRow
+            {...rowProps}
+            number={entry.ordinal}
+            isGrouped={entry.isGrouped}
+            actionProps={actionProps}
+          />
         )
       }
     </SwipeableRow>

@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
@@ -16,7 +17,6 @@ import { OUTLINE_LEVELS } from '@/lib/model/item';
 import { SORT_MODES, type List, type SortMode } from '@/lib/model/list';
 import { updateListView } from '@/stores/actions/listView';
 import { setShownLevel } from '@/stores/actions/outline';
-import { useIsFocused } from 'expo-router';
 
 import type { Search } from './useSearch';
 
@@ -27,8 +27,9 @@ const SORT_ICONS: Record<SortMode, IconName> = {
   title: 'sort-alphabetical-ascending',
 };
 
-/** Below this width, in points at normal text size, an outline's toolbar drops some labels. */
-const MIN_FULL_TOOLBAR_WIDTH = 420;
+/** Window widths, in points at normal text size, below which an outline's toolbar drops a label. */
+const MIN_SEARCH_LABEL_WIDTH = 420;
+const MIN_LEVEL_LABEL_WIDTH = 360;
 
 export function ListToolbar({ list, search }: { list: List; search: Search }) {
   const { t } = useTranslation();
@@ -36,7 +37,7 @@ export function ListToolbar({ list, search }: { list: List; search: Search }) {
   const { showActionSheet } = useOverlays();
   const { width, fontScale } = useWindowDimensions();
   const { hasLevels } = listTypes[list.type];
-  const isNarrow = width / fontScale < MIN_FULL_TOOLBAR_WIDTH;
+  const isNarrow = width / fontScale < MIN_SEARCH_LABEL_WIDTH;
   const sortModeName = t(`listDetail.sort.modes.${list.sortMode}`);
 
   const showSortModes = () =>
@@ -68,7 +69,9 @@ export function ListToolbar({ list, search }: { list: List; search: Search }) {
         text={sortModeName}
         onPress={showSortModes}
       />
-      {hasLevels && <LevelControl list={list} showsLabel={width / fontScale >= 360} />}
+      {hasLevels && (
+        <LevelControl list={list} showsLabel={width / fontScale >= MIN_LEVEL_LABEL_WIDTH} />
+      )}
     </View>
   );
 }
@@ -126,5 +129,10 @@ const styles = StyleSheet.create({
   wrapping: { flexWrap: 'wrap', rowGap: 0 },
   searchBar: { paddingStart: spacing.gutter, paddingEnd: spacing.md, paddingVertical: spacing.xs },
   searchField: { flex: 1 },
-  levelControl: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, marginStart: 'auto' },
+  levelControl: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    marginStart: 'auto',
+  },
 });
