@@ -16,6 +16,7 @@ import { findHiddenMatch } from '@/lib/search/findHiddenMatch';
 import { HighlightedText } from '../HighlightedText';
 import { Icon } from '../Icon';
 import type { RowActionProps } from '../SwipeableRow';
+import { CallButton } from './CallButton';
 import { DueDateCheckBox } from './DueDateCheckBox';
 import { isMarkerVisible, ItemMarker } from './ItemMarker';
 import { RowContent } from './RowContent';
@@ -104,6 +105,7 @@ export const ItemRow = memo(function ItemRow({
           )}
           <RowContent row={row} query={query} hiddenMatch={hiddenMatch} />
         </RowControl>
+        {row.phone && !isReadOnly ? <CallButton title={row.title} phone={row.phone} /> : null}
         {row.dueDate && (
           <DueDateCheckBox
             item={item}

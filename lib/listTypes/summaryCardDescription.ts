@@ -12,12 +12,24 @@ export type ChartDescription = { label: string } & (
   | { kind: 'steps'; values: readonly number[] }
 );
 
+export interface ColumnStatistics {
+  label: string;
+  sumText: string;
+  meanText: string;
+}
+
 /** What the card above a list's rows shows, as data, from top to bottom. */
 export interface SummaryCardDescription {
   headline?: LabeledText;
   /** Beside the headline. */
-  pills?: readonly (PillDescription | false)[];
+  pill?: PillDescription;
   chart?: ChartDescription;
   figures?: readonly (LabeledText | false)[];
-  statistics?: readonly { label: string; sumText: string; meanText: string }[];
+  statistics?: readonly ColumnStatistics[];
+}
+
+export function describeChartAsText(chart: ChartDescription): string {
+  if (chart.kind === 'steps') return chart.label;
+  const figures = chart.kind === 'donut' ? [chart.center, ...chart.entries] : chart.entries;
+  return `${chart.label}: ${figures.map(({ label, text }) => `${label} ${text}`).join(', ')}`;
 }

@@ -137,6 +137,7 @@ export const listTypes = {
     totalValue: 'Total value',
     sum: 'Sum',
     mean: 'Mean',
+    statistics: '{{label}}: sum {{sumText}}, mean {{meanText}}',
   },
   summary: {
     empty: 'No items',

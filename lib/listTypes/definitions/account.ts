@@ -105,13 +105,11 @@ export const account: ListTypeDefinition = {
     });
     return {
       headline: { label: t('listTypes.card.balance'), text: formatBalance(totals.amount) },
-      pills: [
-        {
-          text: t('listTypes.card.cleared', { value: formatBalance(totals.clearedAmount) }),
-          tint: 'green',
-          icon: 'check',
-        },
-      ],
+      pill: {
+        text: t('listTypes.card.cleared', { value: formatBalance(totals.clearedAmount) }),
+        tint: 'green',
+        icon: 'check',
+      },
       chart: describeBalanceChart(derived?.balanceHistory ?? [], context),
       figures: [describeMonth('deposits'), describeMonth('withdrawals')],
     };

@@ -76,7 +76,7 @@ export const expenditures: ListTypeDefinition = {
         label: t('listTypes.card.totalSpent'),
         text: formatAmount(totals.amount ?? 0, context),
       },
-      pills: [{ text: t('listTypes.card.thisMonth', { value }), tint: 'yellow' }],
+      pill: { text: t('listTypes.card.thisMonth', { value }), tint: 'yellow' },
       chart:
         entries.length > 1
           ? { kind: 'bars', label: t('listTypes.card.spendingByCategory'), entries }

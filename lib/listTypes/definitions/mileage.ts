@@ -86,7 +86,7 @@ export const mileage: ListTypeDefinition = {
         label: t('listTypes.card.totalDistance'),
         text: formatTotalDistance(totals.millimeters ?? 0, context),
       },
-      pills: [{ text: t('listTypes.card.thisMonth', { value: distance }), tint: 'blue' }],
+      pill: { text: t('listTypes.card.thisMonth', { value: distance }), tint: 'blue' },
       chart:
         entries.length > 0
           ? {
