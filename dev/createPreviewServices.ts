@@ -11,6 +11,7 @@ import { browserDocumentPicker, browserIncomingFiles, browserSharing } from './b
 import { openBrowserFileStore } from './browserFileStore';
 import { createBrowserNetwork } from './browserNetwork';
 import { previewDatePicker } from './previewDatePicker';
+import { createPreviewGeoServices } from './previewGeoServices';
 import { previewLinkOpener } from './previewLinkOpener';
 import { createPreviewNotifier } from './previewNotifier';
 import { createTabConnector } from './watch/tabStreams';
@@ -42,6 +43,7 @@ export async function createPreviewServices(parameters: URLSearchParams): Promis
     incomingFiles: browserIncomingFiles,
     network: createBrowserNetwork(parameters.has('offline')),
     sharing: browserSharing,
+    ...createPreviewGeoServices(parameters, getNow),
     watchLink: createStreamWatchLink(createTabConnector(parameters.get('watch'))),
   };
 }

@@ -1,7 +1,9 @@
 import { randomUUID } from 'expo-crypto';
 
+import { readDeviceAsset } from './assets/readDeviceAsset';
 import { deviceClipboard } from './clipboard/deviceClipboard';
 import { deviceColorSchemeSource } from './colorScheme/deviceColorSchemeSource';
+import { deviceCompass } from './compass/deviceCompass';
 import { deviceCryptography } from './cryptography/deviceCryptography';
 import { connectToExpoSqlite, DATABASE_NAME } from './database/expoSqliteConnection';
 import { createSqlDriver } from './database/sqlDriver';
@@ -13,8 +15,12 @@ import { deviceHaptics } from './haptics/deviceHaptics';
 import { deviceIncomingFiles } from './incomingFiles/deviceIncomingFiles';
 import { deviceLinkOpener } from './links/deviceLinkOpener';
 import { deviceLocaleSource } from './locale/deviceLocaleSource';
+import { deviceLocationSource } from './location/deviceLocationSource';
+import { createGps } from './location/gps';
+import { createDeviceMapService } from './map/deviceMapService';
 import { createDeviceNetwork } from './network/deviceNetwork';
 import { deviceNotifier } from './notifications/deviceNotifier';
+import { createBundledPlaceSearch } from './places/bundledPlaceSearch';
 import type { Services } from './services';
 import { deviceSharing } from './sharing/deviceSharing';
 import { createBluetoothConnector } from './watch/bluetooth';
@@ -38,6 +44,10 @@ export function createDeviceServices(): Services {
     fileStore: deviceFileStore,
     incomingFiles: deviceIncomingFiles,
     network: createDeviceNetwork(),
+    gps: createGps(deviceLocationSource, () => new Date()),
+    compass: deviceCompass,
+    map: createDeviceMapService(),
+    places: createBundledPlaceSearch(readDeviceAsset),
     sharing: deviceSharing,
     watchLink: createStreamWatchLink(createBluetoothConnector()),
   };

@@ -2,6 +2,7 @@ import type { Cryptography } from '@/lib/files/cryptography';
 
 import type { Clipboard } from './clipboard/clipboard';
 import type { ColorSchemeSource } from './colorScheme/colorSchemeSource';
+import type { Compass } from './compass/compass';
 import type { ListRepository } from './database/listRepository';
 import type { DatePicker } from './datePicker/datePicker';
 import type { DocumentPicker } from './documentPicker/documentPicker';
@@ -10,8 +11,11 @@ import type { Haptics } from './haptics/haptics';
 import type { IncomingFiles } from './incomingFiles/incomingFiles';
 import type { LinkOpener } from './links/linkOpener';
 import type { LocaleSource } from './locale/localeSource';
+import type { Gps } from './location/gps';
+import type { MapService } from './map/mapService';
 import type { Notifier } from './notifications/notifier';
 import type { Network } from './network/network';
+import type { PlaceSearch } from './places/placeSearch';
 import type { Sharing } from './sharing/sharing';
 import type { WatchLink } from './watch/watchLink';
 
@@ -32,6 +36,10 @@ export interface Services {
   fileStore: FileStore;
   incomingFiles: IncomingFiles;
   network: Network;
+  gps: Gps;
+  compass: Compass;
+  map: MapService;
+  places: PlaceSearch;
   sharing: Sharing;
   watchLink: WatchLink;
 }

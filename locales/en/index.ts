@@ -2,12 +2,15 @@ import { common } from './common';
 import { drafts } from './drafts';
 import { fields } from './fields';
 import { files } from './files';
+import { gps } from './gps';
 import { itemEditor } from './itemEditor';
 import { links } from './links';
 import { listDetail } from './listDetail';
 import { listEditor } from './listEditor';
 import { lists } from './lists';
 import { listTypes } from './listTypes';
+import { map } from './map';
+import { places } from './places';
 import { sections } from './sections';
 import { quickLook } from './quickLook';
 import { settings } from './settings';
@@ -20,6 +23,7 @@ export const en = {
   common,
   drafts,
   fields,
+  gps,
   files,
   itemEditor,
   links,
@@ -27,6 +31,8 @@ export const en = {
   listEditor,
   lists,
   listTypes,
+  map,
+  places,
   sections,
   quickLook,
   settings,

@@ -5,6 +5,7 @@ import { createFakeClipboard } from './fakeClipboard';
 import { createFakeColorSchemeSource } from './fakeColorSchemeSource';
 import { createFakeDatePicker } from './fakeDatePicker';
 import { createFakeFileServices } from './fakeFileServices';
+import { createFakeGeoServices } from './fakeGeoServices';
 import { FakeLinkOpener } from './fakeLinkOpener';
 import { createFakeNetwork } from './fakeNetwork';
 import { FakeWatchLink } from './fakeWatchLink';
@@ -29,6 +30,7 @@ export function createFakeServices() {
     locale: { getLocale: () => TEST_LOCALE },
     clipboard: createFakeClipboard(),
     network: createFakeNetwork(),
+    ...createFakeGeoServices(),
     ...createFakeFileServices(),
     watchLink: new FakeWatchLink(),
   } satisfies Services & Record<string, unknown>;
