@@ -7,6 +7,7 @@ import { itemEditor } from './itemEditor';
 import { links } from './links';
 import { listDetail } from './listDetail';
 import { listEditor } from './listEditor';
+import { listPreview } from './listPreview';
 import { lists } from './lists';
 import { listTypes } from './listTypes';
 import { map } from './map';
@@ -29,6 +30,7 @@ export const en = {
   links,
   listDetail,
   listEditor,
+  listPreview,
   lists,
   listTypes,
   map,
