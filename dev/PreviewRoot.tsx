@@ -5,13 +5,16 @@ import { use } from 'react';
 import { AppRoot } from '@/screens/root/AppRoot';
 
 import { createPreviewServices } from './createPreviewServices';
+import { loadSampleData } from './sampleData/loadSampleData';
 import { acquireDatabaseLock, SecondTabNotice } from './singleTab';
 
 const parameters = new URLSearchParams(window.location.search);
 
 async function preparePreview() {
   if (!(await acquireDatabaseLock())) return undefined;
-  return createPreviewServices(parameters);
+  const services = await createPreviewServices(parameters);
+  if (parameters.has('sampleData')) await loadSampleData(services);
+  return services;
 }
 
 const previewServices = preparePreview();
