@@ -1,6 +1,8 @@
 import { common } from './common';
 import { drafts } from './drafts';
 import { fields } from './fields';
+import { fileExport } from './fileExport';
+import { fileImport } from './fileImport';
 import { files } from './files';
 import { gps } from './gps';
 import { itemEditor } from './itemEditor';
@@ -24,6 +26,8 @@ export const en = {
   common,
   drafts,
   fields,
+  fileExport,
+  fileImport,
   gps,
   files,
   itemEditor,

@@ -1,0 +1,172 @@
+import { getDay } from '@/lib/dates/localDate';
+import { commonFields } from '@/lib/fields/commonFields';
+import { acceptValue, rejectValue, type ParseResult } from '@/lib/fields/fieldKind';
+import { fieldKinds } from '@/lib/fields/fieldKinds';
+import type { FormatContext } from '@/lib/i18n/formatContext';
+import { joinLines } from '@/lib/import/cleanText';
+import type { ImportContext } from '@/lib/import/importTypes';
+import type { ListBuilder } from '@/lib/import/listBuilder';
+import { getItemFields, listTypes } from '@/lib/listTypes/listTypes';
+import { NO_CATEGORY, OUTLINE_LEVELS, type Item, type Subitem } from '@/lib/model/item';
+import type { FieldValue, Money } from '@/lib/model/values';
+import { toSumUnits } from '@/lib/money/money';
+import { formatPlainNumber } from '@/lib/numbers/formatNumber';
+
+import { parseState } from './auxiliaryTargets';
+import { splitParts } from './cellText';
+import type { RowValues } from './createRowReader';
+import { resolveCurrency } from './currencyMarkers';
+import { findMappedColumn } from './mapColumns';
+import { splitNumberText } from './numberText';
+import type { ColumnPlan } from './planColumns';
+
+/** The parsed values by target key. Each has the type that its target's kind parses to. */
+interface TypedValues extends Partial<
+  Pick<Item, 'state' | 'dateKind' | 'createdAt' | 'completedAt'>
+> {
+  amount?: Money;
+  debit?: Money;
+  credit?: Money;
+  direction?: 'debit' | 'credit';
+  currency?: string;
+  date?: string;
+  time?: string;
+  latitude?: number;
+  longitude?: number;
+  firstName?: string;
+  middleName?: string;
+  lastName?: string;
+  category?: string;
+  level?: number;
+  subitems?: string;
+  subitemStates?: string;
+  reminderLeadMinutes?: number;
+  repeat?: string;
+}
+
+function addMoney(
+  first: Money | undefined,
+  second: Money | undefined,
+  sign: number,
+): Money | undefined {
+  if (!second) return first;
+  const exponent = Math.max(first?.exponent ?? 0, second.exponent);
+  const sumUnits = (first ? toSumUnits(first) : 0) + sign * toSumUnits(second);
+  return { minorUnits: sumUnits / toSumUnits({ minorUnits: 1, exponent }), exponent };
+}
+
+function readRepeat(text: string | undefined, date: string | undefined): Item['repeat'] {
+  const [frequency, anchorDate = date] = text?.split(' from ') ?? [];
+  return frequency && anchorDate ? ({ frequency, anchorDate } as Item['repeat']) : undefined;
+}
+
+/** Returns the function that combines the parsed cells of a row into an item. */
+export function createItemAssembler(
+  plan: ColumnPlan,
+  builder: ListBuilder,
+  listContext: FormatContext,
+  context: ImportContext,
+) {
+  const { t, currency } = listContext;
+  const definition = listTypes[plan.type];
+  const itemFields = getItemFields({ type: plan.type, columns: plan.dataColumns });
+  // Money that leaves is negative in an account, and positive in a list of expenses.
+  const creditSign = definition.listFields ? 1 : -1;
+  const debitSamples = findMappedColumn(plan.mapping, 'debit')?.samples ?? [];
+  const negativeCount = debitSamples.filter((text) => splitNumberText(text)?.isNegative).length;
+  const hasSignedDebits =
+    negativeCount > 0 &&
+    negativeCount * 2 >= debitSamples.filter((text) => /[1-9]/.test(text)).length;
+  const debitSign = hasSignedDebits ? creditSign : -creditSign;
+  const firstLevel = findMappedColumn(plan.mapping, 'level')?.samples.includes('0') ? 0 : 1;
+
+  function getAmount({ amount, debit, credit, direction }: TypedValues): Money | undefined {
+    if (!amount) return addMoney(addMoney(undefined, credit, creditSign), debit, debitSign);
+    if (!direction || amount.minorUnits < 0) return amount;
+    return addMoney(undefined, amount, direction === 'credit' ? creditSign : -creditSign);
+  }
+
+  function getSubitems({ subitems, subitemStates = '' }: TypedValues): Subitem[] {
+    if (subitems === undefined) return [];
+    const states = splitParts(subitemStates);
+    return splitParts(subitems)
+      .map((text, index) => ({
+        id: context.createId(),
+        text: plan.isOwnExport ? text : text.trim(),
+        done: parseState(states[index]?.trim() ?? '') === 'completed',
+      }))
+      .filter(({ text }) => text !== '');
+  }
+
+  function getLevel({ level }: TypedValues): Item['level'] {
+    if (level === undefined) return 1;
+    const ownLevel = plan.isOwnExport && OUTLINE_LEVELS.find((candidate) => candidate === level);
+    return ownLevel || builder.clampLevel(level - firstLevel + 1);
+  }
+
+  return (row: RowValues): ParseResult<Item> => {
+    const { valuesByKey, addressParts, labelledLines } = row;
+    const values = valuesByKey as TypedValues;
+    const rowCurrency = values.currency && resolveCurrency(values.currency, currency);
+    if (rowCurrency && rowCurrency !== currency) {
+      return rejectValue(
+        t('fileImport.errors.otherCurrency', { cellCurrency: rowCurrency, currency }),
+      );
+    }
+
+    values.amount = getAmount(values);
+    if (values.time && values.date) values.date = `${getDay(values.date)}T${values.time}`;
+    else if (values.time) labelledLines.push(`${t('fileImport.targets.time')}: ${values.time}`);
+    if (values.latitude !== undefined || values.longitude !== undefined) {
+      const text = [values.latitude, values.longitude]
+        .map((degrees) => (degrees === undefined ? '?' : formatPlainNumber(degrees)))
+        .join(', ');
+      const result = fieldKinds.coordinate.parseCsv(text, commonFields.coordinate, listContext);
+      if (!result.isValid) return result;
+      valuesByKey.coordinate = result.value;
+    }
+
+    const properties: Record<string, FieldValue> = {};
+    const fields: Record<string, FieldValue> = {};
+    for (const { key, property, storageKey = key } of itemFields) {
+      const value = valuesByKey[key];
+      if (value === undefined) continue;
+      if (property) properties[property] = value;
+      else fields[storageKey] = value;
+    }
+
+    const item = builder.createItem({
+      ...properties,
+      fields,
+      state: values.state ?? (values.completedAt ? 'completed' : 'normal'),
+      level: getLevel(values),
+      subitems: getSubitems(values),
+      category: values.category ? builder.ensureCategory(values.category) : NO_CATEGORY,
+      completedAt: values.completedAt,
+      dateKind: values.dateKind,
+      reminderLeadMinutes: values.reminderLeadMinutes,
+      repeat: readRepeat(values.repeat, values.date),
+    });
+    item.createdAt = values.createdAt ?? item.createdAt;
+    item.title = mergeParts(
+      item.title,
+      [values.firstName, values.middleName, values.lastName],
+      ' ',
+    );
+    item.address = mergeParts(item.address, addressParts, ', ');
+    if (labelledLines.length > 0) item.content = joinLines([item.content, ...labelledLines]);
+
+    const error = definition.validateItem?.(item, listContext);
+    return error ? rejectValue(error.message) : acceptValue(item);
+  };
+}
+
+/** Appends the `parts` that `text` does not contain yet. Exports often have both. */
+function mergeParts(
+  text: string | undefined,
+  parts: readonly (string | undefined)[],
+  separator: string,
+) {
+  const newParts = parts.filter((part) => part && !text?.includes(part));
+  return newParts.length > 0 ? [text, ...newParts].filter(Boolean).join(separator) : text;
+}

@@ -1,0 +1,98 @@
+import { getDay } from '@/lib/dates/localDate';
+import { acceptValue, rejectValue } from '@/lib/fields/fieldKind';
+import { createExcerpt } from '@/lib/import/cleanText';
+
+import type { ColumnInput, ColumnReader } from './columnReader';
+import {
+  DATE_ORDERS,
+  joinDateParts,
+  splitDateText,
+  type DateOrder,
+  type DateParts,
+} from './dateText';
+
+/** How far ahead a two-digit year may lie. A day-only date is a birthday, and lies in the past. */
+const MAX_FUTURE_YEAR_COUNT = 20;
+
+/** Locales that write the month first. Dates with points are day-first everywhere. */
+const MONTH_FIRST_LOCALE_PATTERN = /^en$|-(US|PH)\b/;
+
+interface DateCell {
+  text: string;
+  parts: DateParts;
+}
+
+function inferDateOrder(cells: readonly DateCell[], languageTag: string, maxYear: number) {
+  const isMonthFirstUsual =
+    MONTH_FIRST_LOCALE_PATTERN.test(languageTag) && !/^\d+\./.test(cells[0]?.text ?? '');
+  const orders: DateOrder[] = isMonthFirstUsual ? ['mdy', 'dmy', 'ymd'] : ['dmy', 'mdy', 'ymd'];
+  const readings = orders.map((order) => {
+    const dates = cells.map(({ parts }) => joinDateParts(parts, order, maxYear));
+    return { order, dates, validCount: dates.filter(Boolean).length };
+  });
+  // Most dates with a two-digit year also read year-first, so that order has to read all of them.
+  const [best, runnerUp] = readings
+    .filter(
+      ({ order, validCount }) =>
+        order !== 'ymd' ||
+        readings.every((other) => other.order === 'ymd' || other.validCount * 2 < validCount),
+    )
+    .sort((first, second) => second.validCount - first.validCount);
+  const order = best?.order ?? 'dmy';
+
+  const isTie = best?.validCount === runnerUp?.validCount;
+  const ambiguousCell = cells.find((_cell, index) => {
+    const [date, otherDate] = [best?.dates[index], runnerUp?.dates[index]];
+    return otherDate && date !== otherDate && (isTie || !date);
+  });
+  return { order, ambiguousText: ambiguousCell?.text };
+}
+
+/** Decides the order of day, month and year once for the whole column. */
+export function createDateColumnReader(input: ColumnInput): ColumnReader {
+  const { column, field, texts, context } = input;
+  const { t } = context;
+  const maxYear = context.now.getFullYear() + (field.isDayOnly ? 0 : MAX_FUTURE_YEAR_COUNT);
+  const cells = texts.flatMap((text): DateCell | [] => {
+    const parts = splitDateText(text);
+    return parts ? { text, parts } : [];
+  });
+  const unorderedCells = cells.filter(({ parts }) => !parts.order);
+
+  const id = `dateOrder:${column.index}`;
+  const chosenOrder = DATE_ORDERS.find((order) => order === input.answersByQuestionId[id]);
+  const inference = inferDateOrder(unorderedCells, context.languageTag, maxYear);
+  const order = chosenOrder ?? inference.order;
+
+  // A spreadsheet adds midnight to every date of a column that has no times.
+  const hasTimes =
+    input.isOwnExport || cells.some(({ parts }) => parts.time && parts.time !== '00:00');
+  const datesByText = new Map(
+    cells.map(({ text, parts }) => {
+      const date = joinDateParts(parts, order, maxYear);
+      return [text, date && (hasTimes && !field.isDayOnly ? date : getDay(date))];
+    }),
+  );
+
+  const question = {
+    id,
+    title: t('fileImport.questions.dateOrder', { column: column.label }),
+    choices: DATE_ORDERS.map((value) => ({ value, label: t(`fileImport.dateOrders.${value}`) })),
+    answer: order,
+    openMessage:
+      inference.ambiguousText && !chosenOrder
+        ? t(`fileImport.questions.ambiguousDate.${order}`, {
+            column: column.label,
+            text: inference.ambiguousText,
+          })
+        : undefined,
+  };
+  return {
+    questions: unorderedCells.length > 0 ? [question] : [],
+    parseCell(text) {
+      const date = datesByText.get(text);
+      if (date) return acceptValue(date);
+      return rejectValue(t('fields.errors.notDate', { text: createExcerpt(text) }));
+    },
+  };
+}

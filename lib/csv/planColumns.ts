@@ -1,0 +1,152 @@
+import type { FieldKindId } from '@/lib/fields/fieldDefinition';
+import { createExcerpt } from '@/lib/import/cleanText';
+import type { ImportContext, ImportOptions, TableLayout } from '@/lib/import/importTypes';
+import { truncateText } from '@/lib/lists/names';
+import { listTypes } from '@/lib/listTypes/listTypes';
+import { MAX_NAME_LENGTH, type DataColumn, type ListTypeId } from '@/lib/model/list';
+
+import {
+  DATA_COLUMN_TARGET_KEY,
+  getColumnTargets,
+  LABELLED_TARGET_KEY,
+  SKIPPED_TARGET_KEY,
+  type ColumnTarget,
+} from './columnTargets';
+import { resolveCurrency } from './currencyMarkers';
+import { splitDateText } from './dateText';
+import { isNumberText, type CsvColumn, type CsvTable } from './findTable';
+import { inferListType, isOwnExport } from './inferListType';
+import { findMappedColumn, hasNegativeSample, mapColumns, type ColumnMapping } from './mapColumns';
+import { splitNumberText } from './numberText';
+
+/** Where the values of each column go. */
+export interface ColumnPlan {
+  type: ListTypeId;
+  isOwnExport: boolean;
+  mapping: ColumnMapping;
+  labelledColumns: readonly CsvColumn[];
+  dataColumns: readonly DataColumn[];
+  /** The currency that the file names, if any. */
+  currency?: string;
+  layout: TableLayout;
+}
+
+function inferKind({ samples }: CsvColumn): FieldKindId {
+  if (samples.every((text) => splitDateText(text))) return 'date';
+  // A leading zero marks a code, such as a postal code.
+  if (!samples.every((text) => isNumberText(text) && !/^0\d/.test(text))) return 'text';
+  return samples.some((text) => splitNumberText(text)?.unit) ? 'money' : 'decimal';
+}
+
+function findCurrency(mapping: ColumnMapping, preferredCurrency: string): string | undefined {
+  const markers = [...mapping].flatMap(([{ unit, samples }, { field, parseKeyword }]) => {
+    if (field.key === 'currency') return samples.map((text) => parseKeyword?.(text));
+    return field.kind === 'money'
+      ? [unit, ...samples.map((text) => splitNumberText(text)?.unit)]
+      : [];
+  });
+  const namedCurrency = markers.find((marker) => marker && /^[A-Z]{3}$/.test(marker));
+  const currencies = markers.flatMap(
+    (marker) => (marker && resolveCurrency(marker, namedCurrency ?? preferredCurrency)) || [],
+  );
+  const countCurrency = (currency: string) => currencies.filter((code) => code === currency).length;
+  return [...new Set(currencies)].sort((a, b) => countCurrency(b) - countCurrency(a))[0];
+}
+
+/** Maps by header names, then corrects the mapping where columns only make sense together. */
+function inferMapping(table: CsvTable, targets: readonly ColumnTarget[], context: ImportContext) {
+  const mapping = mapColumns(table.columns, targets, context.formatContext);
+  const findColumn = (targetKey: string) => findMappedColumn(mapping, targetKey);
+  const unmapColumn = (targetKey: string) => {
+    const column = findColumn(targetKey);
+    if (column) mapping.delete(column);
+  };
+  if (!findColumn('amount') || hasNegativeSample(findColumn('amount'))) unmapColumn('direction');
+  if (!findColumn('date')) unmapColumn('time');
+  if (!findColumn('longitude')) unmapColumn('latitude');
+  if (!findColumn('latitude')) unmapColumn('longitude');
+
+  // An item needs a primary text, so the first unknown column of text gives it.
+  const titleTarget = targets.find(({ field }) => field.property === 'title');
+  const hasText = [...mapping.values()].some(
+    ({ field }) => field === titleTarget?.field || /^(first|last)Name$/.test(field.key),
+  );
+  const freeColumns = table.columns.filter(
+    (column) => !mapping.has(column) && column.samples.length,
+  );
+  const textColumn = freeColumns.find(({ samples }) => samples.some((text) => /\p{L}/u.test(text)));
+  const titleColumn =
+    mapping.size === 0
+      ? (table.header && freeColumns[0]) || textColumn || freeColumns[0]
+      : textColumn;
+  if (!hasText && titleTarget && titleColumn) mapping.set(titleColumn, titleTarget);
+  return mapping;
+}
+
+export function planColumns(
+  table: CsvTable,
+  { listType, targetKeysByColumnIndex = {} }: ImportOptions,
+  context: ImportContext,
+): ColumnPlan {
+  const { formatContext } = context;
+  const { t } = formatContext;
+  const type = listType ?? inferListType(table.columns, formatContext);
+  const { hasColumns } = listTypes[type];
+  const targets = getColumnTargets(type, formatContext);
+  const mapping = inferMapping(table, targets, context);
+
+  const labelledColumns: CsvColumn[] = [];
+  const dataColumns: DataColumn[] = [];
+  const columns = table.columns.map((column) => {
+    const { index, label, samples, dataColumn } = column;
+    const isDataColumn = hasColumns && (dataColumn ?? samples.length > 0);
+    const targetKey =
+      targetKeysByColumnIndex[index] ??
+      mapping.get(column)?.field.key ??
+      (isDataColumn ? DATA_COLUMN_TARGET_KEY : LABELLED_TARGET_KEY);
+
+    const target = targets.find(({ field }) => field.key === targetKey);
+    if (target) {
+      mapping.set(column, target);
+    } else if (targetKey === DATA_COLUMN_TARGET_KEY) {
+      const name = dataColumn?.name ?? truncateText(label, MAX_NAME_LENGTH);
+      const kind = dataColumn?.kind ?? inferKind(column);
+      const id = context.createId();
+      dataColumns.push({ id, name, kind });
+      mapping.set(column, {
+        field: { key: id, kind, label: { userText: name } },
+        label,
+        synonyms: [],
+      });
+    } else {
+      mapping.delete(column);
+      if (targetKey !== SKIPPED_TARGET_KEY) labelledColumns.push(column);
+    }
+    return { index, name: label, sampleText: createExcerpt(samples[0] ?? ''), targetKey };
+  });
+
+  const usedKeys = new Set(columns.map(({ targetKey }) => targetKey));
+  const targetChoices = [
+    ...targets
+      .filter(({ field, isInternal }) => !isInternal || usedKeys.has(field.key))
+      .map(({ field, label }) => ({ value: field.key, label })),
+    ...(hasColumns
+      ? [{ value: DATA_COLUMN_TARGET_KEY, label: t('fileImport.targets.dataColumn') }]
+      : []),
+    { value: LABELLED_TARGET_KEY, label: t('fileImport.targets.labelledContent') },
+    { value: SKIPPED_TARGET_KEY, label: t('fileImport.targets.skipped') },
+  ];
+  return {
+    type,
+    isOwnExport: isOwnExport(table.columns),
+    mapping,
+    labelledColumns,
+    dataColumns,
+    currency: findCurrency(mapping, formatContext.currency),
+    layout: {
+      hasHeader: table.header !== undefined,
+      columns: columns.filter(({ sampleText }) => sampleText),
+      targetChoices,
+    },
+  };
+}

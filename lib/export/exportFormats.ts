@@ -1,0 +1,76 @@
+import { writeCsv } from '@/lib/csv/writeCsv';
+import type { ListContents } from '@/lib/files/listContents';
+import { writeGpx } from '@/lib/gpx/writeGpx';
+import { withListCurrency } from '@/lib/i18n/createFormatContext';
+import type { FormatContext } from '@/lib/i18n/formatContext';
+import type { TextFormat } from '@/lib/import/importTypes';
+import { listTypes } from '@/lib/listTypes/listTypes';
+import { writeMarkdown, writePlainText } from '@/lib/markdown/writeMarkdown';
+import type { List } from '@/lib/model/list';
+import { writeOpml } from '@/lib/opml/writeOpml';
+
+export interface ExportFormat {
+  id: TextFormat;
+  label: string;
+  /** Says what the format is for and what it omits. */
+  description: string;
+  /** Without the dot. */
+  extension: string;
+  mimeType: string;
+  /** The Uniform Type Identifier for the iOS share sheet. */
+  uti: string;
+  /** Returns the file's text, to be saved as UTF-8. */
+  writeText(contents: ListContents): string;
+}
+
+const FORMATS = [
+  {
+    id: 'csv',
+    extension: 'csv',
+    mimeType: 'text/csv',
+    uti: 'public.comma-separated-values-text',
+    write: writeCsv,
+  },
+  {
+    id: 'gpx',
+    extension: 'gpx',
+    mimeType: 'application/gpx+xml',
+    uti: 'com.topografix.gpx',
+    write: writeGpx,
+  },
+  {
+    id: 'opml',
+    extension: 'opml',
+    mimeType: 'text/x-opml',
+    uti: 'org.opml.opml',
+    write: writeOpml,
+  },
+  {
+    id: 'markdown',
+    extension: 'md',
+    mimeType: 'text/markdown',
+    uti: 'net.daringfireball.markdown',
+    write: writeMarkdown,
+  },
+  {
+    id: 'text',
+    extension: 'txt',
+    mimeType: 'text/plain',
+    uti: 'public.plain-text',
+    write: writePlainText,
+  },
+] as const;
+
+/** The text formats that apply to `list`, CSV first. */
+export function getExportFormats(list: List, context: FormatContext): ExportFormat[] {
+  const { hasMap, hasLevels } = listTypes[list.type];
+  const listContext = withListCurrency(context, list.currency);
+  return FORMATS.filter(({ id }) => (id !== 'gpx' || hasMap) && (id !== 'opml' || hasLevels)).map(
+    ({ write, ...format }) => ({
+      ...format,
+      label: context.t(`fileExport.formats.${format.id}.label`),
+      description: context.t(`fileExport.formats.${format.id}.description`),
+      writeText: (contents) => write(contents, listContext),
+    }),
+  );
+}

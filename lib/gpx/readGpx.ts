@@ -1,0 +1,85 @@
+import { commonFields } from '@/lib/fields/commonFields';
+import { fieldKinds } from '@/lib/fields/fieldKinds';
+import type { FormatContext } from '@/lib/i18n/formatContext';
+import { joinLines } from '@/lib/import/cleanText';
+import { ImportRefusal } from '@/lib/import/importLimits';
+import { visitInBatches } from '@/lib/import/importProgress';
+import type { FileContents, ImportContext, RowError, TextSource } from '@/lib/import/importTypes';
+import { ListBuilder } from '@/lib/import/listBuilder';
+import {
+  getAttribute,
+  getChildren,
+  getChildText,
+  getDescendantTexts,
+  parseXml,
+  type XmlElement,
+} from '@/lib/import/parseXml';
+import { NO_CATEGORY, type Item } from '@/lib/model/item';
+
+/** The elements that fill a field. Every other one goes into the note, labelled. */
+const MAPPED_ELEMENTS = new Set(['name', 'desc', 'cmt', 'type', 'url']);
+
+export async function readGpx(source: TextSource, context: ImportContext): Promise<FileContents> {
+  const { formatContext } = context;
+  const { t } = formatContext;
+  const gpx = parseXml(source.text, 'gpx', t, ['gpx.trk']);
+  const builder = new ListBuilder(context);
+
+  const routePoints = getChildren(gpx, 'rte').flatMap((route, index) => {
+    const title = getChildText(route, 'name') ?? t('fileImport.gpx.route', { number: index + 1 });
+    const sectionId = builder.ensureSection(title, String(index));
+    return getChildren(route, 'rtept').map((point) => ({ point, sectionId }));
+  });
+  const waypoints = getChildren(gpx, 'wpt').map((point) => ({ point, sectionId: undefined }));
+  const points = [...waypoints, ...routePoints];
+  const trackCount = getChildren(gpx, 'trk').length;
+  if (points.length === 0) {
+    throw new ImportRefusal(t(`fileImport.refusals.${trackCount ? 'onlyTracks' : 'noWaypoints'}`));
+  }
+  if (trackCount > 0) builder.notices.add(t('fileImport.notices.tracks', { count: trackCount }));
+
+  const errors: RowError[] = [];
+  await visitInBatches(points, context, 0.5, ({ point, sectionId }, index) => {
+    const result = parseCoordinate(point, formatContext);
+    if (!result.isValid) {
+      errors.push({ row: index + 1, message: result.message });
+      return;
+    }
+    const typeText = getChildText(point, 'type');
+    const category = typeText ? builder.ensureCategory(typeText) : NO_CATEGORY;
+    const coordinate = result.value as Item['coordinate'];
+    const texts = readTexts(point, formatContext);
+    builder.addItem(builder.createItem({ ...texts, coordinate, category, sectionId }));
+  });
+
+  const name = getChildText(getChildren(gpx, 'metadata')[0] ?? gpx, 'name') ?? source.defaultName;
+  const lists = [builder.build(name, 'waypoints')];
+  return { lists, errors, notices: [...builder.notices], questions: [] };
+}
+
+function parseCoordinate(point: XmlElement, context: FormatContext) {
+  const text = ['lat', 'lon']
+    .map((name) => getAttribute(point, name)?.replace(',', '.') ?? '?')
+    .join(', ');
+  return fieldKinds.coordinate.parseCsv(text, commonFields.coordinate, context);
+}
+
+function readTexts(point: XmlElement, { t }: FormatContext): Partial<Item> {
+  const title = getChildText(point, 'name');
+  // GPS units often repeat the name as the description and the comment.
+  const notes = new Set([getChildText(point, 'desc'), getChildText(point, 'cmt')]);
+  notes.delete(title);
+
+  const labelledLines = getDescendantTexts(point)
+    .filter(([name]) => !MAPPED_ELEMENTS.has(name))
+    .map(([name, text]) =>
+      name === 'ele' || name === 'sym' || name === 'time'
+        ? t(`fileImport.gpx.${name}`, { text })
+        : `${name}: ${text}`,
+    );
+  const [url, ...otherUrls] = [
+    getChildText(point, 'url'),
+    ...getChildren(point, 'link').map((link) => getAttribute(link, 'href')),
+  ].filter(Boolean);
+  return { title, url, content: joinLines([...notes, ...otherUrls, ...labelledLines]) };
+}

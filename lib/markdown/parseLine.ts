@@ -1,0 +1,56 @@
+import { cleanText } from '@/lib/import/cleanText';
+import type { ItemState } from '@/lib/model/item';
+
+export type ParsedLine =
+  | { kind: 'blank' }
+  /** A line of "=" (depth 1) or "-" (depth 2), which makes the text above it a heading. */
+  | { kind: 'underline'; depth: number }
+  | { kind: 'heading'; depth: number; text: string }
+  /** `state` is present if the line has a check box. */
+  | { kind: 'listItem'; indent: number; text: string; state?: ItemState }
+  | { kind: 'text'; indent: number; text: string };
+
+const TAB_WIDTH = 4;
+const BULLET_PATTERN = /^(?:[-*+•◦▪–]|\d{1,6}[.)])(?:\s+|$|(?=\[[ xX]?\]))/;
+const CHECK_BOX_PATTERN = /^(?:\[([ xX-]?)\](?!\()|([☐☑☒✓✔])\uFE0F?)\s*/;
+
+function getCheckBoxState(mark: string): ItemState {
+  if (mark === '-') return 'inactive';
+  return /[xX☑☒✓✔]/.test(mark) ? 'completed' : 'normal';
+}
+
+export function parseLine(line: string): ParsedLine {
+  const text = cleanText(line);
+  if (text === '' || /^(```|\*{3,}$|_{3,}$)/.test(text)) return { kind: 'blank' };
+  if (/^(={3,}|-{3,})$/.test(text)) return { kind: 'underline', depth: text[0] === '=' ? 1 : 2 };
+
+  const [, hashes, headingText] = /^(#{1,6})\s+(\S.*)$/.exec(text) ?? [];
+  if (hashes && headingText) return { kind: 'heading', depth: hashes.length, text: headingText };
+
+  const indentText = line.slice(0, line.length - line.trimStart().length);
+  const indent = indentText.replaceAll('\t', ' '.repeat(TAB_WIDTH)).length;
+  const itemText = text.replace(BULLET_PATTERN, '');
+  const checkBox = CHECK_BOX_PATTERN.exec(itemText);
+  if (checkBox) {
+    const state = getCheckBoxState(checkBox[1] ?? checkBox[2] ?? '');
+    return { kind: 'listItem', indent, state, text: itemText.slice(checkBox[0].length) };
+  }
+  return { kind: itemText === text ? 'text' : 'listItem', indent, text: itemText };
+}
+
+export function isListLine(line: string): boolean {
+  return parseLine(line).kind === 'listItem';
+}
+
+/** Adds a backslash where `parseLine` would take the start of `text` for syntax. */
+export function escapeLine(text: string): string {
+  return /^(\\|\d+[.)](\s|$))/.test(text) ||
+    !/^(text|blank)$/.test(parseLine(text).kind) ||
+    /^(```|[*_]{3})/.test(text)
+    ? text.replace(/^\d*/, '$&\\')
+    : text;
+}
+
+export function unescapeLine(text: string): string {
+  return text.replace(/^(\d*)\\(?=[^\p{L}\p{N}])/u, '$1');
+}

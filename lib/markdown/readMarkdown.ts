@@ -1,0 +1,133 @@
+import { createExcerpt, joinLines } from '@/lib/import/cleanText';
+import { ImportRefusal } from '@/lib/import/importLimits';
+import { visitInBatches } from '@/lib/import/importProgress';
+import type { FileContents, ImportContext, TextSource } from '@/lib/import/importTypes';
+import { ListBuilder } from '@/lib/import/listBuilder';
+import type { Item, ItemState } from '@/lib/model/item';
+import type { ListTypeId } from '@/lib/model/list';
+
+import { parseLine, unescapeLine, type ParsedLine } from './parseLine';
+
+interface Entry {
+  depth: number;
+  text: string;
+  state?: ItemState;
+  contentLines: string[];
+  sectionId?: string;
+}
+
+const LINK_PATTERN = /^\[([^\]]+)\]\((https?:[^\s)]+)\)$/;
+
+/** Reads Markdown, and plain text with one item per line. */
+export async function readMarkdown(
+  source: TextSource,
+  context: ImportContext,
+): Promise<FileContents> {
+  const { t } = context.formatContext;
+  const lines = await parseLines(source.text, context);
+  const builder = new ListBuilder(context);
+  const name = takeName(lines) ?? source.defaultName;
+  const { entries, skippedTexts } = collectEntries(lines, builder);
+  if (entries.length === 0) throw new ImportRefusal(t('fileImport.refusals.noItems'));
+
+  const [skippedText] = skippedTexts;
+  if (skippedText !== undefined) {
+    const values = { count: skippedTexts.length, text: createExcerpt(skippedText) };
+    builder.notices.add(t('fileImport.notices.linesSkipped', values));
+  }
+
+  const hasCheckBoxes = entries.some(({ state }) => state);
+  const maxDepth = entries.reduce((depth, entry) => Math.max(depth, entry.depth), 1);
+  // A subitem has only a line of text, so entries that nest further or have notes need an outline.
+  const hasSubitems =
+    hasCheckBoxes &&
+    maxDepth === 2 &&
+    entries.every(({ depth, contentLines }) => depth === 1 || contentLines.length === 0);
+
+  let subitems: Item['subitems'][number][] = [];
+  await visitInBatches(entries, context, 0.5, (entry) => {
+    if (hasSubitems && entry.depth > 1) {
+      const done = entry.state === 'completed';
+      subitems.push({ id: context.createId(), text: entry.text, done });
+      return;
+    }
+    subitems = [];
+    const level = builder.clampLevel(entry.depth);
+    builder.addItem(builder.createItem({ ...toItemValues(entry), level, subitems }));
+  });
+
+  const nestedType: ListTypeId = hasSubitems ? 'miniList' : 'outline';
+  const lists = [builder.build(name, maxDepth > 1 ? nestedType : 'standard')];
+  return { lists, errors: [], notices: [...builder.notices], questions: [] };
+}
+
+async function parseLines(text: string, context: ImportContext): Promise<ParsedLine[]> {
+  const lines: ParsedLine[] = [];
+  const lineContext = {
+    ...context,
+    onProgress: (share: number) => context.onProgress?.(share / 2),
+  };
+  await visitInBatches(text.split(/\r\n?|\n/), lineContext, 0, (lineText) => {
+    const line = parseLine(lineText);
+    const previousLine = lines.at(-1);
+    const isUnderlined = previousLine?.kind === 'text' && previousLine.indent === 0;
+    if (line.kind === 'underline' && isUnderlined) {
+      lines[lines.length - 1] = { kind: 'heading', depth: line.depth, text: previousLine.text };
+    } else {
+      lines.push(line);
+    }
+  });
+  return lines;
+}
+
+/** Removes and returns the only top-level heading, if it comes before every item and section. */
+function takeName(lines: ParsedLine[]): string | undefined {
+  const index = lines.findIndex(({ kind }) => kind === 'heading' || kind === 'listItem');
+  const line = lines[index];
+  const topHeadings = lines.filter((other) => other.kind === 'heading' && other.depth === 1);
+  if (line?.kind !== 'heading' || topHeadings.length > 1 || line.depth > 1) return undefined;
+  lines.splice(index, 1);
+  return line.text;
+}
+
+function collectEntries(lines: readonly ParsedLine[], builder: ListBuilder) {
+  // Unmarked lines are the items of a plain list, and prose in a document with a marked list.
+  const countLines = (kind: string) =>
+    lines.filter((line) => line.kind === kind && 'indent' in line && line.indent === 0).length;
+  const hasMarkers = lines.some(({ kind }) => kind === 'listItem');
+  const isPlainList =
+    !hasMarkers || (countLines('text') > countLines('listItem') && countLines('listItem') > 0);
+
+  const entries: Entry[] = [];
+  const skippedTexts: string[] = [];
+  let indents: number[] = [];
+  let sectionId: string | undefined;
+
+  lines.forEach((line, index) => {
+    if (line.kind === 'blank' || line.kind === 'underline') return;
+    if (line.kind === 'heading') {
+      sectionId = builder.ensureSection(line.text, String(index));
+      indents = [];
+      return;
+    }
+    const text = unescapeLine(line.text);
+    if (line.kind === 'listItem' || isPlainList) {
+      indents = [...indents.filter((indent) => indent < line.indent), line.indent];
+      const state = line.kind === 'listItem' ? line.state : undefined;
+      entries.push({ depth: indents.length, text, state, contentLines: [], sectionId });
+    } else if (line.indent > (indents[0] ?? Infinity)) {
+      entries.at(-1)?.contentLines.push(text);
+    } else if (text.endsWith(':') && text.length > 1) {
+      sectionId = builder.ensureSection(text.slice(0, -1), String(index));
+      indents = [];
+    } else {
+      skippedTexts.push(text);
+    }
+  });
+  return { entries, skippedTexts };
+}
+
+function toItemValues({ text, state = 'normal', contentLines, sectionId }: Entry): Partial<Item> {
+  const [, title = text, url] = LINK_PATTERN.exec(text) ?? [];
+  return { title: title || undefined, url, content: joinLines(contentLines), state, sectionId };
+}
