@@ -27,6 +27,11 @@ export interface FieldError {
   message: string;
 }
 
+export interface SubtotalDefinition {
+getValue(item: Item): number | undefined;
+format(sum: number, context: FormatContext): string;
+}
+
 /** Everything that differs between list types. Shared code reads this and never the type id. */
 export interface ListTypeDefinition {
   id: ListTypeId;
@@ -50,6 +55,8 @@ export interface ListTypeDefinition {
   showsCategories?: boolean;
   /** List Detail has an add field. Without one, items are added in the editor. */
   hasAddField?: boolean;
+  /** The add field reads quantities and suggests earlier items. */
+  hasQuantityEntry?: boolean;
   /** A tick means cleared or packed, so "Delete completed" is not offered. */
   keepsCompletedItems?: boolean;
   /** Dates record the past: they have no tag, sort newest first and stay out of Today. */
@@ -79,10 +86,7 @@ export interface ListTypeDefinition {
    */
   deriveValues?(items: readonly Item[], list: List): DerivedListValues;
   /** The sum in a group's header. */
-  subtotal?: {
-    getValue(item: Item): number | undefined;
-    format(sum: number, context: FormatContext): string;
-  };
+  subtotal?: SubtotalDefinition;
   /** The card above the rows. `derived` is undefined until all items are loaded. */
   describeSummaryCard?(
     totals: Totals,

@@ -31,6 +31,7 @@ export const shopping: ListTypeDefinition = {
   hasCondensedMode: true,
   showsCategories: true,
   hasAddField: true,
+hasQuantityEntry: true,
   getItemTotals: (item) => ({
     [item.state === 'completed' ? 'cartAmount' : 'remainingAmount']: getLineTotal(item),
   }),

@@ -1,0 +1,79 @@
+import { isAmbiguousNumberText, normalizeNumberText } from '@/lib/numbers/normalizeNumberText';
+
+import { isShoppingUnit } from './shoppingUnits';
+
+export interface ShoppingEntry {
+  title: string;
+  quantity?: number;
+  unit?: string;
+}
+
+/** A larger number is more likely a product code than a quantity. */
+const MAX_QUANTITY = 99_999;
+const FRACTION_VALUES: Record<string, number> = { '¼': 0.25, '½': 0.5, '¾': 0.75 };
+
+/** "1 1/2", "1/2", "1½", "1,5" or "3". */
+const NUMBER = '(?:\\d+ )?\\d+/\\d+|\\d*[¼½¾]|\\d*[.,]?\\d+';
+const LEADING_NUMBER_PATTERN = new RegExp(`^(${NUMBER})(.+)$`);
+const TRAILING_COUNT_PATTERN = /^(.+) [x×] ?(\d+)$/i;
+const TRAILING_MEASURE_PATTERN = new RegExp(`^(.+?) (${NUMBER}) ?([a-z]+)$`, 'i');
+/** A comma between two digits is part of a number. */
+const SEPARATOR_PATTERN = /;|,(?!\d)|(?<!\d),/;
+
+/**
+ * Reads "3 oranges, 500 g rice" as two entries with quantities. A text for which `isKnownTitle`
+ * is true stays as it is, so "7 Up" needs correcting only once.
+ */
+export function parseShoppingText(
+  text: string,
+  decimalSeparator: string,
+  isKnownTitle: (title: string) => boolean = () => false,
+): ShoppingEntry[] {
+  const parts = isKnownTitle(text.trim()) ? [text] : text.split(SEPARATOR_PATTERN);
+  return parts
+    .map((part) => part.trim().replace(/\s+/g, ' '))
+    .filter(Boolean)
+    .map((title) => {
+      if (isKnownTitle(title)) return { title };
+      const reading = readLeadingQuantity(title) ?? readTrailingQuantity(title);
+      const quantity = reading && parseQuantity(reading.numberText, decimalSeparator);
+      const isUsable = quantity && quantity <= MAX_QUANTITY && /\p{L}/u.test(reading.title);
+      return isUsable ? { title: reading.title, quantity, unit: reading.unit } : { title };
+    });
+}
+
+interface QuantityReading {
+  title: string;
+  numberText: string;
+  unit?: string;
+}
+
+function readLeadingQuantity(text: string): QuantityReading | undefined {
+  const [, numberText, rest] = LEADING_NUMBER_PATTERN.exec(text) ?? [];
+  if (!numberText || !rest) return undefined;
+
+  const [, unit = '', title = ''] = /^ ?(fl oz|\S+) (?:of )?(.+)$/i.exec(rest) ?? [];
+  if (/^[x×]$/i.test(unit)) return { title, numberText };
+  if (isShoppingUnit(unit)) return { title, numberText, unit };
+  // Without a space, the number belongs to the name, as in "2% milk".
+  return rest.startsWith(' ') ? { title: rest.trim(), numberText } : undefined;
+}
+
+function readTrailingQuantity(text: string): QuantityReading | undefined {
+  const [, title, numberText, unit] =
+    TRAILING_COUNT_PATTERN.exec(text) ?? TRAILING_MEASURE_PATTERN.exec(text) ?? [];
+  if (!title || !numberText || (unit && !isShoppingUnit(unit))) return undefined;
+  return { title, numberText, unit };
+}
+
+function parseQuantity(text: string, decimalSeparator: string): number | undefined {
+  const fractionValue = FRACTION_VALUES[text.slice(-1)];
+  if (fractionValue) return Number(text.slice(0, -1)) + fractionValue;
+
+  const [, whole = 0, numerator, denominator] = /^(?:(\d+) )?(\d+)\/(\d+)$/.exec(text) ?? [];
+  if (numerator) return Number(whole) + Number(numerator) / Number(denominator);
+
+  if (isAmbiguousNumberText(text, decimalSeparator)) return undefined;
+  // A decimal comma is accepted in every locale, unless it can be a thousands separator.
+  return Number(normalizeNumberText(text, decimalSeparator) ?? text.replace(',', '.'));
+}
