@@ -1,7 +1,7 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 
 import { useAppState, useAppStore } from '@/contexts/StoreContext';
-import type { ItemIndex } from '@/lib/items/itemIndex';
+import { getOrderedItems, type ItemIndex } from '@/lib/items/itemIndex';
 import type { Item } from '@/lib/model/item';
 import type { List } from '@/lib/model/list';
 import { EMPTY_TOTALS, type Totals } from '@/lib/totals/totals';
@@ -53,4 +53,14 @@ export function useItemLoading(listId: string): ItemLoading {
   if (isComplete) return { status: 'complete', retry };
   if (hasFailed) return { status: 'failed', retry };
   return { status: isComplete === false ? 'partial' : 'loading', retry };
+}
+
+/** The items in manual order. A tick does not update them, so their completion may be stale. */
+export function useManualItems(listId: string): readonly Item[] {
+  const orderedIds = useAppState((state) => state.itemIndexesByListId.get(listId)?.orderedIds);
+  const itemsById = useAppState((state) => state.itemIndexesByListId.get(listId)?.itemsById);
+  return useMemo(
+    () => (orderedIds && itemsById ? getOrderedItems({ orderedIds, itemsById }) : []),
+    [orderedIds, itemsById],
+  );
 }

@@ -13,6 +13,7 @@ import type { List } from '@/lib/model/list';
 
 import { ListAddField } from './add/ListAddField';
 import { OutlineAddBar } from './add/OutlineAddBar';
+import { ShoppingAddField } from './add/ShoppingAddField';
 import { ListHeader } from './ListHeader';
 import { ListToolbar } from './ListToolbar';
 import { NoRowsState } from './NoRowsState';
@@ -33,7 +34,8 @@ interface BrowseViewProps {
 export function BrowseView({ list, listRows, search, reveal, onStartSelecting }: BrowseViewProps) {
   const { t } = useTranslation();
   const { createItem } = useNavigator();
-  const { hasLevels, hasAddField } = listTypes[list.type];
+  const { hasLevels, hasAddField, hasQuantityEntry } = listTypes[list.type];
+  const TypeAddField = hasQuantityEntry ? ShoppingAddField : ListAddField;
   const { rows, groups, loading, itemCount } = listRows;
   const canAdd = !search.isOpen && loading.status !== 'failed';
 
@@ -68,7 +70,7 @@ export function BrowseView({ list, listRows, search, reveal, onStartSelecting }:
       <ListToolbar list={list} search={search} />
       {canAdd && hasAddField && !hasLevels && (
         <View style={styles.addField}>
-          <ListAddField list={list} onAdded={reveal.revealItem} />
+          <TypeAddField list={list} onAdded={reveal.revealItem} />
         </View>
       )}
       <KeyboardClearance>

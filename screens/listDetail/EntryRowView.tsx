@@ -8,6 +8,7 @@ import { useItem } from '@/hooks/useListData';
 import { useNavigator } from '@/hooks/useNavigator';
 import { getItemLabel } from '@/lib/items/itemLabel';
 import { listTypes } from '@/lib/listTypes/listTypes';
+import type { DerivedRowValues } from '@/lib/listTypes/rowDescription';
 import type { Item } from '@/lib/model/item';
 import type { List } from '@/lib/model/list';
 import type { EntryRow } from '@/lib/rows/row';
@@ -18,6 +19,7 @@ import { OutlineRow } from './OutlineRow';
 interface EntryRowViewProps extends EntryRow {
   list: List;
   query: string;
+  derived?: DerivedRowValues;
   onAddBelow?(itemId: string): void;
 }
 
@@ -30,6 +32,7 @@ function SwipeableEntry({
   list,
   item,
   query,
+  derived,
   onAddBelow,
   ...entry
 }: EntryRowViewProps & { item: Item }) {
@@ -50,6 +53,7 @@ function SwipeableEntry({
           <ItemRow
             {...rowProps}
             number={entry.ordinal}
+            derived={derived}
             isGrouped={entry.isGrouped}
             actionProps={actionProps}
           />

@@ -7,6 +7,7 @@ import { useFormatContext } from '@/contexts/FormatContext';
 import { useAppStore } from '@/contexts/StoreContext';
 import { useNavigator } from '@/hooks/useNavigator';
 import { useSectionMenu } from '@/hooks/useSectionMenu';
+import { useSubtotalText } from '@/hooks/useSubtotalText';
 import { spacing } from '@/lib/design/metrics';
 import type { List } from '@/lib/model/list';
 import type { Section } from '@/lib/model/section';
@@ -29,6 +30,7 @@ export function HeaderRowView({ list, row, showsCount, isSearching }: HeaderRowV
   const formatContext = useFormatContext(list);
   const { createItem } = useNavigator();
   const showSectionMenu = useSectionMenu();
+  const subtotalText = useSubtotalText(list, row.entries);
   const section = row.heading.kind === 'section' ? row.heading.section : undefined;
 
   const showMenu = (menuSection: Section) =>
@@ -49,6 +51,7 @@ export function HeaderRowView({ list, row, showsCount, isSearching }: HeaderRowV
       <GroupHeader
         title={getGroupTitle(row.heading, formatContext)}
         count={showsCount ? row.entries.length : undefined}
+        amountText={showsCount && !isSearching ? subtotalText : undefined}
         isCollapsed={row.isCollapsed}
         onToggle={() => {
           if (!isSearching) void setGroupCollapsed(store, list.id, row, !row.isCollapsed);

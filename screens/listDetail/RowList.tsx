@@ -1,6 +1,8 @@
 import { FlashList } from '@shopify/flash-list';
 import { StyleSheet, View } from 'react-native';
 
+import { ListSummaryCard } from '@/components/summary/ListSummaryCard';
+import { useDerivedValues } from '@/hooks/useDerivedValues';
 import { sizes } from '@/lib/design/metrics';
 import type { List } from '@/lib/model/list';
 import type { Row } from '@/lib/rows/row';
@@ -24,6 +26,7 @@ interface RowListProps {
 
 export function RowList({ list, rows, query, showsCounts, reveal, onAddBelow }: RowListProps) {
   const { listRef, highlightedItemId, onListLoad } = reveal;
+  const derived = useDerivedValues(list);
 
   const renderRow = ({ item: row }: { item: Row }) => {
     if (row.kind === 'header') {
@@ -31,7 +34,13 @@ export function RowList({ list, rows, query, showsCounts, reveal, onAddBelow }: 
     }
     return (
       <View>
-        <EntryRowView {...row} list={list} query={query} onAddBelow={onAddBelow} />
+        <EntryRowView
+          {...row}
+          derived={derived?.rowValuesByItemId.get(row.id)}
+          list={list}
+          query={query}
+          onAddBelow={onAddBelow}
+        />
         {row.id === highlightedItemId && <RowHighlight />}
       </View>
     );
@@ -42,6 +51,7 @@ export function RowList({ list, rows, query, showsCounts, reveal, onAddBelow }: 
       ref={listRef}
       data={rows}
       renderItem={renderRow}
+      ListHeaderComponent={<ListSummaryCard list={list} derived={derived} />}
       keyExtractor={getRowId}
       getItemType={getRowKind}
       onLoad={onListLoad}

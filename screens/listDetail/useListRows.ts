@@ -2,9 +2,8 @@ import { useEffect, useMemo, useRef } from 'react';
 
 import { useServices } from '@/contexts/ServicesContext';
 import { useAppState, useAppStore } from '@/contexts/StoreContext';
-import { useItemLoading, type ItemLoading } from '@/hooks/useListData';
+import { useItemLoading, useManualItems, type ItemLoading } from '@/hooks/useListData';
 import { getOwnedSections } from '@/lib/changes/operationContext';
-import { getOrderedItems } from '@/lib/items/itemIndex';
 import type { List } from '@/lib/model/list';
 import { buildRows } from '@/lib/rows/buildRows';
 import { groupItems } from '@/lib/rows/groupItems';
@@ -60,16 +59,6 @@ export function useListRows(list: List, query: string, revealedItemId?: string):
   const itemCount = manualItems.length;
   useOpeningItemsSaving(listId, rows, !query && itemCount > MAX_SINGLE_LOAD_ITEM_COUNT);
   return { loading, groups, rows, itemCount };
-}
-
-/** The items in manual order. A tick does not update them, so their completion may be stale. */
-function useManualItems(listId: string) {
-  const orderedIds = useAppState((state) => state.itemIndexesByListId.get(listId)?.orderedIds);
-  const itemsById = useAppState((state) => state.itemIndexesByListId.get(listId)?.itemsById);
-  return useMemo(
-    () => (orderedIds && itemsById ? getOrderedItems({ orderedIds, itemsById }) : []),
-    [orderedIds, itemsById],
-  );
 }
 
 function useOpeningItemsSaving(listId: string, rows: readonly Row[], isEnabled: boolean) {

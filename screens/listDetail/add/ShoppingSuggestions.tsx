@@ -14,7 +14,11 @@ interface ShoppingSuggestionsProps {
 export function ShoppingSuggestions({ items, onPick }: ShoppingSuggestionsProps) {
   if (items.length === 0) return null;
   return (
-    <ScrollView horizontal keyboardShouldPersistTaps="always" showsHorizontalScrollIndicator={false}>
+    <ScrollView
+      horizontal
+      keyboardShouldPersistTaps="always"
+      showsHorizontalScrollIndicator={false}
+    >
       {items.map((item) => (
         <SuggestionChip key={item.id} item={item} onPick={onPick} />
       ))}
@@ -22,9 +26,12 @@ export function ShoppingSuggestions({ items, onPick }: ShoppingSuggestionsProps)
   );
 }
 
-function SuggestionChip({ item, onPick }: { item: Item } & Pick<ShoppingSuggestionsProps, 'onPick'>) {
+function SuggestionChip({
+  item,
+  onPick,
+}: { item: Item } & Pick<ShoppingSuggestionsProps, 'onPick'>) {
   const { t } = useTranslation();
-  const { title } = item;
+  const { title = '' } = item;
   const isOnList = useItem(item.listId, item.id)?.state === 'normal';
   return (
     <Chip
