@@ -3,6 +3,12 @@ const COMMA_GROUPED_PATTERN = /^[+-]?[1-9]\d{0,2}(,\d{3})+(\.\d*)?$/;
 const POINT_GROUPED_PATTERN = /^[+-]?[1-9]\d{0,2}(\.\d{3})+(,\d*)?$/;
 const SINGLE_POINT_GROUP_PATTERN = /^[+-]?[1-9]\d{0,2}\.\d{3}$/;
 
+/** The number pads of Arabic and Persian devices type their own digits. */
+function toAsciiDigits(text: string): string {
+  // The code of each of these digits ends in the digit's value.
+  return text.replace(/[٠-٩۰-۹]/g, (digit) => String(digit.charCodeAt(0) % 16));
+}
+
 /**
  * True for text such as "1.234" where the decimal separator is a comma: the point may be a
  * thousands separator or a decimal point.
@@ -18,7 +24,7 @@ export function isAmbiguousNumberText(text: string, decimalSeparator: string): b
 export function normalizeNumberText(text: string, decimalSeparator: string): string | undefined {
   if (isAmbiguousNumberText(text, decimalSeparator)) return undefined;
 
-  let digits = text
+  let digits = toAsciiDigits(text)
     .trim()
     .replace('−', '-')
     .replace(/(\d)[\s'’](?=\d{3}(?!\d))/g, '$1');

@@ -18,6 +18,7 @@ export const itemEditor = {
     steps: { title: 'Steps', add: 'Add step', label: 'Step {{position}}' },
     showMore_one: 'Show {{count, number}} more',
     showMore_other: 'Show more ({{count, number}} left)',
+    markDone: 'Mark {{name}} as done',
     delete: 'Delete {{name}}',
     move: 'Move {{name}}',
     moves: { top: 'Move to top', up: 'Move up', down: 'Move down', bottom: 'Move to bottom' },

@@ -18,7 +18,7 @@ interface Measure<Unit extends string> {
 }
 
 /** A number and its optional unit. "2 lb 3 oz" has two terms. */
-const TERM_PATTERN = /([^a-z]+)([a-z]*)/gi;
+const TERM_PATTERN = /([^a-z]+)(?:([a-z]+)\.?)?/gi;
 
 /** Removes floating-point noise, so that 1.1 kg is 1100 g and not 1100.0000000000002 g. */
 function roundOffNoise(value: number): number {
@@ -32,10 +32,13 @@ function createMeasurementKind<Unit extends string>(measure: Measure<Unit>): Fie
     context: FormatContext,
   ): ParseResult<number> {
     const { t, decimalSeparator } = context;
-    if (!/^\s*[\d.,]/.test(text)) return rejectValue(t(measure.errorKey, { text }));
+    const terms = [...text.trim().matchAll(TERM_PATTERN)];
+    // The unit of the 3 in "2 lb 3" would depend on the settings.
+    const hasBareTerm = terms.length > 1 && terms.some(([, , unitText]) => !unitText);
+    if (terms[0]?.index !== 0 || hasBareTerm) return rejectValue(t(measure.errorKey, { text }));
 
     let total = 0;
-    for (const [, numberText = '', unitText = ''] of text.trim().matchAll(TERM_PATTERN)) {
+    for (const [, numberText = '', unitText = ''] of terms) {
       if (isAmbiguousNumberText(numberText, decimalSeparator)) {
         return rejectValue(t('fields.errors.ambiguousNumber', { text }));
       }

@@ -20,7 +20,10 @@ function parseMoney(
   maxExponent: number,
 ): ParseResult<Money> {
   const { t, currency, decimalSeparator } = context;
-  const numberText = text.replace(currency, '').replace(/\p{Sc}/u, '');
+  const numberText = text
+    .toUpperCase()
+    .replace(currency, '')
+    .replace(/\p{Sc}/u, '');
   if (isAmbiguousNumberText(numberText, decimalSeparator)) {
     return rejectValue(t('fields.errors.ambiguousNumber', { text }));
   }

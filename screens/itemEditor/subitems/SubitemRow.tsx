@@ -52,7 +52,7 @@ export function SubitemRow(props: SubitemRowProps) {
     >
       <Touchable
         role="checkbox"
-        aria-label={name}
+        aria-label={t('itemEditor.subitems.markDone', { name })}
         aria-checked={isDone}
         onPress={() => setIsDone(!isDone)}
         style={styles.checkBox}
