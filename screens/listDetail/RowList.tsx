@@ -1,4 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
+import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ListSummaryCard } from '@/components/summary/ListSummaryCard';
@@ -28,6 +29,10 @@ export function RowList({ list, rows, query, showsCounts, reveal, onAddBelow }: 
   const { listRef, highlightedItemId, onListLoad } = reveal;
   const derived = useDerivedValues(list);
 
+  useEffect(() => {
+    listRef.current?.scrollToTop();
+  }, [listRef, query, list.sortMode]);
+
   const renderRow = ({ item: row }: { item: Row }) => {
     if (row.kind === 'header') {
       return <HeaderRowView list={list} row={row} showsCount={showsCounts} isSearching={!!query} />;
@@ -56,6 +61,7 @@ export function RowList({ list, rows, query, showsCounts, reveal, onAddBelow }: 
       getItemType={getRowKind}
       onLoad={onListLoad}
       maintainVisibleContentPosition={CONTENT_POSITION_OPTIONS}
+      keyboardDismissMode="interactive"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
     />

@@ -8,8 +8,8 @@ import { isChangeSetEmpty } from '@/lib/changes/changeSet';
 import { listTypes } from '@/lib/listTypes/listTypes';
 import type { List } from '@/lib/model/list';
 import { deleteCompletedItems, uncheckAllItems } from '@/stores/actions/items';
+import { addItemSection } from '@/stores/actions/itemSections';
 import { showNotice } from '@/stores/actions/notices';
-import { addSection } from '@/stores/actions/sections';
 
 /** The actions of the header's menu. Without `onStartSelecting` it offers no selection. */
 export function useListMenuActions(list: List, onStartSelecting?: () => void): MenuAction[] {
@@ -43,7 +43,7 @@ export function useListMenuActions(list: List, onStartSelecting?: () => void): M
       run: () =>
         promptForName({
           title: t('sections.new'),
-          submit: (title) => addSection(store, list.id, title),
+          submit: (title) => addItemSection(store, list.id, title),
         }),
     },
     onStartSelecting !== undefined && {

@@ -1,0 +1,65 @@
+import { test, type Page } from '@playwright/test';
+
+import { dragBy, longPress, openPreview } from '../preview';
+import { captureScreen } from './captureScreen';
+
+function getButton(page: Page, name: string | RegExp) {
+  return page.getByRole('button', { name, exact: true });
+}
+
+async function chooseMenuAction(page: Page, name: string) {
+  await getButton(page, 'List menu').click();
+  await getButton(page, name).click();
+}
+
+test('a checklist with its menus', async ({ page }) => {
+  await openPreview(page, '/lists/sample-standard?sampleData');
+  await captureScreen(page, 'list-detail-checklist');
+
+  await getButton(page, /^Sort by/).click();
+  await captureScreen(page, 'list-detail-sort');
+  await page.getByRole('radio', { name: 'Title' }).click();
+
+  await getButton(page, 'List menu').click();
+  await captureScreen(page, 'list-detail-menu');
+  await getButton(page, 'Select and reorder').click();
+  await captureScreen(page, 'list-detail-select-sorted');
+});
+
+test('an outline with its row actions', async ({ page }) => {
+  await openPreview(page, '/lists/sample-outline?sampleData');
+  await captureScreen(page, 'list-detail-outline');
+
+  await dragBy(getButton(page, '1.1, Permits and fees'), -160);
+  await captureScreen(page, 'list-detail-swipe');
+  await getButton(page, 'Indent').last().click();
+  await captureScreen(page, 'list-detail-refused-indent');
+
+  await longPress(getButton(page, '1.2, Weather windows'));
+  await captureScreen(page, 'list-detail-row-actions');
+  await getButton(page, 'Add row below').click();
+  await page.getByRole('textbox', { name: 'Add a row' }).fill('Road closures');
+  await captureScreen(page, 'list-detail-add-below');
+});
+
+test('search', async ({ page }) => {
+  await openPreview(page, '/lists/sample-outline?sampleData');
+  await getButton(page, 'Search').click();
+  await page.getByRole('searchbox').fill('spring');
+  await captureScreen(page, 'list-detail-search');
+
+  await page.getByRole('searchbox').fill('zeppelin');
+  await captureScreen(page, 'list-detail-no-matches');
+});
+
+test('selecting and deleting', async ({ page }) => {
+  await openPreview(page, '/lists/sample-outline?sampleData');
+  await chooseMenuAction(page, 'Select and reorder');
+  await page.getByRole('checkbox', { name: 'Permits and fees' }).click();
+  await page.getByRole('checkbox', { name: 'Spring melt' }).click();
+  await captureScreen(page, 'list-detail-select');
+
+  await getButton(page, 'Select all').click();
+  await getButton(page, 'Delete').click();
+  await captureScreen(page, 'list-detail-empty');
+});
