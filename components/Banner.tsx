@@ -10,6 +10,8 @@ import { AppText } from './AppText';
 import { Icon } from './Icon';
 
 interface BannerProps {
+  /** A bold first line. */
+  title?: string;
   message: string;
   tint?: TintName;
   icon?: IconName;
@@ -18,6 +20,7 @@ interface BannerProps {
 
 /** A warning or a piece of information that stays in place while it holds. */
 export function Banner({
+  title,
   message,
   tint = 'yellow',
   icon = 'alert-outline',
@@ -27,9 +30,16 @@ export function Banner({
   return (
     <View aria-live="polite" style={[styles.banner, { backgroundColor: tints[tint].fill }]}>
       <Icon name={icon} tint={tint} size={20} />
-      <AppText variant="secondary" tint={tint} style={styles.message}>
-        {message}
-      </AppText>
+      <View style={styles.message}>
+        {title ? (
+          <AppText variant="bodyStrong" tint={tint}>
+            {title}
+          </AppText>
+        ) : null}
+        <AppText variant="secondary" tint={tint}>
+          {message}
+        </AppText>
+      </View>
       {trailing}
     </View>
   );

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { useAppStore } from '@/contexts/StoreContext';
 import type { GpsState } from '@/hooks/useGps';
@@ -7,8 +8,13 @@ import { showError } from '@/stores/actions/notices';
 import { Banner } from './Banner';
 import { IconButton } from './IconButton';
 
+interface GpsProblemBannerProps {
+  status: GpsState['status'];
+  style?: StyleProp<ViewStyle>;
+}
+
 /** Says why "Get GPS" gave no position. It shows nothing in any other state. */
-export function GpsProblemBanner({ status }: Pick<GpsState, 'status'>) {
+export function GpsProblemBanner({ status, style }: GpsProblemBannerProps) {
   const { t } = useTranslation();
   const store = useAppStore();
 
@@ -18,16 +24,18 @@ export function GpsProblemBanner({ status }: Pick<GpsState, 'status'>) {
       .catch((error: unknown) => showError(store, t('gps.settingsFailed'), error));
   }
 
-  if (status === 'noSignal')
-    return <Banner icon="crosshairs-question" message={t('gps.noSignal')} />;
-  if (status !== 'denied') return null;
+  if (status !== 'denied' && status !== 'noSignal') return null;
   return (
-    <Banner
-      icon="crosshairs-off"
-      message={t('gps.denied')}
-      trailing={
-        <IconButton icon="cog-outline" label={t('gps.openSettings')} onPress={openSettings} />
-      }
-    />
+    <View style={style}>
+      <Banner
+        icon={status === 'denied' ? 'crosshairs-off' : 'crosshairs-question'}
+        message={t(`gps.${status}`)}
+        trailing={
+          status === 'denied' && (
+            <IconButton icon="cog-outline" label={t('gps.openSettings')} onPress={openSettings} />
+          )
+        }
+      />
+    </View>
   );
 }

@@ -18,6 +18,7 @@ const navigator = {
   },
   openBundle: (bundleId: string) => router.navigate(`/bundles/${bundleId}`),
   editList: (listId: string) => router.navigate(`/lists/${listId}/edit`),
+  openWaypointMap: (listId: string) => router.navigate(`/lists/${listId}/map`),
   openQuickLook: ({ id, listId }: ItemReference) => router.navigate(`/lists/${listId}/items/${id}`),
   editItem: ({ id, listId }: ItemReference) => router.navigate(`/lists/${listId}/items/${id}/edit`),
   /** The new item follows `afterItemId`, or goes to the end of `sectionId` or of the list. */

@@ -59,6 +59,16 @@ export function isInsideView({ x, y }: Point, { width, height }: Size): boolean 
   return x >= 0 && x <= width && y >= 0 && y <= height;
 }
 
+export function isClearOfPadding({ x, y }: Point, size: Size, padding: Padding): boolean {
+  // The tolerance admits the outermost points of `fitCamera`, which lie on the padding's edge.
+  const tolerance = 1;
+  return (
+    Math.abs(x - size.width / 2) <= size.width / 2 - padding.horizontal + tolerance &&
+    y >= padding.top - tolerance &&
+    y <= size.height - padding.bottom + tolerance
+  );
+}
+
 /** Moves the map by `offset` points, as a finger does. */
 export function panCamera(camera: Camera, offset: Point): Camera {
   const worldSize = getWorldSize(camera.zoom);

@@ -12,8 +12,6 @@ export const places = {
   offlineMessage: 'Places stored on this device still show up.',
   loadFailedMessage: 'The places couldn’t be loaded. Your search is still here.',
   kinds: { town: 'Place', airport: 'Place', business: 'Business', encyclopedia: 'Encyclopedia' },
-  resultCount_one: '{{count}} result',
-  resultCount_other: '{{count}} results',
   credits: 'Data from {{sources}}',
   creditSubjects: {
     towns: 'Towns and regions',
@@ -22,7 +20,7 @@ export const places = {
     map: 'Map outlines',
   },
   replaceTitle: 'Replace what’s there?',
-  replaceMessage: '“{{name}}” has different details for: {{fields}}.',
+  replaceMessage: 'Picking “{{name}}” changes what you’ve already filled in: {{fields}}.',
   replace: 'Replace',
   fillEmptyOnly: 'Fill empty fields only',
 } as const;

@@ -7,6 +7,7 @@ import { FormGroup } from '@/components/form/FormGroup';
 import { useFormatContext } from '@/contexts/FormatContext';
 import { getFieldLabel } from '@/lib/fields/fieldAccess';
 import type { FieldDefinition } from '@/lib/fields/fieldDefinition';
+import type { EditorTarget } from '@/lib/itemForm/editedItem';
 import { getNextTypedField } from '@/lib/itemForm/editorLayout';
 import { getTextName, type ItemFormValues } from '@/lib/itemForm/itemFormValues';
 import { listTypes } from '@/lib/listTypes/listTypes';
@@ -15,6 +16,9 @@ import type { List } from '@/lib/model/list';
 
 import { CategoryRow } from './CategoryRow';
 import { ItemFieldRow } from './ItemFieldRow';
+import { CoordinateRow } from './location/CoordinateRow';
+import { MapRow } from './location/MapRow';
+import { PlaceLookupRow } from './location/PlaceLookupRow';
 import { TaggedDateRows } from './TaggedDateRows';
 
 /** The folded fields that the "Add…" row names, in the order in which it names them. */
@@ -31,23 +35,26 @@ function usesCategories(list: List): boolean {
 }
 
 function renderFieldRows(list: List, fields: readonly FieldDefinition[]) {
-  return fields.map((field) =>
-    field.property === 'date' ? (
-      <TaggedDateRows key={field.key} list={list} field={field} />
-    ) : (
-      <ItemFieldRow
-        key={field.key}
-        list={list}
-        field={field}
-        nextField={getNextTypedField(fields, field)}
-      />
-    ),
-  );
+  return fields.map((field) => {
+    if (field.property === 'date')
+      return <TaggedDateRows key={field.key} list={list} field={field} />;
+    const Row = field.property === 'coordinate' ? CoordinateRow : ItemFieldRow;
+    return (
+      <Row key={field.key} list={list} field={field} nextField={getNextTypedField(fields, field)} />
+    );
+  });
 }
 
-export function TypeFieldGroup({ list, fields }: FieldGroupProps) {
+export function TypeFieldGroup({
+  list,
+  fields,
+  target,
+}: FieldGroupProps & { target: EditorTarget }) {
+  const { hasPlaceLookup, hasMap } = listTypes[list.type];
   return (
     <FormGroup>
+      {hasPlaceLookup && <PlaceLookupRow />}
+      {hasMap && <MapRow list={list} target={target} />}
       {renderFieldRows(list, fields)}
       {usesCategories(list) && <CategoryRow list={list} />}
     </FormGroup>

@@ -96,7 +96,7 @@ function LoadedForm({ list, item, position, draft, onClose }: LoadedFormProps) {
         {isDraftRestored && <DraftBanner onDiscard={discardRestoredDraft} />}
         <MainTextGroup layout={layout} autoFocus={target.isNew} />
         {hasLevels && <LevelGroup target={target} />}
-        <TypeFieldGroup list={list} fields={layout.typeFields} />
+        <TypeFieldGroup list={list} fields={layout.typeFields} target={target} />
         {subitemStyle && <SubitemGroup subitemStyle={subitemStyle} />}
         <ExtraFieldGroup list={list} fields={layout.extraFields} />
       </FormScrollView>

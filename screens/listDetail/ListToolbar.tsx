@@ -10,6 +10,7 @@ import { SearchField } from '@/components/SearchField';
 import { useOverlays } from '@/contexts/OverlayContext';
 import { useAppStore } from '@/contexts/StoreContext';
 import { useHardwareBack } from '@/hooks/useHardwareBack';
+import { useNavigator } from '@/hooks/useNavigator';
 import type { IconName } from '@/lib/design/iconName';
 import { spacing } from '@/lib/design/metrics';
 import { listTypes } from '@/lib/listTypes/listTypes';
@@ -36,7 +37,8 @@ export function ListToolbar({ list, search }: { list: List; search: Search }) {
   const store = useAppStore();
   const { showActionSheet } = useOverlays();
   const { width, fontScale } = useWindowDimensions();
-  const { hasLevels } = listTypes[list.type];
+  const { openWaypointMap } = useNavigator();
+  const { hasLevels, hasMap } = listTypes[list.type];
   const isNarrow = width / fontScale < MIN_SEARCH_LABEL_WIDTH;
   const sortModeName = t(`listDetail.sort.modes.${list.sortMode}`);
 
@@ -69,6 +71,15 @@ export function ListToolbar({ list, search }: { list: List; search: Search }) {
         text={sortModeName}
         onPress={showSortModes}
       />
+      {hasMap && (
+        <Chip
+          isRound
+          icon="compass-outline"
+          label={t('map.title')}
+          text={t('map.shortTitle')}
+          onPress={() => openWaypointMap(list.id)}
+        />
+      )}
       {hasLevels && (
         <LevelControl list={list} showsLabel={width / fontScale >= MIN_LEVEL_LABEL_WIDTH} />
       )}

@@ -1,0 +1,92 @@
+import { useIsFocused } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { Button } from '@/components/Button';
+import { EmptyState } from '@/components/screen/EmptyState';
+import { ItemUnavailableState } from '@/components/screen/ItemUnavailableState';
+import { Screen } from '@/components/screen/Screen';
+import { ScreenHeader } from '@/components/screen/ScreenHeader';
+import { useTheme } from '@/contexts/ThemeContext';
+import { useItemLoading, useList } from '@/hooks/useListData';
+import { useNavigator } from '@/hooks/useNavigator';
+import type { List } from '@/lib/model/list';
+
+import { MapArea } from './MapArea';
+import { useWaypoints, type MapEditorLink } from './useWaypoints';
+import { WaypointPanel } from './WaypointPanel';
+
+interface MapPageProps {
+  listId: string;
+  /** Present when the page belongs to an open editor. */
+  editor?: MapEditorLink;
+  /** Present when the page is an overlay and not a route. */
+  onClose?(): void;
+}
+
+export function MapPage({ listId, editor, onClose }: MapPageProps) {
+  const list = useList(listId);
+  const loading = useItemLoading(listId);
+  const { goBack } = useNavigator();
+
+  if (list && loading.status === 'complete') {
+    return <LoadedMapPage list={list} editor={editor} onClose={onClose} />;
+  }
+  return (
+    <Screen>
+      <ScreenHeader title={list?.name} onClose={onClose} />
+      <ItemUnavailableState isListMissing={!list} loading={loading} onLeave={onClose ?? goBack} />
+    </Screen>
+  );
+}
+
+function LoadedMapPage({ list, editor, onClose }: Omit<MapPageProps, 'listId'> & { list: List }) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { createItem } = useNavigator();
+  const isFocused = useIsFocused();
+  const { width, height } = useWindowDimensions();
+  const { waypoints, pins, moveWaypointTo } = useWaypoints(list.id, editor);
+  const [selectedId, setSelectedId] = useState(editor?.item.id ?? pins[0]?.id);
+  const selected = waypoints.find(({ item }) => item.id === selectedId) ?? waypoints[0];
+  const isSideBySide = width > height;
+
+  if (!selected) {
+    return (
+      <Screen>
+        <ScreenHeader title={list.name} onClose={onClose} />
+        <EmptyState scene="map" title={t('map.emptyTitle')} message={t('map.emptyMessage')}>
+          <Button icon="plus" label={t('map.addWaypoint')} onPress={() => createItem(list.id)} />
+        </EmptyState>
+      </Screen>
+    );
+  }
+
+  return (
+    <View style={[styles.page, isSideBySide && styles.row, { backgroundColor: colors.background }]}>
+      <MapArea
+        title={list.name}
+        pins={pins}
+        selectedItem={selected.item}
+        isSideBySide={isSideBySide}
+        hasSnackbar={isFocused}
+        onSelectPin={setSelectedId}
+        onMovePin={moveWaypointTo}
+        onClose={onClose}
+      />
+      <WaypointPanel
+        waypoints={waypoints}
+        selected={selected}
+        isSideBySide={isSideBySide}
+        onSelect={setSelectedId}
+        onLocate={moveWaypointTo}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { flex: 1 },
+  row: { flexDirection: 'row' },
+});
