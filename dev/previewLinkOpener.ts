@@ -7,4 +7,5 @@ async function openInNewTab(url: string) {
 export const previewLinkOpener: LinkOpener = {
   openInApp: openInNewTab,
   openInBrowser: openInNewTab,
+  openAppSettings: async () => window.alert('On a phone, this opens the app’s system settings.'),
 };

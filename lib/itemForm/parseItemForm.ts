@@ -57,12 +57,19 @@ export function parseItemForm(
 }
 
 /** The tag, the reminder and the repeat rule exist only with a date. */
-function getDateOptions(item: Item, list: List, { values }: ItemFormEdit): Partial<Item> {
+function getDateOptions(
+  item: Item,
+  list: List,
+  { initialValues, values }: ItemFormEdit,
+): Partial<Item> {
   if (!item.date) return { dateKind: undefined, reminderLeadMinutes: undefined, repeat: undefined };
+  const repeat = values.repeat ?? undefined;
+  // A new date starts the series again from that date.
+  const isDateChanged = values.texts.date !== initialValues.texts.date;
   return {
     dateKind: listTypes[list.type].hasLogDates ? item.dateKind : values.dateKind,
     reminderLeadMinutes: values.reminderLeadMinutes ?? undefined,
-    repeat: values.repeat ?? undefined,
+    repeat: repeat && isDateChanged ? { ...repeat, anchorDate: item.date } : repeat,
   };
 }
 

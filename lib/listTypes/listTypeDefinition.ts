@@ -28,8 +28,8 @@ export interface FieldError {
 }
 
 export interface SubtotalDefinition {
-getValue(item: Item): number | undefined;
-format(sum: number, context: FormatContext): string;
+  getValue(item: Item): number | undefined;
+  format(sum: number, context: FormatContext): string;
 }
 
 /** Everything that differs between list types. Shared code reads this and never the type id. */
@@ -55,8 +55,8 @@ export interface ListTypeDefinition {
   showsCategories?: boolean;
   /** List Detail has an add field. Without one, items are added in the editor. */
   hasAddField?: boolean;
-  /** The add field reads quantities and suggests earlier items. */
-  hasQuantityEntry?: boolean;
+  /** What the add field reads from its text, besides the title. */
+  addFieldReads?: 'quantities' | 'dueDate';
   /** A tick means cleared or packed, so "Delete completed" is not offered. */
   keepsCompletedItems?: boolean;
   /** Dates record the past: they have no tag, sort newest first and stay out of Today. */

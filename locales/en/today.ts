@@ -8,6 +8,7 @@ export const today = {
     message: 'Give any item a due date, reservation or appointment and it will show up here.',
   },
   failed: { title: 'Today couldn’t be loaded', message: 'Your lists are safe. Try again.' },
+  dueOn: 'Due {{date}}',
   removeDate: 'Remove the date {{date}}',
   repeat: {
     label: 'Repeat',

@@ -10,6 +10,7 @@ import { DATE_KINDS } from '@/lib/model/item';
 import type { List } from '@/lib/model/list';
 
 import { ItemFieldRow } from './ItemFieldRow';
+import { ReminderRow, RepeatRow } from './ScheduleRows';
 
 /** The item's own date, and the options that exist once it is set. */
 export function TaggedDateRows({ list, field }: { list: List; field: FieldDefinition }) {
@@ -24,12 +25,16 @@ export function TaggedDateRows({ list, field }: { list: List; field: FieldDefini
     <View>
       <ItemFieldRow list={list} field={field} />
       {isTagged && (
-        <ChipStrip
-          label={t('itemEditor.dateKind')}
-          options={DATE_KINDS.map((value) => ({ value, label: t(`fields.dateKinds.${value}`) }))}
-          value={dateKind}
-          onChange={onChange}
-        />
+        <>
+          <ChipStrip
+            label={t('itemEditor.dateKind')}
+            options={DATE_KINDS.map((value) => ({ value, label: t(`fields.dateKinds.${value}`) }))}
+            value={dateKind}
+            onChange={onChange}
+          />
+          <ReminderRow date={date} />
+          <RepeatRow date={date} />
+        </>
       )}
     </View>
   );

@@ -11,6 +11,7 @@ import { spacing } from '@/lib/design/metrics';
 import { listTypes } from '@/lib/listTypes/listTypes';
 import type { List } from '@/lib/model/list';
 
+import { DueDateAddField } from './add/DueDateAddField';
 import { ListAddField } from './add/ListAddField';
 import { OutlineAddBar } from './add/OutlineAddBar';
 import { ShoppingAddField } from './add/ShoppingAddField';
@@ -21,6 +22,8 @@ import { RowList } from './RowList';
 import type { ItemReveal } from './useItemReveal';
 import type { ListRows } from './useListRows';
 import type { Search } from './useSearch';
+
+const READING_ADD_FIELDS = { quantities: ShoppingAddField, dueDate: DueDateAddField };
 
 interface BrowseViewProps {
   list: List;
@@ -34,8 +37,8 @@ interface BrowseViewProps {
 export function BrowseView({ list, listRows, search, reveal, onStartSelecting }: BrowseViewProps) {
   const { t } = useTranslation();
   const { createItem } = useNavigator();
-  const { hasLevels, hasAddField, hasQuantityEntry } = listTypes[list.type];
-  const TypeAddField = hasQuantityEntry ? ShoppingAddField : ListAddField;
+  const { hasLevels, hasAddField, addFieldReads } = listTypes[list.type];
+  const TypeAddField = addFieldReads ? READING_ADD_FIELDS[addFieldReads] : ListAddField;
   const { rows, groups, loading, itemCount } = listRows;
   const canAdd = !search.isOpen && loading.status !== 'failed';
 

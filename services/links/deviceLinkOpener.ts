@@ -1,4 +1,4 @@
-import { openURL } from 'expo-linking';
+import { openSettings, openURL } from 'expo-linking';
 import { openBrowserAsync } from 'expo-web-browser';
 
 import type { LinkOpener } from './linkOpener';
@@ -11,4 +11,5 @@ export const deviceLinkOpener: LinkOpener = {
   async openInBrowser(url) {
     await openBrowserAsync(url);
   },
+  openAppSettings: () => openSettings(),
 };

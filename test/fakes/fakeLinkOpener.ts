@@ -18,4 +18,8 @@ export class FakeLinkOpener implements LinkOpener {
     if (this.isFailing) throw new Error(`Unable to open URL: ${url}`);
     urls.push(url);
   }
+
+  openAppSettings() {
+    return this.openInApp('app-settings:');
+  }
 }

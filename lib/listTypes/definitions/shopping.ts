@@ -31,7 +31,7 @@ export const shopping: ListTypeDefinition = {
   hasCondensedMode: true,
   showsCategories: true,
   hasAddField: true,
-hasQuantityEntry: true,
+  addFieldReads: 'quantities',
   getItemTotals: (item) => ({
     [item.state === 'completed' ? 'cartAmount' : 'remainingAmount']: getLineTotal(item),
   }),

@@ -40,6 +40,7 @@ export const todo: ListTypeDefinition = {
     defineField('dueDone', 'boolean'),
   ],
   hasAddField: true,
+  addFieldReads: 'dueDate',
   getItemTotals: (item) =>
     item.date && isDueDateOpen(item) ? { [getTotalsKey('due', item.date)]: 1 } : {},
   summarize(totals, _list, { t, now }) {

@@ -74,3 +74,53 @@ test('the Complete action of a reminder completes its item and cancels the remin
   expect(await screen.findByLabelText('Book the ferry, completed')).toBeOnTheScreen();
   expect(await services.notifier.getScheduledReminders()).toEqual([]);
 });
+
+describe('in a to-do list', () => {
+  const listUrl = `/lists/${list.id}`;
+  const editorUrl = `${listUrl}/items/${overdueItem.id}/edit`;
+
+  test('"pay rent tomorrow 9am" adds "pay rent", due at that time', async () => {
+    const { user, services } = await renderApp({ data: { lists: [list] }, url: listUrl });
+
+    await user.type(await screen.findByLabelText('Add an item'), 'pay rent tomorrow 9am', {
+      submitEditing: true,
+    });
+
+    expect(await services.repository.loadItems(list.id)).toMatchObject([
+      { title: 'pay rent', date: '2027-01-11T09:00', dateKind: 'due' },
+    ]);
+  });
+
+  test('removing the date chip keeps the text as typed', async () => {
+    const { user, services } = await renderApp({ data: { lists: [list] }, url: listUrl });
+    await user.type(await screen.findByLabelText('Add an item'), 'watch Friday');
+
+    await user.press(screen.getByLabelText('Remove the date Friday'));
+    await user.type(screen.getByLabelText('Add an item'), '', { submitEditing: true });
+
+    const [item] = await services.repository.loadItems(list.id);
+    expect([item.title, item.date]).toEqual(['watch Friday', undefined]);
+  });
+
+  test('refusing the permission for a first reminder says that notifications are off', async () => {
+    const { user, services } = await renderApp({ data, url: editorUrl });
+    services.notifier.permissionAnswer = 'denied';
+    await user.press(await screen.findByLabelText('Reminder, None'));
+
+    await user.press(screen.getByLabelText('1 day before'));
+
+    expect(services.notifier.permission).toBe('denied');
+    expect(await screen.findByText(/^Notifications are off/)).toBeOnTheScreen();
+  });
+
+  test('choosing a weekly repeat saves a series that starts at the date', async () => {
+    const { user, services } = await renderApp({ data, url: editorUrl });
+    await user.press(await screen.findByLabelText('Repeat, Never'));
+
+    await user.press(screen.getByLabelText('Weekly'));
+    await user.press(screen.getByLabelText('Save'));
+
+    const [item] = await services.repository.loadItemsById([overdueItem.id]);
+    expect(item.repeat).toEqual({ frequency: 'weekly', anchorDate: '2027-01-08' });
+  });
+});
