@@ -7,6 +7,7 @@ import { AppRoot } from '@/screens/root/AppRoot';
 import { createPreviewServices } from './createPreviewServices';
 import { loadSampleData } from './sampleData/loadSampleData';
 import { acquireDatabaseLock, SecondTabNotice } from './singleTab';
+import { suppressClickAfterDrag } from './suppressClickAfterDrag';
 
 const parameters = new URLSearchParams(window.location.search);
 
@@ -17,6 +18,7 @@ async function preparePreview() {
   return services;
 }
 
+suppressClickAfterDrag();
 const previewServices = preparePreview();
 
 export default function PreviewRoot() {

@@ -23,7 +23,7 @@ export const settings = {
     itemWeight: 'Item weight',
     totalWeight: 'Total weight',
     distance: 'Distance',
-    footnote: 'Like this: a {{itemWeight}} stove in a {{totalWeight}} pack, carried {{distance}}.',
+    footnote: 'For example: stove {{itemWeight}}, whole pack {{totalWeight}}, hike {{distance}}.',
     symbols: { g: 'g', kg: 'kg', oz: 'oz', lb: 'lb', lbOz: 'lb + oz', km: 'km', mi: 'mi' },
     names: {
       g: 'Grams',

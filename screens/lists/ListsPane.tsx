@@ -20,16 +20,23 @@ import { ReorderList } from './ReorderList';
 import { SearchResults } from './SearchResults';
 import { useCreateActions } from './useCreateActions';
 import { useListsTabData } from './useListsTabData';
-import { useReorderMode } from './useReorderMode';
+import type { ReorderMode } from './useReorderMode';
 
 const SEARCH_DEBOUNCE_MS = 150;
 
-/** The header, search and cards of the Lists tab. `selectedListId` marks the list open beside it. */
-export function ListsPane({ selectedListId }: { selectedListId?: string }) {
+interface ListsPaneProps {
+  /** The parent owns the mode, because its "+" would cover the drag handles. */
+  reorderMode: ReorderMode;
+  /** Marks the list that is open beside the pane. */
+  selectedListId?: string;
+}
+
+/** The header, search and cards of the Lists tab. */
+export function ListsPane({ reorderMode, selectedListId }: ListsPaneProps) {
   const { t } = useTranslation();
   const { showActionSheet } = useOverlays();
   const { newSectionAction } = useCreateActions();
-  const { isReordering, reorderAction, stopReordering } = useReorderMode();
+  const { isReordering, reorderAction, stopReordering } = reorderMode;
   const data = useListsTabData();
   const rows = useMemo(() => buildListsTabRows(data), [data]);
 

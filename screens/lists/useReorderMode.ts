@@ -5,7 +5,14 @@ import { useTranslation } from 'react-i18next';
 import type { MenuAction } from '@/contexts/OverlayContext';
 import { useHardwareBack } from '@/hooks/useHardwareBack';
 
-export function useReorderMode() {
+export interface ReorderMode {
+  isReordering: boolean;
+  /** The menu entry that starts the mode. */
+  reorderAction: MenuAction;
+  stopReordering(): void;
+}
+
+export function useReorderMode(): ReorderMode {
   const { t } = useTranslation();
   const [isReordering, setIsReordering] = useState(false);
   const stopReordering = () => setIsReordering(false);

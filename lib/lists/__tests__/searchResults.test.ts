@@ -1,0 +1,34 @@
+import { buildBundle, buildItem, buildList, buildOperationContext } from '@/test/builders';
+
+import { buildSearchRows, getExcerpt } from '../searchResults';
+
+test('"tromso" matches the bundle and the list named with "Tromsø"', () => {
+  const context = buildOperationContext({
+    bundles: [buildBundle({ name: 'Tromsø' })],
+    lists: [buildList({ name: 'TROMSØ gear' }), buildList({ name: 'Oslo' })],
+  });
+
+  expect(buildSearchRows(context, [], 'tromso').map(({ kind }) => kind)).toEqual([
+    'bundle',
+    'list',
+  ]);
+});
+
+test('a match in a step is the excerpt of its item, below the header of its list', () => {
+  const list = buildList({ type: 'multiList' });
+  const subitems = [{ id: 'step', text: 'Buy primer', done: false }];
+  const item = buildItem(list, { title: 'Paint', subitems });
+
+  expect(buildSearchRows(buildOperationContext({ lists: [list] }), [item], 'primer')).toMatchObject(
+    [
+      { kind: 'itemGroup', itemCount: 1 },
+      { kind: 'item', title: 'Paint', excerpt: 'Buy primer' },
+    ],
+  );
+});
+
+test('the excerpt of a long text starts at a word shortly before the match', () => {
+  const text = `First line\n${'filler '.repeat(40)}needle here`;
+
+  expect(getExcerpt(text, 'needle')).toBe('…filler filler filler needle here');
+});
