@@ -10,6 +10,7 @@ import { useDuplicateAction } from './useDuplicateAction';
 import { useMoveMenus } from './useMoveMenus';
 import { useNamePrompt } from './useNamePrompt';
 import { useNavigator } from './useNavigator';
+import { useShareActions } from './useShareActions';
 
 /** The actions on a bundle. `onDelete` is called when the user confirms its deletion. */
 export function useBundleActions(bundle: Bundle, onDelete?: () => void): MenuAction[] {
@@ -20,6 +21,7 @@ export function useBundleActions(bundle: Bundle, onDelete?: () => void): MenuAct
   const { showSectionChoices } = useMoveMenus(bundle);
   const promptForName = useNamePrompt();
   const getLists = () => getBundleLists(store.getState().lists, bundle.id);
+  const shareActions = useShareActions(bundle);
   const duplicateAction = useDuplicateAction({
     name: bundle.name,
     getCopiedLists: getLists,
@@ -68,6 +70,7 @@ export function useBundleActions(bundle: Bundle, onDelete?: () => void): MenuAct
         }),
     },
     duplicateAction,
+    ...shareActions,
     {
       key: 'moveToSection',
       label: t('lists.actions.moveToSection'),

@@ -9,6 +9,7 @@ import { deleteList, duplicateList } from '@/stores/actions/lists';
 import { useDuplicateAction } from './useDuplicateAction';
 import { useMoveMenus } from './useMoveMenus';
 import { useNavigator } from './useNavigator';
+import { useShareActions } from './useShareActions';
 import { useWatchActions } from './useWatchActions';
 
 /** The actions on a whole list. `onDelete` is called when the user confirms its deletion. */
@@ -20,6 +21,7 @@ export function useListActions(list: List, onDelete?: () => void): MenuAction[] 
   const { showSectionChoices, showBundleChoices, moveOutOfBundle } = useMoveMenus(list);
   const isInBundle = useAppState((state) => state.bundles.has(list.bundleId ?? ''));
   const watchActions = useWatchActions(list);
+  const shareActions = useShareActions(list);
   const duplicateAction = useDuplicateAction({
     name: list.name,
     getCopiedLists: () => [list],
@@ -57,6 +59,7 @@ export function useListActions(list: List, onDelete?: () => void): MenuAction[] 
       run: () => editList(list.id),
     },
     duplicateAction,
+    ...shareActions,
     {
       key: 'moveToSection',
       label: t('lists.actions.moveToSection'),

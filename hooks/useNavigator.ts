@@ -12,6 +12,10 @@ const navigator = {
     else router.replace('/');
   },
   goToLists: () => router.dismissTo('/'),
+  openFiles(area: 'documents' | 'shared') {
+    if (router.canDismiss()) router.dismissAll();
+    router.navigate({ pathname: '/files', params: { area } });
+  },
   /** Scrolls to `itemId`, if given. */
   openList(listId: string, itemId?: string) {
     router.navigate({ pathname: '/lists/[listId]', params: { listId, itemId } });

@@ -1,3 +1,4 @@
+import isEqual from 'fast-deep-equal';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { FileInfo } from '@/services/fileStore/fileStore';
@@ -21,11 +22,22 @@ export async function refreshFileListing(store: AppStore, directory: ListedDirec
   const listingStore = getFileListingStore(store);
   try {
     const files = await store.services.fileStore.listFiles(directory);
-    listingStore.setState({ [directory]: files.sort(compareNewestFirst) });
+    const listing = reuseUnchangedFiles(files, listingStore.getState()[directory]);
+    listingStore.setState({ [directory]: listing.sort(compareNewestFirst) });
   } catch (error) {
     console.warn(`Listing directory ${directory} failed`, error);
     listingStore.setState({ [directory]: 'unreadable' });
   }
+}
+
+/** An unchanged file keeps its identity, by which its preview is cached. */
+function reuseUnchangedFiles(files: readonly FileInfo[], previousListing: FileListings['inbox']) {
+  const previousFiles = typeof previousListing === 'object' ? previousListing : [];
+  const previousFilesByName = new Map(previousFiles.map((file) => [file.fileName, file]));
+  return files.map((file) => {
+    const previousFile = previousFilesByName.get(file.fileName);
+    return previousFile && isEqual(previousFile, file) ? previousFile : file;
+  });
 }
 
 function compareNewestFirst(first: FileInfo, second: FileInfo): number {

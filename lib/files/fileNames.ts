@@ -1,4 +1,9 @@
-import { createUniqueName } from '@/lib/lists/names';
+import type { TFunction } from 'i18next';
+
+import { createUniqueName, getNameError } from '@/lib/lists/names';
+
+export const APP_FILE_EXTENSION = '.puffling';
+export const APP_FILE_MIME_TYPE = 'application/vnd.puffling';
 
 /** File systems allow 255 bytes. This leaves room for a copy number and an extension. */
 const MAX_BASE_NAME_BYTE_COUNT = 220;
@@ -40,4 +45,21 @@ export function createUniqueFileName(name: string, usedFileNames: readonly strin
 /** iOS lists names in decomposed form, and drives ignore letter case. */
 function getComparisonKey(fileName: string): string {
   return fileName.normalize().toLowerCase();
+}
+
+/** The message for an invalid new `baseName` of `fileName`, one of `fileNames`, or undefined. */
+export function getRenameError(
+  fileName: string,
+  baseName: string,
+  fileNames: readonly string[],
+  t: TFunction,
+): string | undefined {
+  const nameError = getNameError(baseName, t);
+  if (nameError) return nameError;
+  if (sanitizeBaseName(baseName) !== baseName.replace(/ +/g, ' ')) {
+    return t('files.documents.nameInvalid');
+  }
+  const newKey = getComparisonKey(baseName + splitFileName(fileName).extension);
+  const isTaken = fileNames.some((name) => name !== fileName && getComparisonKey(name) === newKey);
+  return isTaken ? t('files.documents.nameTaken') : undefined;
 }

@@ -7,3 +7,12 @@ export function isFileUrl(url: string): boolean {
 export function isShareSheetUrl(url: string): boolean {
   return /^[^:/]+:\/\/expo-sharing\b/.test(url);
 }
+
+/**
+ * Keeps the router from treating a delivery as a route. At launch it opens Shared Files. Later the
+ * app stays where it is until the files have been copied.
+ */
+export function redirectSystemPath({ path, initial }: { path: string; initial: boolean }) {
+  if (!isFileUrl(path) && !isShareSheetUrl(path)) return path;
+  return initial ? '/files?area=shared' : null;
+}

@@ -12,8 +12,8 @@ import type { ListContents } from './listContents';
 
 export interface ContentsToLoad {
   lists: readonly ListContents[];
-  /** Puts the lists in a new bundle of this name. */
-  bundleName?: string;
+  /** Each becomes a new bundle with the lists whose `bundleId` refers to it. */
+  bundles?: readonly Bundle[];
   /** The currency of those lists that have none of their own. */
   currency?: string;
   /** New media rows that the items refer to. Their files must exist already. */
@@ -23,7 +23,7 @@ export interface ContentsToLoad {
 /** Adds the lists to the end of the Lists tab, with new ids and unused names. */
 export function insertListContents(context: OperationContext, contents: ContentsToLoad): ChangeSet {
   const firstOrder = getOrderAfter([...context.lists.values(), ...context.bundles.values()]);
-  const bundle = createBundle(context, contents.bundleName, firstOrder);
+  const copiesByBundleId = copyBundles(context, contents.bundles ?? [], firstOrder);
   const usedNames = new Set([...context.lists.values()].map(({ name }) => name));
 
   const copies = contents.lists.map(({ list, sections, items }, index) => {
@@ -33,9 +33,9 @@ export function insertListContents(context: OperationContext, contents: Contents
       ...list,
       id: context.createId(),
       name,
-      bundleId: bundle?.id,
+      bundleId: copiesByBundleId.get(list.bundleId ?? '')?.id,
       sectionId: undefined,
-      order: firstOrder + index * ORDER_GAP,
+      order: firstOrder + (copiesByBundleId.size + index) * ORDER_GAP,
       currency: list.currency ?? getCurrencyOverride(list, contents, context),
     };
     const rows = copyListContents({ sections, items }, listCopy.id, context.createId);
@@ -43,7 +43,7 @@ export function insertListContents(context: OperationContext, contents: Contents
   });
 
   return {
-    bundles: bundle && [insertRow(bundle)],
+    bundles: [...copiesByBundleId.values()].map(insertRow),
     lists: copies.map(({ list }) => insertRow(list)),
     sections: copies.flatMap(({ sections }) => sections.map(insertRow)),
     items: copies.flatMap(({ items }) => items.map(insertRow)),
@@ -51,19 +51,20 @@ export function insertListContents(context: OperationContext, contents: Contents
   };
 }
 
-function createBundle(
-  { bundles, createId, now }: OperationContext,
-  name: string | undefined,
-  order: number,
-): Bundle | undefined {
-  if (name === undefined) return undefined;
-  const usedNames = [...bundles.values()].map((bundle) => bundle.name);
-  return {
-    id: createId(),
-    name: createUniqueName(name, usedNames),
-    order,
-    createdAt: now.toISOString(),
-  };
+function copyBundles(context: OperationContext, bundles: readonly Bundle[], firstOrder: number) {
+  const usedNames = new Set([...context.bundles.values()].map(({ name }) => name));
+  const copiesByBundleId = new Map<string, Bundle>();
+  bundles.forEach(({ id, name, createdAt }, index) => {
+    const copy: Bundle = {
+      id: context.createId(),
+      name: createUniqueName(name, usedNames),
+      order: firstOrder + index * ORDER_GAP,
+      createdAt,
+    };
+    usedNames.add(copy.name);
+    copiesByBundleId.set(id, copy);
+  });
+  return copiesByBundleId;
 }
 
 /** Amounts have no currency of their own, so euros from a file must not show as dollars. */

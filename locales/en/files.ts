@@ -13,14 +13,13 @@ export const files = {
     backup: 'Backup',
     encrypted: 'Encrypted',
     appFile: 'Puffling file',
-    textFile: 'Text file',
   },
   sizes: { kilobytes: '{{size}} KB', megabytes: '{{size}} MB', gigabytes: '{{size}} GB' },
   attachmentCount_one: '{{count, number}} attachment',
   attachmentCount_other: '{{count, number}} attachments',
   preview: {
     reading: 'Reading…',
-    showAllLists: 'Show all {{count, number}} lists',
+    showMore: 'Show {{count, number}} more',
     loadsAs: 'loads as {{typeName}}',
     needsKey: 'You need this file’s key to see what’s inside. Ask the person who sent it.',
     missingAttachments_one:
@@ -32,7 +31,6 @@ export const files = {
   actions: {
     discard: 'Discard',
     load: 'Load',
-    preview: 'Preview',
     review: 'Review',
     enterKey: 'Enter key',
     open: 'Open',
@@ -45,13 +43,15 @@ export const files = {
     emptyTitle: 'Nothing is waiting',
     emptyMessage:
       'Files that you open or share in Puffling wait here, so you can look before you load them.',
-    discardTitle: 'Discard “{{name}}”?',
-    discardMessage: 'The file is removed from Shared Files without being loaded.',
+    chooseFile: 'Choose a file',
+    discarded: 'Discarded “{{name}}”',
     unreadable: 'Shared Files can’t be opened',
   },
   documents: {
     emptyTitle: 'No documents yet',
     emptyMessage: 'Choose Save to Documents on any list or bundle to keep a copy of it here.',
+    loadDetail: 'Adds a copy to Lists.',
+    delete: 'Delete document',
     renameTitle: 'Rename document',
     nameLabel: 'Name',
     nameTaken: 'Another document already has that name.',
@@ -61,7 +61,11 @@ export const files = {
     unreadable: 'Documents can’t be opened',
   },
   unreadableMessage: 'Puffling couldn’t read its files on this device. Nothing has been removed.',
-  load: { progress: 'Loading “{{name}}”', done: 'Loaded “{{name}}”' },
+  load: {
+    progress: 'Loading “{{name}}”',
+    done: 'Loaded “{{name}}”',
+    doneLists: 'Loaded {{count, number}} lists',
+  },
   share: {
     title: 'Share “{{name}}”',
     saveTitle: 'Save “{{name}}” to Documents',

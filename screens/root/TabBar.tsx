@@ -11,6 +11,7 @@ import { radii, sizes, spacing } from '@/lib/design/metrics';
 export const TABS = [
   { routeName: 'index', labelKey: 'common.tabs.lists', icon: 'format-list-checks' },
   { routeName: 'today', labelKey: 'common.tabs.today', icon: 'calendar-today-outline' },
+  { routeName: 'files', labelKey: 'common.tabs.files', icon: 'folder-outline' },
   { routeName: 'settings', labelKey: 'common.tabs.settings', icon: 'cog-outline' },
 ] as const;
 

@@ -1,6 +1,6 @@
 import type { Instant } from '@/lib/model/values';
 
-/** `temporary` is in the system's cache and is emptied at start-up. The others persist. */
+/** `temporary` is in the system's cache and loses its old files at start-up. The others persist. */
 export type DirectoryName = 'documents' | 'inbox' | 'media' | 'backups' | 'temporary';
 
 export interface FileAddress {

@@ -6,7 +6,7 @@ import type { AppStore } from '../appStore';
 import { runOperation } from '../runOperation';
 
 export interface LoadedLists {
-  bundle?: Bundle;
+  bundles: Bundle[];
   lists: List[];
 }
 
@@ -20,7 +20,7 @@ export async function loadListContents(
   });
   if (!changeSet) return undefined;
   return {
-    bundle: changeSet.bundles?.[0]?.after,
+    bundles: changeSet.bundles?.flatMap(({ after }) => after ?? []) ?? [],
     lists: changeSet.lists?.flatMap(({ after }) => after ?? []) ?? [],
   };
 }

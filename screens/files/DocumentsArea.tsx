@@ -1,0 +1,24 @@
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState } from '@/components/screen/EmptyState';
+
+import { DocumentRow } from './DocumentRow';
+import { FileList } from './FileList';
+
+export function DocumentsArea() {
+  const { t } = useTranslation();
+  return (
+    <FileList
+      directory="documents"
+      errorTitle={t('files.documents.unreadable')}
+      renderFile={(file) => <DocumentRow file={file} />}
+      emptyState={
+        <EmptyState
+          scene="documents"
+          title={t('files.documents.emptyTitle')}
+          message={t('files.documents.emptyMessage')}
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,81 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { Banner } from '@/components/Banner';
+import { Button } from '@/components/Button';
+import { IconTile } from '@/components/IconTile';
+import { spacing } from '@/lib/design/metrics';
+import type { FileSummary } from '@/lib/files/openedFile';
+import type { FilePreview } from '@/stores/actions/previewFile';
+
+const INITIAL_LIST_COUNT = 6;
+const LIST_COUNT_STEP = 50;
+
+export function FilePreviewBody({ preview }: { preview: FilePreview }) {
+  const { t } = useTranslation();
+  switch (preview.kind) {
+    case 'appFile':
+      return <FileLists summary={preview.summary} />;
+    case 'encrypted':
+      return <Banner tint="purple" icon="key-outline" message={t('files.preview.needsKey')} />;
+    case 'refused':
+      return <Banner tint="red" icon="alert-circle-outline" message={preview.message} />;
+    case 'text': {
+      const { firstProblem: message, problemCount } = preview.summary;
+      if (!message) return null;
+      const count = problemCount - 1;
+      return (
+        <Banner
+          message={count > 0 ? t('files.preview.moreProblems', { message, count }) : message}
+        />
+      );
+    }
+  }
+}
+
+export function FileLists({ summary }: { summary: FileSummary }) {
+  const { t } = useTranslation();
+  const [shownCount, setShownCount] = useState(INITIAL_LIST_COUNT);
+  const { lists, missingAttachmentCount } = summary;
+  const hiddenCount = lists.length - shownCount;
+
+  return (
+    <View style={styles.lists}>
+      {lists.slice(0, shownCount).map(({ list, itemCount }) => (
+        <View key={list.id} accessible style={styles.row}>
+          <View style={styles.tile}>
+            <IconTile icon={list.icon} tint={list.tint} size={28} />
+          </View>
+          <AppText numberOfLines={2} style={styles.name}>
+            {list.name}
+          </AppText>
+          <AppText variant="secondary" color="secondaryText">
+            {t('common.itemCount', { count: itemCount })}
+          </AppText>
+        </View>
+      ))}
+      {hiddenCount > 0 && (
+        <Button
+          label={t('files.preview.showMore', { count: Math.min(hiddenCount, LIST_COUNT_STEP) })}
+          variant="link"
+          onPress={() => setShownCount(shownCount + LIST_COUNT_STEP)}
+        />
+      )}
+      {missingAttachmentCount > 0 && (
+        <Banner
+          message={t('files.preview.missingAttachments', { count: missingAttachmentCount })}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  lists: { gap: spacing.md },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  // As wide as the heading's tile, so that the names line up with its title.
+  tile: { width: 44, alignItems: 'center' },
+  name: { flex: 1 },
+});

@@ -1,0 +1,70 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { useFormatContext } from '@/contexts/FormatContext';
+import { useOverlays } from '@/contexts/OverlayContext';
+import { useAppStore } from '@/contexts/StoreContext';
+import { spacing } from '@/lib/design/metrics';
+import type { FileInfo } from '@/services/fileStore/fileStore';
+import { discardSharedFile } from '@/stores/actions/inbox';
+
+import { describeFile } from './describeFile';
+import { FileHeading } from './FileHeading';
+import { FilePreviewBody } from './FilePreviewBody';
+import { KeyEntryDialog } from './KeyEntryDialog';
+import { useFileLoader } from './useFileLoader';
+import { useFilePreview } from './useFilePreview';
+
+export function SharedFileCard({ file }: { file: FileInfo }) {
+  const { t } = useTranslation();
+  const store = useAppStore();
+  const { showOverlay } = useOverlays();
+  const { preview, key, tryKey } = useFilePreview('inbox', file);
+  const { load, review } = useFileLoader('inbox', file.fileName);
+  const heading = describeFile(file, preview, useFormatContext());
+
+  const actionsByKind = {
+    appFile: { label: t('files.actions.load'), run: () => void load(heading.title, key) },
+    text: { label: t('files.actions.review'), run: () => void review() },
+    encrypted: {
+      label: t('files.actions.enterKey'),
+      run: () => showOverlay((close) => <KeyEntryDialog tryKey={tryKey} onClose={close} />),
+    },
+    refused: undefined,
+  };
+  const mainAction = preview && actionsByKind[preview.kind];
+  const nameAction = (action: string) =>
+    t('files.actions.forFile', { action, name: heading.title });
+
+  return (
+    <Card style={styles.card}>
+      <FileHeading {...heading} />
+      {preview && <FilePreviewBody preview={preview} />}
+      <View style={styles.buttons}>
+        <Button
+          label={t('files.actions.discard')}
+          accessibilityLabel={nameAction(t('files.actions.discard'))}
+          variant="secondary"
+          onPress={() => void discardSharedFile(store, file.fileName, heading.title)}
+          style={styles.button}
+        />
+        {mainAction && (
+          <Button
+            label={mainAction.label}
+            accessibilityLabel={nameAction(mainAction.label)}
+            onPress={mainAction.run}
+            style={styles.button}
+          />
+        )}
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.md, padding: spacing.lg },
+  buttons: { flexDirection: 'row', gap: spacing.md },
+  button: { flex: 1, paddingHorizontal: spacing.sm },
+});

@@ -1,0 +1,89 @@
+import { BUNDLE_ICON, BUNDLE_TINT } from '@/lib/bundles/bundleAppearance';
+import { formatDay } from '@/lib/dates/formatDate';
+import { toLocalDay } from '@/lib/dates/localDate';
+import type { IconName } from '@/lib/design/iconName';
+import type { TintName } from '@/lib/design/theme';
+import { APP_FILE_EXTENSION, splitFileName } from '@/lib/files/fileNames';
+import { formatByteCount } from '@/lib/files/formatByteCount';
+import type { FileSummary } from '@/lib/files/openedFile';
+import type { FormatContext } from '@/lib/i18n/formatContext';
+import type { FileInfo } from '@/services/fileStore/fileStore';
+import type { FilePreview } from '@/stores/actions/previewFile';
+
+export interface FileDescription {
+  title: string;
+  detail: string;
+  icon: IconName;
+  tint: TintName;
+}
+
+function joinDetails(...parts: (string | false)[]): string {
+  return parts.filter(Boolean).join(' · ');
+}
+
+/** Describes a saved file from its name alone, so that a long list of them opens no file. */
+export function describeDocument(file: FileInfo, context: FormatContext): FileDescription {
+  const { baseName, extension } = splitFileName(file.fileName);
+  const isAppFile = extension === APP_FILE_EXTENSION;
+  return {
+    title: baseName,
+    detail: joinDetails(
+      isAppFile ? context.t('files.kinds.appFile') : extension.slice(1).toUpperCase(),
+      formatByteCount(file.byteCount, context),
+      formatDay(toLocalDay(new Date(file.modifiedAt)), context),
+    ),
+    icon: isAppFile ? 'file-document-outline' : 'file-delimited-outline',
+    tint: isAppFile ? 'yellow' : 'green',
+  };
+}
+
+export function describeFile(
+  { fileName, byteCount }: FileInfo,
+  preview: FilePreview | undefined,
+  context: FormatContext,
+): FileDescription {
+  const { t } = context;
+  const { baseName } = splitFileName(fileName);
+  const size = formatByteCount(byteCount, context);
+
+  switch (preview?.kind) {
+    case undefined: {
+      const detail = t('files.preview.reading');
+      return { title: fileName, detail, icon: 'file-outline', tint: 'blue' };
+    }
+    case 'refused':
+      return { title: fileName, detail: size, icon: 'file-alert-outline', tint: 'red' };
+    case 'encrypted': {
+      const detail = joinDetails(t('files.kinds.encrypted'), size);
+      return { title: baseName, detail, icon: 'lock-outline', tint: 'purple' };
+    }
+    case 'text': {
+      const { itemCount, typeName } = preview.summary;
+      const detail = joinDetails(
+        t('common.itemCount', { count: itemCount }),
+        t('files.preview.loadsAs', { typeName }),
+      );
+      return { title: fileName, detail, icon: 'file-delimited-outline', tint: 'green' };
+    }
+    case 'appFile': {
+      const { kind, ...description } = identifyContents(preview.summary, baseName);
+      const count = preview.summary.media.length;
+      const attachments = count > 0 && t('files.attachmentCount', { count });
+      return { ...description, detail: joinDetails(t(`files.kinds.${kind}`), size, attachments) };
+    }
+  }
+}
+
+function identifyContents({ isBackup, bundles, lists }: FileSummary, baseName: string) {
+  const [bundle] = bundles;
+  const list = lists[0]?.list;
+  if (isBackup) {
+    return { kind: 'backup', title: baseName, icon: 'backup-restore', tint: 'blue' } as const;
+  }
+  if (bundle && bundles.length === 1) {
+    return { kind: 'bundle', title: bundle.name, icon: BUNDLE_ICON, tint: BUNDLE_TINT } as const;
+  }
+  const appearance = { icon: 'file-document-outline', tint: 'yellow' } as const;
+  if (list && lists.length === 1) return { kind: 'list', title: list.name, ...appearance } as const;
+  return { kind: 'appFile', title: baseName, ...appearance } as const;
+}

@@ -1,0 +1,27 @@
+import { splitFileName } from '@/lib/files/fileNames';
+import { t } from '@/locales/i18n';
+
+import type { AppStore } from '../appStore';
+import { refreshFileListing } from '../fileListings';
+import { showFileError } from './fileErrors';
+
+/** Keeps the extension. Check `baseName` with `getRenameError` first. */
+export async function renameDocument(
+  store: AppStore,
+  fileName: string,
+  baseName: string,
+): Promise<boolean> {
+  const newFileName = baseName + splitFileName(fileName).extension;
+  if (newFileName === fileName) return true;
+  try {
+    await store.services.fileStore.moveFile(
+      { directory: 'documents', fileName },
+      { directory: 'documents', fileName: newFileName },
+    );
+    await refreshFileListing(store, 'documents');
+    return true;
+  } catch (error) {
+    showFileError(store, t('files.errors.renameFailed'), error);
+    return false;
+  }
+}
