@@ -1,11 +1,15 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { spacing } from '@/lib/design/metrics';
 
 import { FieldErrorText } from './FieldErrorText';
 import { rowStyles } from './rowStyles';
+
+/** Above this font scale, a label's words would not fit its column. */
+const MAX_COLUMN_FONT_SCALE = 1.3;
+const LABEL_COLUMN_WIDTH = 100;
 
 interface FormRowProps {
   /** Without a label, the content takes the whole row. */
@@ -16,11 +20,16 @@ interface FormRowProps {
 
 /** A table row with a label column, then its input or value. */
 export function FormRow({ label, error, children }: FormRowProps) {
+  const { fontScale } = useWindowDimensions();
+  const isStacked = fontScale > MAX_COLUMN_FONT_SCALE;
+  const labelStyle = isStacked
+    ? styles.stackedLabel
+    : [styles.columnLabel, { width: LABEL_COLUMN_WIDTH * fontScale }];
   return (
     <View>
-      <View style={rowStyles.row}>
+      <View style={[rowStyles.row, isStacked && styles.stackedRow]}>
         {label ? (
-          <AppText color="secondaryText" style={rowStyles.labelColumn}>
+          <AppText color="secondaryText" style={labelStyle}>
             {label}
           </AppText>
         ) : null}
@@ -36,5 +45,8 @@ export function FormRow({ label, error, children }: FormRowProps) {
 }
 
 const styles = StyleSheet.create({
+  columnLabel: { paddingVertical: spacing.sm },
+  stackedRow: { flexWrap: 'wrap' },
+  stackedLabel: { width: '100%', paddingTop: spacing.md },
   error: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
 });

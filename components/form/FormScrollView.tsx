@@ -4,11 +4,14 @@ import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
 import { spacing } from '@/lib/design/metrics';
 
+/** Room for a two-line error below the focused field. */
+const KEYBOARD_CLEARANCE = 72;
+
 /** A scrolling column of form groups that keeps the focused field above the keyboard. */
 export function FormScrollView({ children }: { children: ReactNode }) {
   return (
     <KeyboardAwareScrollView
-      bottomOffset={spacing.xxl}
+      bottomOffset={KEYBOARD_CLEARANCE}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="interactive"
       contentContainerStyle={styles.content}

@@ -10,6 +10,5 @@ export const rowStyles = StyleSheet.create({
     minHeight: 52,
     paddingHorizontal: spacing.lg,
   },
-  labelColumn: { width: '29%', maxWidth: 160, paddingVertical: spacing.sm },
   text: { flex: 1, paddingVertical: spacing.sm },
 });

@@ -13,7 +13,8 @@ import { mergeSubitems } from './mergeSubitems';
 export interface ItemFormValues {
   /** The raw text of each field, by `getTextKey`. */
   texts: Record<string, string>;
-  dateKind: DateKind;
+  /** Null for a stored date without a tag, such as an imported one. */
+  dateKind: DateKind | null;
   reminderLeadMinutes: number | null;
   repeat: Repeat | null;
   category: string;
@@ -58,7 +59,7 @@ export function toFormValues(
   }
   return {
     texts,
-    dateKind: item.dateKind ?? 'due',
+    dateKind: item.dateKind ?? (item.date ? null : 'due'),
     reminderLeadMinutes: item.reminderLeadMinutes ?? null,
     repeat: item.repeat ?? null,
     category: item.category,

@@ -67,7 +67,7 @@ function getDateOptions(
   // A new date starts the series again from that date.
   const isDateChanged = values.texts.date !== initialValues.texts.date;
   return {
-    dateKind: listTypes[list.type].hasLogDates ? item.dateKind : values.dateKind,
+    dateKind: listTypes[list.type].hasLogDates ? item.dateKind : (values.dateKind ?? undefined),
     reminderLeadMinutes: values.reminderLeadMinutes ?? undefined,
     repeat: repeat && isDateChanged ? { ...repeat, anchorDate: item.date } : repeat,
   };

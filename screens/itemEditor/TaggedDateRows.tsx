@@ -29,11 +29,11 @@ export function TaggedDateRows({ list, field }: { list: List; field: FieldDefini
           <ChipStrip
             label={t('itemEditor.dateKind')}
             options={DATE_KINDS.map((value) => ({ value, label: t(`fields.dateKinds.${value}`) }))}
-            value={dateKind}
+            value={dateKind ?? undefined}
             onChange={onChange}
           />
-          <ReminderRow date={date} />
-          <RepeatRow date={date} />
+          {dateKind && <ReminderRow date={date} />}
+          {dateKind && <RepeatRow date={date} />}
         </>
       )}
     </View>

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
@@ -11,6 +11,9 @@ import { getFieldValue } from '@/lib/fields/fieldAccess';
 import type { FieldDefinition, FieldKindId } from '@/lib/fields/fieldDefinition';
 import { coordinateKind } from '@/lib/fields/kinds/coordinateKind';
 import type { Item } from '@/lib/model/item';
+
+/** The width of the longest label at the default text size. */
+const MIN_TILE_WIDTH = 64;
 
 const TILE_ICONS = {
   call: 'phone-outline',
@@ -24,6 +27,7 @@ const TILE_ICONS = {
 export function ActionTiles({ item, fields }: { item: Item; fields: readonly FieldDefinition[] }) {
   const { t } = useTranslation();
   const links = useLinks();
+  const { fontScale } = useWindowDimensions();
 
   const findValue = (kind: FieldKindId) =>
     fields
@@ -55,7 +59,7 @@ export function ActionTiles({ item, fields }: { item: Item; fields: readonly Fie
           key={key}
           aria-label={t(`quickLook.actions.${key}`)}
           onPress={open}
-          style={styles.tile}
+          style={[styles.tile, { flexBasis: MIN_TILE_WIDTH * fontScale }]}
         >
           <Card style={styles.card}>
             <Icon name={TILE_ICONS[key]} color="link" />
@@ -71,11 +75,6 @@ export function ActionTiles({ item, fields }: { item: Item; fields: readonly Fie
 
 const styles = StyleSheet.create({
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  tile: { flexGrow: 1, minWidth: 60 },
-  card: {
-    alignItems: 'center',
-    gap: 2,
-    paddingHorizontal: spacing.xs,
-    paddingVertical: spacing.md,
-  },
+  tile: { flexGrow: 1 },
+  card: { alignItems: 'center', gap: 2, paddingVertical: spacing.md },
 });

@@ -7,11 +7,12 @@ import { useFormatContext } from '@/contexts/FormatContext';
 import { useAppState } from '@/contexts/StoreContext';
 import { formatInstant } from '@/lib/dates/formatDate';
 import { spacing } from '@/lib/design/metrics';
-import { getFieldValue } from '@/lib/fields/fieldAccess';
+import { formatField, getFieldValue } from '@/lib/fields/fieldAccess';
 import { getEditorLayout } from '@/lib/itemForm/editorLayout';
 import { listTypes } from '@/lib/listTypes/listTypes';
 import { NO_CATEGORY, type Item } from '@/lib/model/item';
 import type { List } from '@/lib/model/list';
+import { formatReminderLead } from '@/lib/reminders/reminderLeads';
 
 import { ActionTiles } from './ActionTiles';
 import { ItemHeading } from './ItemHeading';
@@ -22,10 +23,13 @@ export function ItemDetails({ list, item }: { list: List; item: Item }) {
   const { t } = useTranslation();
   const context = useFormatContext(list);
   const sectionTitle = useAppState((state) => state.sections.get(item.sectionId ?? '')?.title);
-  const { hasLevels, subitemStyle } = listTypes[list.type];
+  const { hasLevels, subitemStyle, subtotal } = listTypes[list.type];
   const { typeFields, extraFields } = getEditorLayout(list);
+  const total = subtotal?.getValue(item);
+  const totalText = total ? subtotal?.format(total, context) : undefined;
   // The heading shows the item's own date.
   const fields = [...typeFields, ...extraFields].filter(({ property }) => property !== 'date');
+  const isTotalNew = fields.every((field) => formatField(item, field, context) !== totalText);
 
   return (
     <ScrollView contentContainerStyle={styles.content}>
@@ -45,6 +49,21 @@ export function ItemDetails({ list, item }: { list: List; item: Item }) {
             />
           );
         })}
+        {totalText && isTotalNew ? (
+          <ValueRow label={t('quickLook.total')} text={totalText} />
+        ) : null}
+        {item.date && item.reminderLeadMinutes !== undefined ? (
+          <ValueRow
+            label={t('today.reminder.label')}
+            text={formatReminderLead(item.reminderLeadMinutes, item.date, context)}
+          />
+        ) : null}
+        {item.repeat && (
+          <ValueRow
+            label={t('today.repeat.label')}
+            text={t(`listTypes.row.repeat.${item.repeat.frequency}`)}
+          />
+        )}
         {item.category !== NO_CATEGORY && (
           <ValueRow label={t('fields.labels.category')} text={item.category} />
         )}

@@ -10,15 +10,23 @@ import { useFormatContext } from '@/contexts/FormatContext';
 import { useAppStore } from '@/contexts/StoreContext';
 import { formatLocalDate } from '@/lib/dates/formatDate';
 import { sizes, spacing } from '@/lib/design/metrics';
+import type { TextVariant } from '@/lib/design/typography';
 import { getItemLabel } from '@/lib/items/itemLabel';
 import { listTypes } from '@/lib/listTypes/listTypes';
 import { DATE_KIND_TINTS } from '@/lib/listTypes/rowDates';
 import type { Item } from '@/lib/model/item';
 import type { List } from '@/lib/model/list';
+import { isOverdue } from '@/lib/today/agendaItems';
 import { toggleItem } from '@/stores/actions/itemState';
 
-/** A longer title is set smaller, so that it does not fill the screen. */
 const MAX_LARGE_TITLE_LENGTH = 40;
+const MAX_HEADING_LENGTH = 120;
+
+/** A longer title is set smaller, so that it does not fill the screen. */
+function getTitleVariant({ length }: string): TextVariant {
+  if (length <= MAX_LARGE_TITLE_LENGTH) return 'screenTitle';
+  return length <= MAX_HEADING_LENGTH ? 'heading' : 'body';
+}
 
 /** The item's state, title, date and content. */
 export function ItemHeading({ list, item }: { list: List; item: Item }) {
@@ -48,7 +56,7 @@ export function ItemHeading({ list, item }: { list: List; item: Item }) {
         <AppText
           selectable
           role="heading"
-          variant={label.length > MAX_LARGE_TITLE_LENGTH ? 'heading' : 'screenTitle'}
+          variant={getTitleVariant(label)}
           maxFontSizeMultiplier={1.5}
           style={styles.title}
         >
@@ -64,6 +72,9 @@ export function ItemHeading({ list, item }: { list: List; item: Item }) {
               text={dateKind ? `${t(`fields.dateKinds.${dateKind}`)} · ${dateText}` : dateText}
             />
           ) : null}
+          {dateKind && isOverdue(item, context.now) && (
+            <Pill tint="red" text={t('listTypes.row.overdue')} />
+          )}
           {item.state === 'inactive' && <Pill tint="yellow" text={t('quickLook.inactive')} />}
         </View>
       ) : null}

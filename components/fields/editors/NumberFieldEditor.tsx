@@ -4,6 +4,7 @@ import { StyleSheet, View, type KeyboardTypeOptions } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { FormRow } from '@/components/form/FormRow';
 import { IconButton } from '@/components/IconButton';
+import { spacing } from '@/lib/design/metrics';
 import { getFieldLabel } from '@/lib/fields/fieldAccess';
 import type { FieldKindId, SignChoice } from '@/lib/fields/fieldDefinition';
 import { canBeNegative, getUnitLabel } from '@/lib/fields/numberFields';
@@ -117,5 +118,5 @@ function SignedNumberRows({ signChoice, ...props }: FieldEditorProps & { signCho
 }
 
 const styles = StyleSheet.create({
-  signButton: { marginStart: -8 },
+  signButton: { marginStart: -spacing.sm },
 });

@@ -10,7 +10,7 @@ import { RowInput } from '../RowInput';
 
 type InputOptions = ComponentProps<typeof RowInput> & { placeholderKey?: TranslationKey };
 
-const VERBATIM = { autoCapitalize: 'none', autoCorrect: false } as const;
+const VERBATIM = { lines: 'wrapped', autoCapitalize: 'none', autoCorrect: false } as const;
 
 const INPUT_OPTIONS: Partial<Record<FieldKindId, InputOptions>> = {
   text: { lines: 'wrapped' },
@@ -29,7 +29,6 @@ const INPUT_OPTIONS: Partial<Record<FieldKindId, InputOptions>> = {
   },
   coordinate: {
     ...VERBATIM,
-    lines: 'wrapped',
     keyboardType: 'numbers-and-punctuation',
     placeholderKey: 'fields.placeholders.coordinate',
   },

@@ -66,6 +66,14 @@ describe('parseItemForm', () => {
     expect(item.dateKind).toBe(expected);
   });
 
+  test('an untouched imported date stays without a tag', () => {
+    const item = buildItem(standardList, { date: '2020-01-16' });
+
+    const parsed = parseEdit(standardList, item, { texts: { title: 'Tent' } });
+
+    expect(parsed.item.dateKind).toBeUndefined();
+  });
+
   test('clearing the date clears its tag and its reminder', () => {
     const values = { date: '2027-01-16', dateKind: 'due', reminderLeadMinutes: 5 } as const;
 

@@ -73,8 +73,10 @@ export function SubitemRow(props: SubitemRowProps) {
         value={text}
         onChangeText={setText}
         onNext={props.onSubmit}
-        onKeyPress={({ nativeEvent }) => {
-          if (nativeEvent.key === 'Backspace' && text === '') props.onBackspaceWhenEmpty();
+        onKeyPress={(event) => {
+          if (event.nativeEvent.key !== 'Backspace' || text !== '') return;
+          event.preventDefault();
+          props.onBackspaceWhenEmpty();
         }}
       />
       <IconButton

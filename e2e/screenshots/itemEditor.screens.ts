@@ -1,0 +1,64 @@
+import { test, type Page } from '@playwright/test';
+
+import { LIST_TYPE_IDS, type ListTypeId } from '@/lib/model/list';
+
+import { openPreview } from '../preview';
+import { captureScreen } from './captureScreen';
+
+function openFirstItem(page: Page, type: ListTypeId) {
+  return openPreview(page, `/lists/sample-${type}/items/sample-${type}-1?sampleData`);
+}
+
+function pressButton(page: Page, name: string | RegExp) {
+  return page.getByRole('button', { name, exact: true }).last().click();
+}
+
+for (const type of LIST_TYPE_IDS) {
+  test(`Quick Look and the editor of a ${type} item`, async ({ page }) => {
+    await openFirstItem(page, type);
+    await captureScreen(page, `quick-look-${type}`);
+    await pressButton(page, 'Edit');
+    await captureScreen(page, `editor-${type}`);
+  });
+}
+
+test('a new item with all fields, its pickers and its draft', async ({ page }) => {
+  await openPreview(page, '/lists/sample-standard/items/new?sampleData');
+  await pressButton(page, 'Save');
+  await captureScreen(page, 'editor-state-empty');
+
+  await page
+    .getByRole('textbox', { name: 'Title' })
+    .fill('Pick up the repaired tent from the outdoor shop by the harbor');
+  await pressButton(page, /^Add phone/);
+  await pressButton(page, 'Date, Add a date');
+  await captureScreen(page, 'editor-state-date-picker');
+  await pressButton(page, 'Done');
+  await pressButton(page, 'Time, Add a time');
+  await captureScreen(page, 'editor-state-time-picker');
+  await pressButton(page, 'Done');
+  await pressButton(page, 'Category, None');
+  await captureScreen(page, 'editor-state-categories');
+  await page.getByRole('radio', { name: 'None' }).click();
+  await page.getByRole('textbox', { name: 'Location' }).fill('95, 10');
+  await pressButton(page, 'Save');
+  await captureScreen(page, 'editor-state-invalid');
+
+  await page.reload();
+  await page.getByText('Your unsaved changes are back.').waitFor();
+  await captureScreen(page, 'editor-state-restored');
+  await pressButton(page, 'Close');
+  await captureScreen(page, 'editor-state-discard');
+});
+
+test('a refused outline level', async ({ page }) => {
+  await openFirstItem(page, 'outline');
+  await pressButton(page, 'Edit');
+  await page.getByRole('radio', { name: 'Level 3' }).click();
+  await captureScreen(page, 'editor-state-level-refused');
+});
+
+test('a deleted item', async ({ page }) => {
+  await openPreview(page, '/lists/sample-standard/items/deleted?sampleData');
+  await captureScreen(page, 'quick-look-state-not-found');
+});
