@@ -1,7 +1,10 @@
 import { useLayoutEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
-import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
+import Swipeable, {
+  SwipeDirection,
+  type SwipeableMethods,
+} from 'react-native-gesture-handler/ReanimatedSwipeable';
 
 import { useOverlays, type MenuAction } from '@/contexts/OverlayContext';
 import { useTheme } from '@/contexts/ThemeContext';
@@ -44,6 +47,9 @@ export function SwipeableRow({
   // Mounting the buttons of every row slows scrolling, so they mount when a swipe starts.
   const [swipedId, setSwipedId] = useState<string>();
   const isSwiped = swipedId === subjectId;
+  // Swipeable lays its invisible right panel over the left one, where on Android it takes the
+  // touches. So the left buttons move above the Swipeable while they are open.
+  const [isLeftPanelOpen, setIsLeftPanelOpen] = useState(false);
 
   useLayoutEffect(() => {
     if (swipedId !== undefined && !isSwiped) swipeable.current?.reset();
@@ -63,9 +69,9 @@ export function SwipeableRow({
     ...directActions.filter((action) => action.isDestructive),
   ];
 
-  const renderButtons = () => (
+  const renderButtons = (isMounted: boolean) => (
     <View style={[styles.buttons, { width: swipeActions.length * BUTTON_WIDTH }]}>
-      {isSwiped &&
+      {isMounted &&
         swipeActions.map((action) => (
           <SwipeButton
             key={action.key}
@@ -79,24 +85,44 @@ export function SwipeableRow({
     </View>
   );
 
+  const renderPanel = () => renderButtons(isSwiped && !isLeftPanelOpen);
+
   return (
-    <Swipeable
-      ref={swipeable}
-      overshootLeft={false}
-      overshootRight={false}
-      renderLeftActions={renderButtons}
-      renderRightActions={renderButtons}
-      onSwipeableOpenStartDrag={() => setSwipedId(subjectId)}
-      onSwipeableClose={() => setSwipedId(undefined)}
-      containerStyle={{ borderRadius }}
-    >
-      {children({
-        onLongPress: showAllActions,
-        accessibilityActions: actions.map(({ key, label }) => ({ name: key, label })),
-        onAccessibilityAction: ({ nativeEvent }) =>
-          actions.find(({ key }) => key === nativeEvent.actionName)?.run(),
-      })}
-    </Swipeable>
+    <View>
+      <Swipeable
+        ref={swipeable}
+        overshootLeft={false}
+        overshootRight={false}
+        renderLeftActions={renderPanel}
+        renderRightActions={renderPanel}
+        onSwipeableOpenStartDrag={() => {
+          setSwipedId(subjectId);
+          setIsLeftPanelOpen(false);
+        }}
+        onSwipeableWillOpen={(direction) => setIsLeftPanelOpen(direction === SwipeDirection.RIGHT)}
+        onSwipeableCloseStartDrag={() => setIsLeftPanelOpen(false)}
+        onSwipeableWillClose={() => setIsLeftPanelOpen(false)}
+        onSwipeableClose={() => setSwipedId(undefined)}
+        containerStyle={{ borderRadius }}
+      >
+        {children({
+          onLongPress: showAllActions,
+          accessibilityActions: actions.map(({ key, label }) => ({ name: key, label })),
+          onAccessibilityAction: ({ nativeEvent }) =>
+            actions.find(({ key }) => key === nativeEvent.actionName)?.run(),
+        })}
+      </Swipeable>
+      {isSwiped && isLeftPanelOpen && (
+        <View
+          style={[
+            styles.leftPanel,
+            { borderTopLeftRadius: borderRadius, borderBottomLeftRadius: borderRadius },
+          ]}
+        >
+          {renderButtons(true)}
+        </View>
+      )}
+    </View>
   );
 }
 
@@ -118,6 +144,14 @@ function SwipeButton({ action, onPress }: { action: MenuAction; onPress(): void 
 }
 
 const styles = StyleSheet.create({
+  leftPanel: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    left: 0,
+    flexDirection: 'row',
+    overflow: 'hidden',
+  },
   buttons: { flexDirection: 'row' },
   button: { width: BUTTON_WIDTH, alignItems: 'center', justifyContent: 'center', gap: 2 },
 });

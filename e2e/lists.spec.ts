@@ -37,7 +37,7 @@ test('Edit on a swiped card, then Save, leads to the renamed list', async ({ pag
   await createList(page, 'Packing');
 
   await dragBy(getButton(page, /^Packing/), 160);
-  await getButton(page, 'Edit').first().click();
+  await getButton(page, 'Edit').click();
   await page.getByLabel('List name').fill('Camping');
   await getButton(page, 'Save').click();
 

@@ -31,7 +31,7 @@ test('the Lists tab and the actions of a list', async ({ page }) => {
   await getButton(page, 'Move to section').click();
   await captureScreen(page, 'lists-move');
   await page.getByRole('radio', { name: 'No section' }).click();
-  await dragBy(card, -160);
+  await dragBy(card, 130);
   await captureScreen(page, 'lists-swipe');
 });
 
