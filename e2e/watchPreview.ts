@@ -12,7 +12,6 @@ export async function openWatchTab(context: BrowserContext, shape = 'round') {
 
 /** Starts on the Lists tab. */
 export async function sendListToWatch(page: Page, listName: string) {
-  await page.getByRole('searchbox').first().fill(listName);
   await longPress(page.getByRole('button', { name: new RegExp(`^${listName}`) }).first());
   await page.getByRole('button', { name: 'Send to watch' }).click();
 }

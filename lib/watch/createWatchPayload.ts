@@ -1,7 +1,10 @@
+import { indexById } from '@/lib/collections/indexById';
 import { getItemLabel } from '@/lib/items/itemLabel';
 import type { Item } from '@/lib/model/item';
 import type { List } from '@/lib/model/list';
 import type { Section } from '@/lib/model/section';
+import { groupItems } from '@/lib/rows/groupItems';
+import { createItemSorter } from '@/lib/rows/sortItems';
 import type { Totals } from '@/lib/totals/totals';
 
 import { MAX_WATCH_ITEM_COUNT, MAX_WATCH_TEXT_LENGTH, type WatchPayload } from './protocol';
@@ -14,14 +17,22 @@ export function isTooLongForWatch(totals: Totals | undefined): boolean {
   return (totals?.activeCount ?? 0) > MAX_WATCH_ITEM_COUNT;
 }
 
-/** `sections` and `items` are in manual order. Inactive items stay on the phone. */
-export function createWatchPayload(
+/** Takes `sections` and `manualItems` in manual order, and orders the items as List Detail does. */
+export function sortItemsForWatch(
   list: List,
   sections: readonly Section[],
-  items: readonly Item[],
-  now: Date,
-): WatchPayload {
-  const getSectionIndex = ({ sectionId }: Item) => sections.findIndex(({ id }) => id === sectionId);
+  manualItems: readonly Item[],
+  languageTag: string,
+): Item[] {
+  const sortedItems = createItemSorter(list, languageTag)(manualItems);
+  const itemsById = indexById(manualItems);
+  return groupItems({ list, sections, manualItems, sortedItems })
+    .flatMap(({ entries }) => entries)
+    .flatMap(({ id }) => itemsById.get(id) ?? []);
+}
+
+/** Inactive items stay on the phone. */
+export function createWatchPayload(list: List, items: readonly Item[], now: Date): WatchPayload {
   return {
     listId: list.id,
     name: truncateText(list.name),
@@ -29,7 +40,6 @@ export function createWatchPayload(
     sentAt: now.toISOString(),
     items: items
       .filter(({ state }) => state !== 'inactive')
-      .sort((first, second) => getSectionIndex(first) - getSectionIndex(second))
       .map((item) => ({
         id: item.id,
         title: truncateText(getItemLabel(item) ?? ''),

@@ -4,6 +4,7 @@ import type { MenuAction } from '@/contexts/OverlayContext';
 import { useAppState, useAppStore } from '@/contexts/StoreContext';
 import { useNamePrompt } from '@/hooks/useNamePrompt';
 import { useNavigator } from '@/hooks/useNavigator';
+import { useWatchActions } from '@/hooks/useWatchActions';
 import { isChangeSetEmpty } from '@/lib/changes/changeSet';
 import { listTypes } from '@/lib/listTypes/listTypes';
 import type { List } from '@/lib/model/list';
@@ -17,6 +18,7 @@ export function useListMenuActions(list: List, onStartSelecting?: () => void): M
   const store = useAppStore();
   const { editList } = useNavigator();
   const promptForName = useNamePrompt();
+  const watchActions = useWatchActions(list);
   const hasCompletedItems = useAppState(
     (state) => !!state.totalsByListId.get(list.id)?.completedCount,
   );
@@ -52,6 +54,7 @@ export function useListMenuActions(list: List, onStartSelecting?: () => void): M
       icon: 'drag-horizontal-variant',
       run: onStartSelecting,
     },
+    ...watchActions,
     hasCompletedItems && {
       key: 'uncheckAll',
       label: t('listDetail.menu.uncheckAll'),

@@ -1,5 +1,9 @@
 import { getOwnedSections } from '@/lib/changes/operationContext';
-import { createWatchPayload, isTooLongForWatch } from '@/lib/watch/createWatchPayload';
+import {
+  createWatchPayload,
+  isTooLongForWatch,
+  sortItemsForWatch,
+} from '@/lib/watch/createWatchPayload';
 import { getLinkFailure, type LinkFailure } from '@/lib/watch/linkError';
 import { t } from '@/locales/i18n';
 
@@ -38,15 +42,20 @@ export function scheduleSendLists(sync: WatchSync) {
 
 async function sendListIfNeeded(sync: WatchSync, listId: string) {
   const { appStore, changedListIds } = sync;
-  const { repository, watchLink, getNow } = appStore.services;
+  const { repository, watchLink, locale, getNow } = appStore.services;
   const { lists, sections, totalsByListId } = appStore.getState();
   const entry = findEntry(sync, listId);
   const list = lists.get(listId);
   if (!list || !entry?.needsSend || isTooLongForWatch(totalsByListId.get(listId))) return;
 
   changedListIds.delete(listId);
-  const items = await repository.loadItems(listId);
-  const payload = createWatchPayload(list, getOwnedSections(sections, listId), items, getNow());
+  const items = sortItemsForWatch(
+    list,
+    getOwnedSections(sections, listId),
+    await repository.loadItems(listId),
+    locale.getLocale().languageTag,
+  );
+  const payload = createWatchPayload(list, items, getNow());
   await watchLink.send(payload);
   await updateEntry(sync, listId, {
     sentAt: payload.sentAt,

@@ -13,7 +13,7 @@ import { startWatchApp } from '../stores/startWatchApp';
 function createStorageWithList() {
   const list = buildList({ name: 'Camping' });
   const storage = new InMemoryWatchStorage();
-  const payload = createWatchPayload(list, [], buildItems(list, ['Tent', 'Stove']), TEST_NOW);
+  const payload = createWatchPayload(list, buildItems(list, ['Tent', 'Stove']), TEST_NOW);
   storage.values.set('lists', JSON.stringify([payload]));
   return storage;
 }

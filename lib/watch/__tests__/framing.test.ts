@@ -25,7 +25,7 @@ test('500 items with the longest non-ASCII titles fit in a frame', () => {
   const items = Array.from({ length: MAX_WATCH_ITEM_COUNT }, () =>
     buildItem(list, { id: 'i'.repeat(128), title: '語'.repeat(999) }),
   );
-  const body = { type: 'storeList', payload: createWatchPayload(list, [], items, TEST_NOW) };
+  const body = { type: 'storeList', payload: createWatchPayload(list, items, TEST_NOW) };
 
   expect(encodeFrame({ ...message, body }).length).toBeLessThan(MAX_FRAME_LENGTH);
 });

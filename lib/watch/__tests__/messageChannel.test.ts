@@ -12,7 +12,7 @@ import { retainLists, storeList } from '../replica';
 
 const list = buildList();
 const items = buildItems(list, ['Tent', 'Café']);
-const payload = createWatchPayload(list, [], items, TEST_NOW);
+const payload = createWatchPayload(list, items, TEST_NOW);
 const VALID_BODIES = [
   { type: 'storeList', payload },
   { type: 'retainLists', listIds: [list.id] },
