@@ -4,18 +4,21 @@ import Svg, { Rect } from 'react-native-svg';
 import { useTheme } from '@/contexts/ThemeContext';
 import { scaleToMaximum } from '@/lib/charts/chartGeometry';
 import { spacing } from '@/lib/design/metrics';
+import type { TintName } from '@/lib/design/theme';
 import type { ChartEntry } from '@/lib/listTypes/summaryCardDescription';
 
 import { AppText } from '../AppText';
 
 const BAR_HEIGHT = 8;
+/** The hue of each of the theme's `chartColors`. */
+const CHART_COLOR_TINTS: readonly TintName[] = ['red', 'teal', 'yellow', 'purple', 'blue', 'green'];
 
 export function BarChart({ entries }: { entries: readonly ChartEntry[] }) {
   const { colors, chartColors } = useTheme();
   const fractions = scaleToMaximum(entries.map(({ value }) => value));
   return (
     <View style={styles.chart}>
-      {entries.map(({ label, text }, index) => (
+      {entries.map(({ label, text, tint }, index) => (
         <View key={index} style={styles.entry}>
           <View style={styles.texts}>
             <AppText variant="secondary" numberOfLines={1} style={styles.label}>
@@ -29,7 +32,7 @@ export function BarChart({ entries }: { entries: readonly ChartEntry[] }) {
               width={`${(fractions[index] ?? 0) * 100}%`}
               height={BAR_HEIGHT}
               rx={BAR_HEIGHT / 2}
-              fill={chartColors[index]}
+              fill={tint ? chartColors[CHART_COLOR_TINTS.indexOf(tint)] : colors.controlOutline}
             />
           </Svg>
         </View>

@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/lib/design/metrics';
 import type { TextVariant } from '@/lib/design/typography';
+import { fontFamilies } from '@/lib/design/typography';
 import type { ItemRowDescription } from '@/lib/listTypes/describeItemRow';
 
 import { AppText } from '../AppText';
@@ -38,7 +39,10 @@ export function RowContent({ row, titleVariant, query, hiddenMatch }: RowContent
           query={query}
           color={row.isDimmed ? 'secondaryText' : 'text'}
           numberOfLines={row.isCompact ? 1 : 3}
-          style={row.isStruckThrough && styles.struckThrough}
+          style={[
+            row.hasStrongTitle && styles.strongTitle,
+            row.isStruckThrough && styles.struckThrough,
+          ]}
         />
         {row.detail ? (
           <HighlightedText
@@ -112,6 +116,7 @@ export function RowContent({ row, titleVariant, query, hiddenMatch }: RowContent
 
 const styles = StyleSheet.create({
   texts: { flex: 1, gap: 1 },
+  strongTitle: { fontFamily: fontFamilies.semiBold },
   struckThrough: { textDecorationLine: 'line-through' },
   pair: { flexDirection: 'row', gap: spacing.md, marginTop: 2 },
   label: { width: '38%' },

@@ -101,6 +101,6 @@ const styles = StyleSheet.create({
     borderBottomRightRadius: 2,
     transform: [{ rotate: '45deg' }],
   },
-  dateBlock: { minWidth: 30, alignItems: 'center' },
+  dateBlock: { minWidth: 30, alignSelf: 'flex-start', alignItems: 'center' },
   inlineDate: { minWidth: 48 },
 });

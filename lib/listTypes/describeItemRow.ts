@@ -1,10 +1,9 @@
 import { isPast } from '@/lib/dates/localDate';
-import type { TintName } from '@/lib/design/theme';
 import type { FormatContext } from '@/lib/i18n/formatContext';
 import { getItemLabel } from '@/lib/items/itemLabel';
 import { NO_CATEGORY, type Item } from '@/lib/model/item';
-import type { List } from '@/lib/model/list';
 
+import { getCategoryTint } from './categoryTint';
 import { joinTexts } from './formatTotals';
 import { listTypes } from './listTypes';
 import { DATE_KIND_TINTS, formatRelativeDay, formatTimeOfDate } from './rowDates';
@@ -12,7 +11,6 @@ import type { PillDescription, RowDescription, RowOptions } from './rowDescripti
 
 /** More than a row's lines can hold. Laying out the rest of a long text would slow scrolling. */
 const MAX_ROW_TEXT_LENGTH = 400;
-const CATEGORY_TINTS: readonly TintName[] = ['yellow', 'teal', 'purple', 'green', 'blue', 'red'];
 
 /** A type's description after the rules that all types share. */
 export interface ItemRowDescription extends RowDescription {
@@ -54,10 +52,6 @@ export function describeItemRow(
     isStruckThrough,
     isDimmed: isStruckThrough || item.state === 'inactive',
   };
-}
-
-export function getCategoryTint(category: string, { categories }: List): TintName {
-  return CATEGORY_TINTS[categories.indexOf(category) % CATEGORY_TINTS.length] ?? 'yellow';
 }
 
 function describeCommonPills(

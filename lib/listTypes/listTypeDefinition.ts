@@ -4,6 +4,7 @@ import type { FieldDefinition } from '@/lib/fields/fieldDefinition';
 import type { FormatContext } from '@/lib/i18n/formatContext';
 import type { Item } from '@/lib/model/item';
 import type { List, ListOptions, ListTypeId, Marker } from '@/lib/model/list';
+import type { FieldValue } from '@/lib/model/values';
 import type { Totals } from '@/lib/totals/totals';
 
 import type { DerivedListValues, RowDescription, RowOptions } from './rowDescription';
@@ -70,6 +71,12 @@ export interface ListTypeDefinition {
 
   /** Initial values of a new item. `existingItems` is in manual order. */
   getNewItemValues?(existingItems: readonly Item[], now: Date): Partial<Item>;
+  /** The initial value of a new item's `field` follows what the user types into `sourceField`. */
+  dependentDefault?: {
+    field: FieldDefinition;
+    sourceField: FieldDefinition;
+    getValue(existingItems: readonly Item[], sourceText: string): FieldValue | undefined;
+  };
   /** Checks rules that span several fields. */
   validateItem?(item: Item, context: FormatContext): FieldError | undefined;
   /**

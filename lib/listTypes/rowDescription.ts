@@ -69,6 +69,8 @@ export interface RowDueDate {
 export interface RowDescription {
   /** Defaults to the item's label. */
   title?: string;
+  /** The title heads a longer text or a table. */
+  hasStrongTitle?: boolean;
   /** A small line above the title. */
   overline?: string;
   detail?: string;

@@ -16,10 +16,14 @@ export function getNumber({ fields }: FieldOwner, key: string): number | undefin
   return typeof value === 'number' ? value : undefined;
 }
 
-/** Returns a money value in sum units. */
-export function getAmount({ fields }: FieldOwner, key: string): number | undefined {
+/**
+ * Returns a money value times `factor`, in sum units. The product is rounded to the value's own
+ * decimals, so that the line totals on screen add up to the list's total.
+ */
+export function getAmount({ fields }: FieldOwner, key: string, factor = 1): number | undefined {
   const value = fields[key];
-  return typeof value === 'object' && 'minorUnits' in value ? toSumUnits(value) : undefined;
+  if (typeof value !== 'object' || !('minorUnits' in value)) return undefined;
+  return toSumUnits({ ...value, minorUnits: Math.round(value.minorUnits * factor) });
 }
 
 /** An item without a quantity counts once. */

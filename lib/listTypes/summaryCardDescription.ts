@@ -1,7 +1,11 @@
+import type { TintName } from '@/lib/design/theme';
+
 import type { LabeledText, PillDescription } from './rowDescription';
 
 export interface ChartEntry extends LabeledText {
   value: number;
+  /** Matches the colour of a bar to the category's pill in the rows. */
+  tint?: TintName;
 }
 
 /** `label` names the chart for screen readers. */

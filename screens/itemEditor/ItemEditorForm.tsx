@@ -24,6 +24,7 @@ import { ExtraFieldGroup, TypeFieldGroup } from './FieldGroups';
 import { LevelGroup } from './LevelGroup';
 import { MainTextGroup } from './MainTextGroup';
 import { SubitemGroup } from './subitems/SubitemGroup';
+import { useDependentDefault } from './useDependentDefault';
 import { useItemForm } from './useItemForm';
 
 interface ItemEditorFormProps {
@@ -81,6 +82,7 @@ function LoadedForm({ list, item, position, draft, onClose }: LoadedFormProps) {
     onClose,
   );
   const { hasLevels, subitemStyle } = listTypes[list.type];
+  useDependentDefault(list, target, form);
   const layout = getEditorLayout(list);
   const noun = t(`listTypes.${list.type}.itemNoun`);
 

@@ -10,7 +10,7 @@ import { Touchable } from '@/components/Touchable';
 import { sizes, spacing } from '@/lib/design/metrics';
 import { formatCategories, matchCategory } from '@/lib/lists/categories';
 import type { ListFormValues } from '@/lib/lists/listForm';
-import { getCategoryTint } from '@/lib/listTypes/describeItemRow';
+import { getCategoryTint } from '@/lib/listTypes/categoryTint';
 import { NO_CATEGORY } from '@/lib/model/item';
 import type { List } from '@/lib/model/list';
 

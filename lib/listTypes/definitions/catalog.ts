@@ -6,8 +6,7 @@ import type { ListTypeDefinition } from '../listTypeDefinition';
 import { getAmount, getQuantity, getText } from '../storedValues';
 
 function getValue(item: Item): number | undefined {
-  const unitValue = getAmount(item, 'unitValue');
-  return unitValue === undefined ? undefined : Math.round(unitValue * getQuantity(item));
+  return getAmount(item, 'unitValue', getQuantity(item));
 }
 
 export const catalog: ListTypeDefinition = {

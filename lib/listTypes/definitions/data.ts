@@ -21,6 +21,7 @@ export const data: ListTypeDefinition = {
   getItemTotals: (item, { columns }) => getColumnTotals(item, columns),
   summarize: createCountSummarizer('record'),
   describeRow: (item, { list }, context) => ({
+    hasStrongTitle: true,
     pairs: list.columns.flatMap((column) => {
       const text = formatField(item, toColumnField(column), context);
       return text ? [{ label: column.name, text }] : [];

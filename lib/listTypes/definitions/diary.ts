@@ -43,6 +43,7 @@ export const diary: ListTypeDefinition = {
       title: item.title || item.content,
       detail: item.title ? item.content?.replace(/\s+/g, ' ') : undefined,
       detailLineCount: 3,
+      hasStrongTitle: Boolean(item.title),
       thumbnail: 'trailing',
       pills: [mood && { text: t(`listTypes.moods.${mood}`), ...MOOD_STYLES[mood] }],
     };

@@ -67,9 +67,13 @@ export const expenditures: ListTypeDefinition = {
     };
   },
   subtotal: { getValue: (item) => getAmount(item, 'amount'), format: formatAmount },
-  describeSummaryCard(totals, _options, context) {
+  describeSummaryCard(totals, { list }, context) {
     const { t, now } = context;
-    const entries = getCategoryEntries(totals, formatAmount, context);
+    const entries = getCategoryEntries(
+      totals,
+      { list, order: 'largestFirst', formatValue: formatAmount },
+      context,
+    );
     const value = formatAmount(getMonthTotal(totals, 'month', now), context);
     return {
       headline: {

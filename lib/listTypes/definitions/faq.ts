@@ -20,6 +20,7 @@ export const faq: ListTypeDefinition = {
     return {
       title: item.title || topic,
       overline: item.title ? topic : undefined,
+      hasStrongTitle: true,
       expandedText: item.content,
     };
   },

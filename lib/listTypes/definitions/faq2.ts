@@ -12,5 +12,5 @@ export const faq2: ListTypeDefinition = {
     relabelField('content', 'answer', 'answer'),
   ],
   summarize: createCountSummarizer('question'),
-  describeRow: (item) => ({ expandedText: item.content }),
+  describeRow: (item) => ({ hasStrongTitle: true, expandedText: item.content }),
 };

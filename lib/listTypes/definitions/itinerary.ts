@@ -93,6 +93,7 @@ export const itinerary: ListTypeDefinition = {
     return {
       detail: item.content,
       detailLineCount: 2,
+      hasStrongTitle: true,
       includesDate: true,
       timeline: {
         ...ACTIVITY_STYLES[activityType ?? 'other'],

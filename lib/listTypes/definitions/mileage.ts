@@ -1,6 +1,7 @@
 import { toLocalDay } from '@/lib/dates/localDate';
 import { commonFields } from '@/lib/fields/commonFields';
 import type { Item } from '@/lib/model/item';
+import { normalizeQuery } from '@/lib/search/normalizeSearchText';
 
 import { defineField, relabelField } from '../defineField';
 import { formatDistanceNumber, formatTotalDistance, joinTexts } from '../formatTotals';
@@ -10,11 +11,25 @@ import { getMonthEntries } from '../monthEntries';
 import { sortChronologically } from '../sortChronologically';
 import { getNumber, getText } from '../storedValues';
 
+const odometerStartField = defineField('odometerStart', 'distance');
+const vehicleField = defineField('vehicle', 'text');
+
 /** Undefined until the trip has both odometer readings. */
 function getMillimeters(item: Item): number | undefined {
   const start = getNumber(item, 'odometerStart');
   const end = getNumber(item, 'odometerEnd');
   return start === undefined || end === undefined ? undefined : Math.round((end - start) * 1000);
+}
+
+function findLastOdometerEnd(trips: readonly Item[], vehicle = ''): number | undefined {
+  const vehicleKey = normalizeQuery(vehicle);
+  const finishedTrips = trips.filter(
+    (trip) =>
+      getNumber(trip, 'odometerEnd') !== undefined &&
+      normalizeQuery(getText(trip, 'vehicle') ?? '') === vehicleKey,
+  );
+  const lastTrip = sortChronologically(finishedTrips).at(-1);
+  return lastTrip && getNumber(lastTrip, 'odometerEnd');
 }
 
 export const mileage: ListTypeDefinition = {
@@ -25,22 +40,24 @@ export const mileage: ListTypeDefinition = {
   fields: [
     relabelField('title', 'purpose'),
     commonFields.date,
-    defineField('odometerStart', 'distance'),
+    odometerStartField,
     defineField('odometerEnd', 'distance'),
-    defineField('vehicle', 'text'),
+    vehicleField,
     relabelField('content', 'note'),
   ],
   hasCondensedMode: true,
   hasLogDates: true,
   dateGrouping: 'month',
   getNewItemValues(existingItems, now) {
-    const trips = sortChronologically(existingItems).reverse();
-    const vehicle = trips[0] && getText(trips[0], 'vehicle');
-    const odometerStart = trips
-      .filter((trip) => getText(trip, 'vehicle') === vehicle)
-      .map((trip) => getNumber(trip, 'odometerEnd'))
-      .find((odometerEnd) => odometerEnd !== undefined);
+    const lastTrip = sortChronologically(existingItems).at(-1);
+    const vehicle = lastTrip && getText(lastTrip, 'vehicle');
+    const odometerStart = findLastOdometerEnd(existingItems, vehicle);
     return { date: toLocalDay(now), fields: { vehicle, odometerStart } };
+  },
+  dependentDefault: {
+    field: odometerStartField,
+    sourceField: vehicleField,
+    getValue: findLastOdometerEnd,
   },
   validateItem: (item, { t }) =>
     (getMillimeters(item) ?? 0) < 0

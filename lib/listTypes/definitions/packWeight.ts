@@ -94,7 +94,11 @@ export const packWeight: ListTypeDefinition = {
       chart: {
         kind: 'donut',
         label: t('listTypes.card.weightByCategory'),
-        entries: getCategoryEntries(totals, formatTotalWeight, context, list.categories),
+        entries: getCategoryEntries(
+          totals,
+          { list, order: 'listOrder', formatValue: formatTotalWeight },
+          context,
+        ),
         center: describeWeight(t('listTypes.card.total'), totals.milligrams),
       },
       figures: [

@@ -3,16 +3,15 @@ import { formatQuantity } from '@/lib/shopping/formatQuantity';
 import { isWeightOrVolumeUnit } from '@/lib/shopping/shoppingUnits';
 
 import { defineField, relabelField } from '../defineField';
-import { formatRoundedAmount, joinTexts } from '../formatTotals';
+import { formatAmount, joinTexts } from '../formatTotals';
 import type { ListTypeDefinition } from '../listTypeDefinition';
 import type { PillDescription } from '../rowDescription';
 import { getAmount, getNumber, getQuantity, getText } from '../storedValues';
 
 /** `price` is per piece, or for the whole amount when `unit` is a weight or a volume. */
 function getLineTotal(item: Item): number | undefined {
-  const price = getAmount(item, 'price');
-  if (price === undefined || isWeightOrVolumeUnit(getText(item, 'unit') ?? '')) return price;
-  return Math.round(price * getQuantity(item));
+  const isPricedWhole = isWeightOrVolumeUnit(getText(item, 'unit') ?? '');
+  return getAmount(item, 'price', isPricedWhole ? 1 : getQuantity(item));
 }
 
 export const shopping: ListTypeDefinition = {
@@ -42,7 +41,7 @@ export const shopping: ListTypeDefinition = {
     return {
       text: joinTexts(
         openCount ? t('listTypes.summary.toBuy', { openCount }) : t('listTypes.summary.allBought'),
-        remainingAmount !== 0 && formatRoundedAmount(remainingAmount, context),
+        remainingAmount !== 0 && formatAmount(remainingAmount, context),
       ),
       progress: completedCount / activeCount,
     };
@@ -65,11 +64,10 @@ export const shopping: ListTypeDefinition = {
         storeName !== undefined && { text: storeName, tint: 'purple', icon: 'storefront-outline' },
       ],
       badge: list.condensed ? quantityPill : undefined,
-      amount:
-        lineTotal === undefined ? undefined : { text: formatRoundedAmount(lineTotal, context) },
+      amount: lineTotal === undefined ? undefined : { text: formatAmount(lineTotal, context) },
     };
   },
-  subtotal: { getValue: getLineTotal, format: formatRoundedAmount },
+  subtotal: { getValue: getLineTotal, format: formatAmount },
   describeSummaryCard({ remainingAmount = 0, cartAmount = 0 }, _options, context) {
     if (remainingAmount === 0 && cartAmount === 0) return undefined;
     const { t } = context;
@@ -77,12 +75,12 @@ export const shopping: ListTypeDefinition = {
       figures: [
         {
           label: t('listTypes.card.leftToBuy'),
-          text: formatRoundedAmount(remainingAmount, context),
+          text: formatAmount(remainingAmount, context),
         },
-        { label: t('listTypes.card.inCart'), text: formatRoundedAmount(cartAmount, context) },
+        { label: t('listTypes.card.inCart'), text: formatAmount(cartAmount, context) },
         {
           label: t('listTypes.card.total'),
-          text: formatRoundedAmount(remainingAmount + cartAmount, context),
+          text: formatAmount(remainingAmount + cartAmount, context),
         },
       ],
     };

@@ -1,8 +1,8 @@
 import { commonFields } from '@/lib/fields/commonFields';
+import { formatRange } from '@/lib/geo/formatNavigation';
 import { calculateDistance } from '@/lib/geo/greatCircle';
 import type { Coordinate } from '@/lib/model/values';
 import { formatNumber } from '@/lib/numbers/formatNumber';
-import { formatDistance } from '@/lib/units/formatMeasurement';
 
 import { defineField, relabelField } from '../defineField';
 import { formatCount } from '../formatTotals';
@@ -64,7 +64,7 @@ export const waypoints: ListTypeDefinition = {
       amount:
         meters === undefined
           ? undefined
-          : { text: formatDistance(meters, context), detail: t('listTypes.row.fromPrevious') },
+          : { text: formatRange(meters, context), detail: t('listTypes.row.fromPrevious') },
     };
   },
   describeSummaryCard({ activeCount = 0 }, { derived }, context) {
@@ -75,7 +75,7 @@ export const waypoints: ListTypeDefinition = {
         { label: t('listTypes.waypoints.name'), text: formatCount(activeCount, context) },
         routeMeters !== undefined && {
           label: t('listTypes.card.routeLength'),
-          text: formatDistance(routeMeters, context),
+          text: formatRange(routeMeters, context),
         },
       ],
     };

@@ -5,7 +5,6 @@ import { Pill } from '@/components/Pill';
 import { Touchable } from '@/components/Touchable';
 import { useFormatContext } from '@/contexts/FormatContext';
 import { sizes, spacing } from '@/lib/design/metrics';
-import { joinTexts } from '@/lib/listTypes/formatTotals';
 import { formatQuantity } from '@/lib/shopping/formatQuantity';
 import type { ShoppingEntry } from '@/lib/shopping/parseShoppingText';
 
@@ -17,12 +16,22 @@ interface ShoppingPreviewProps {
 /** Shows how the add field reads its text. */
 export function ShoppingPreview({ entries, onKeepAsTyped }: ShoppingPreviewProps) {
   const context = useFormatContext();
-  const texts = entries.map(({ title, quantity, unit }) => joinTexts(title, formatQuantity(quantity, unit, context)));
+  const texts = entries.map(({ title, quantity, unit }) =>
+    [title, formatQuantity(quantity, unit, context)].filter(Boolean).join(unit ? ' · ' : ' '),
+  );
 
   return (
     <View style={styles.preview}>
-      <ScrollView horizontal keyboardShouldPersistTaps="always" showsHorizontalScrollIndicator={false}>
-        <View accessible aria-label={context.t('listTypes.shopping.preview', { entries: texts.join(', ') })} style={styles.entries}>
+      <ScrollView
+        horizontal
+        keyboardShouldPersistTaps="always"
+        showsHorizontalScrollIndicator={false}
+      >
+        <View
+          accessible
+          aria-label={context.t('listTypes.shopping.preview', { entries: texts.join(', ') })}
+          style={styles.entries}
+        >
           {texts.map((text, index) => (
             <Pill key={index} text={text} tint="yellow" />
           ))}
