@@ -5,6 +5,7 @@ import { use } from 'react';
 import { AppRoot } from '@/screens/root/AppRoot';
 
 import { createPreviewServices } from './createPreviewServices';
+import { loadLongRoute } from './sampleData/loadLongRoute';
 import { loadSampleData } from './sampleData/loadSampleData';
 import { acquireDatabaseLock, SecondTabNotice } from './singleTab';
 import { suppressClickAfterDrag } from './suppressClickAfterDrag';
@@ -15,6 +16,7 @@ async function preparePreview() {
   if (!(await acquireDatabaseLock())) return undefined;
   const services = await createPreviewServices(parameters);
   if (parameters.has('sampleData')) await loadSampleData(services);
+  if (parameters.has('longRoute')) await loadLongRoute(services);
   return services;
 }
 

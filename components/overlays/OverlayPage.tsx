@@ -1,18 +1,25 @@
-import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import Animated, { FadeIn } from 'react-native-reanimated';
+import { useEffect, type ReactNode } from 'react';
+import { Animated, StyleSheet } from 'react-native';
 
+import { useAnimatedNumber } from '@/hooks/useAnimatedNumber';
 import { useHardwareBack } from '@/hooks/useHardwareBack';
+
+const FADE_DURATION_MS = 160;
 
 /** The frame of a full-screen page for `showOverlay`. Back and the escape gesture close it. */
 export function OverlayPage({ onClose, children }: { onClose(): void; children: ReactNode }) {
+  const opacity = useAnimatedNumber(0);
   useHardwareBack(true, onClose);
+  useEffect(() => {
+    Animated.timing(opacity, {
+      toValue: 1,
+      duration: FADE_DURATION_MS,
+      useNativeDriver: true,
+    }).start();
+  }, [opacity]);
+
   return (
-    <Animated.View
-      entering={FadeIn.duration(160)}
-      onAccessibilityEscape={onClose}
-      style={StyleSheet.absoluteFill}
-    >
+    <Animated.View onAccessibilityEscape={onClose} style={[StyleSheet.absoluteFill, { opacity }]}>
       {children}
     </Animated.View>
   );

@@ -48,6 +48,7 @@ export function MapArea(props: MapAreaProps) {
 
   return (
     <View
+      testID="mapArea"
       onLayout={measure}
       style={[
         styles.area,

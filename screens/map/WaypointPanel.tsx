@@ -73,7 +73,7 @@ export function WaypointPanel(props: WaypointPanelProps) {
           {waypoints.length > 1 && renderStepButton(-1)}
           {waypoints.length > 1 && renderStepButton(1)}
         </View>
-        <GpsProblemBanner status={gpsRequest.state.status} />
+        <GpsProblemBanner status={gpsRequest.state.status} style={styles.problem} />
         <WaypointCompass item={item} />
       </ScrollView>
       <View style={styles.buttons}>
@@ -111,6 +111,7 @@ const styles = StyleSheet.create({
   },
   titleRow: { flexDirection: 'row', alignItems: 'center', minHeight: 44, marginRight: -spacing.sm },
   title: { flex: 1 },
+  problem: { marginBottom: spacing.sm },
   buttons: {
     flexDirection: 'row',
     flexWrap: 'wrap',

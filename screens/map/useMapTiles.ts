@@ -4,7 +4,10 @@ import { useServices } from '@/contexts/ServicesContext';
 import { useTheme } from '@/contexts/ThemeContext';
 import type { MapTiles } from '@/services/map/mapService';
 
-/** `tiles` is undefined while they load and if they are missing. */
+/**
+ * `tiles` is undefined while they load and if they are missing. A new color scheme loads them
+ * again, which also remounts the map view and so drops the images that it has cached.
+ */
 export function useMapTiles(): { isLoading: boolean; tiles?: MapTiles } {
   const { map } = useServices();
   const { scheme } = useTheme();

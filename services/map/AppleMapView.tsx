@@ -54,8 +54,6 @@ export default function AppleMapView(props: MapViewProps) {
 
   return (
     <MapView
-      // An overlay keeps the images that it has loaded, so another color scheme needs a new map.
-      key={gridUri}
       ref={map}
       style={StyleSheet.absoluteFill}
       initialRegion={initialRegion}

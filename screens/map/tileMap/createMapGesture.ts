@@ -27,8 +27,8 @@ const MAX_TAP_DISTANCE = 10;
 export function createMapGesture(options: MapGestureOptions) {
   const { cameraStore, size, pins, selectedPinId, onMovePin, onDragChange } = options;
   const fling = createFling(moveCamera);
-  let touchStart: Point = { x: 0, y: 0 };
-  let draggedPin: Pin | undefined;
+  // An object, because the worklets plugin copies the variables that gesture callbacks capture.
+  const press: { start: Point; pin?: Pin } = { start: { x: 0, y: 0 } };
 
   function moveCamera(offset: Point) {
     cameraStore.setState((camera) => panCamera(camera, offset));
@@ -39,13 +39,13 @@ export function createMapGesture(options: MapGestureOptions) {
   }
 
   function getDrag(pin: Pin, touch: Point): PinDrag {
-    const offset = { x: touch.x - touchStart.x, y: touch.y - touchStart.y };
+    const offset = { x: touch.x - press.start.x, y: touch.y - press.start.y };
     const coordinate = offsetPoint(pin.point, offset, cameraStore.getState().zoom);
     return { pinId: pin.id, coordinate };
   }
 
   function cancelDrag() {
-    draggedPin = undefined;
+    press.pin = undefined;
     onDragChange(undefined);
   }
 
@@ -54,21 +54,21 @@ export function createMapGesture(options: MapGestureOptions) {
     .averageTouches(true)
     .onBegin(({ x, y }) => {
       fling.stop();
-      touchStart = { x, y };
+      press.start = { x, y };
       const camera = cameraStore.getState();
       const spacedPins = selectSpacedPins(pins, selectedPinId, camera.zoom);
-      draggedPin = findPinAt(spacedPins, touchStart, camera, size);
+      press.pin = findPinAt(spacedPins, press.start, camera, size);
     })
     .onChange((event) => {
       // A second finger makes it a pinch, even if the first one is on a pin.
-      if (draggedPin && event.numberOfPointers > 1) cancelDrag();
-      if (draggedPin) onDragChange(getDrag(draggedPin, event));
+      if (press.pin && event.numberOfPointers > 1) cancelDrag();
+      if (press.pin) onDragChange(getDrag(press.pin, event));
       else moveCamera({ x: event.changeX, y: event.changeY });
     })
     .onEnd((event, isCompleted) => {
       if (!isCompleted) return cancelDrag();
-      if (!draggedPin) return fling.start({ x: event.velocityX, y: event.velocityY });
-      const { pinId, coordinate } = getDrag(draggedPin, event);
+      if (!press.pin) return fling.start({ x: event.velocityX, y: event.velocityY });
+      const { pinId, coordinate } = getDrag(press.pin, event);
       void onMovePin(pinId, coordinate).finally(cancelDrag);
     });
 
