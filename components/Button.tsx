@@ -13,6 +13,7 @@ const LABEL_COLORS = {
   secondary: 'text',
   destructive: 'destructiveText',
   link: 'link',
+  quietLink: 'secondaryText',
 } as const;
 
 interface ButtonProps {
@@ -43,7 +44,8 @@ export function Button({
     primary: { backgroundColor: colors.buttonFill },
     secondary: { backgroundColor: colors.card, borderWidth: 1, borderColor: colors.hairline },
     destructive: { backgroundColor: tints.red.fill },
-    link: { paddingHorizontal: spacing.sm },
+    link: styles.link,
+    quietLink: styles.link,
   }[variant];
   const labelColor = LABEL_COLORS[variant];
 
@@ -57,7 +59,11 @@ export function Button({
       {icon && (
         <Icon name={icon} size={20} color={variant === 'secondary' ? 'accentIcon' : labelColor} />
       )}
-      <AppText variant="bodyStrong" color={labelColor} style={styles.label}>
+      <AppText
+        variant={variant === 'quietLink' ? 'secondaryStrong' : 'bodyStrong'}
+        color={labelColor}
+        style={styles.label}
+      >
         {label}
       </AppText>
     </Touchable>
@@ -76,6 +82,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.card,
     borderCurve: 'continuous',
   },
+  link: { paddingHorizontal: spacing.sm },
   round: { minHeight: sizes.touchTarget, borderRadius: radii.round },
   label: { flexShrink: 1, textAlign: 'center' },
 });

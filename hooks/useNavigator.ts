@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 
+import type { HelpTopicId } from '@/lib/help/helpTopics';
 import type { Item } from '@/lib/model/item';
 
 type ItemReference = Pick<Item, 'id' | 'listId'>;
@@ -21,6 +22,7 @@ const navigator = {
     router.navigate({ pathname: '/lists/[listId]', params: { listId, itemId } });
   },
   openBundle: (bundleId: string) => router.navigate(`/bundles/${bundleId}`),
+  openHelp: (topicId: HelpTopicId) => router.navigate(`/help/${topicId}`),
   editList: (listId: string) => router.navigate(`/lists/${listId}/edit`),
   openWaypointMap: (listId: string) => router.navigate(`/lists/${listId}/map`),
   openQuickLook: ({ id, listId }: ItemReference) => router.navigate(`/lists/${listId}/items/${id}`),

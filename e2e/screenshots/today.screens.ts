@@ -22,10 +22,10 @@ test('Today with items, and their actions', async ({ page }) => {
 
 test('Recently deleted', async ({ page }) => {
   await openPreview(page, '/today?sampleData');
-  for (let count = 0; count < 2; count++) {
-    await longPress(page.getByRole('button', { name: /, Due/ }).first());
+  for (const title of ['Return the library books', 'Water the plants']) {
+    await longPress(page.getByRole('button', { name: `${title}, Due` }));
     await page.getByRole('button', { name: 'Delete', exact: true }).click();
-    await page.getByRole('button', { name: 'Undo' }).waitFor();
+    await page.getByText(`Deleted “${title}”`).waitFor();
   }
   await openPreview(page, '/files/trash');
   await captureScreen(page, 'trash');

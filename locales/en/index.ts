@@ -5,6 +5,9 @@ import { fileExport } from './fileExport';
 import { fileImport } from './fileImport';
 import { files } from './files';
 import { gps } from './gps';
+import { help } from './help';
+import { helpListTypes } from './helpListTypes';
+import { helpTopics } from './helpTopics';
 import { itemEditor } from './itemEditor';
 import { links } from './links';
 import { listDetail } from './listDetail';
@@ -14,8 +17,8 @@ import { lists } from './lists';
 import { listTypes } from './listTypes';
 import { map } from './map';
 import { places } from './places';
-import { sections } from './sections';
 import { quickLook } from './quickLook';
+import { sections } from './sections';
 import { settings } from './settings';
 import { today } from './today';
 import { trash } from './trash';
@@ -28,8 +31,11 @@ export const en = {
   fields,
   fileExport,
   fileImport,
-  gps,
   files,
+  gps,
+  help,
+  helpListTypes,
+  helpTopics,
   itemEditor,
   links,
   listDetail,
@@ -39,8 +45,8 @@ export const en = {
   listTypes,
   map,
   places,
-  sections,
   quickLook,
+  sections,
   settings,
   today,
   trash,

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
 import { DraftBanner } from '@/components/form/DraftBanner';
 import { FormScrollView } from '@/components/form/FormScrollView';
+import { HelpLink } from '@/components/HelpLink';
 import { ItemUnavailableState } from '@/components/screen/ItemUnavailableState';
 import { LoadingState } from '@/components/screen/LoadingState';
 import { ScreenHeader } from '@/components/screen/ScreenHeader';
@@ -101,6 +102,7 @@ function LoadedForm({ list, item, position, draft, onClose }: LoadedFormProps) {
         <TypeFieldGroup list={list} fields={layout.typeFields} target={target} />
         {subitemStyle && <SubitemGroup subitemStyle={subitemStyle} />}
         <ExtraFieldGroup list={list} fields={layout.extraFields} />
+        <HelpLink topicId={list.type} />
       </FormScrollView>
     </FormProvider>
   );

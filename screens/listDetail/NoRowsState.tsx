@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
+import { HelpLink } from '@/components/HelpLink';
 import { EmptyState } from '@/components/screen/EmptyState';
 import { LoadingState } from '@/components/screen/LoadingState';
 import { useAppStore } from '@/contexts/StoreContext';
@@ -41,10 +42,16 @@ export function NoRowsState({ list, loading, query, itemCount }: NoRowsStateProp
       />
     );
   }
-  if (itemCount === 0) return <EmptyState scene="noItems" title={t('listDetail.empty')} />;
+  if (itemCount === 0) {
+    return (
+      <EmptyState scene="noItems" title={t('listDetail.empty')}>
+        <HelpLink topicId={list.type} />
+      </EmptyState>
+    );
+  }
   return (
     <EmptyState
-      scene="noItems"
+      scene="threeStates"
       title={t('listDetail.allHiddenTitle')}
       message={t('listDetail.allHiddenMessage')}
     >
@@ -52,6 +59,7 @@ export function NoRowsState({ list, loading, query, itemCount }: NoRowsStateProp
         label={t('listDetail.showInactive')}
         onPress={() => void updateListView(store, list.id, { hideInactive: false })}
       />
+      <HelpLink topicId="threeStates" />
     </EmptyState>
   );
 }

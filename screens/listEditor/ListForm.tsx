@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
 import { DraftBanner } from '@/components/form/DraftBanner';
 import { FormScrollView } from '@/components/form/FormScrollView';
+import { HelpLink } from '@/components/HelpLink';
 import { ScreenHeader } from '@/components/screen/ScreenHeader';
 import { useFormatContext } from '@/contexts/FormatContext';
 import { getEditedSettings, type ListFormValues } from '@/lib/lists/listForm';
@@ -52,6 +53,7 @@ export function ListForm({ list, isNew, draft }: ListFormOptions) {
         <LookGroup list={editedList} />
         <BehaviorGroup list={editedList} />
         <CategoriesGroup list={editedList} storedCategories={list.categories} />
+        <HelpLink topicId="listOptions" />
       </FormScrollView>
     </FormProvider>
   );

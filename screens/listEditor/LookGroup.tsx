@@ -1,21 +1,18 @@
 import { useFormContext } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
 
 import type { ChipOption } from '@/components/ChipGroup';
 import { ChipRow } from '@/components/form/ChipRow';
 import { FormGroup } from '@/components/form/FormGroup';
 import { SwitchRow } from '@/components/form/SwitchRow';
-import { ItemRow } from '@/components/itemRow/ItemRow';
+import { ListPreview } from '@/components/ListPreview';
 import { useFormatContext } from '@/contexts/FormatContext';
 import type { ListFormValues } from '@/lib/lists/listForm';
-import { createPreviewItems } from '@/lib/lists/previewItems';
 import { listTypes } from '@/lib/listTypes/listTypes';
 import { CELL_LAYOUTS, type List, type Marker } from '@/lib/model/list';
 
 /** The live row preview and the options that change it. */
 export function LookGroup({ list }: { list: List }) {
-  const context = useFormatContext(list);
-  const { t } = context;
+  const { t } = useFormatContext();
   const { setValue } = useFormContext<ListFormValues>();
   const { markers, hasCellLayouts, hasCondensedMode } = listTypes[list.type];
 
@@ -29,18 +26,7 @@ export function LookGroup({ list }: { list: List }) {
 
   return (
     <FormGroup title={t('listEditor.look.title')}>
-      <View accessible role="img" aria-label={t('listEditor.look.preview')} style={styles.preview}>
-        {createPreviewItems(list, context).map((item, index) => (
-          <ItemRow
-            key={item.id}
-            isReadOnly
-            list={list}
-            item={item}
-            number={index + 1}
-            background="mutedFill"
-          />
-        ))}
-      </View>
+      <ListPreview list={list} background="mutedFill" />
       {markers.length > 1 && (
         <ChipRow
           label={t('listEditor.look.marker')}
@@ -75,8 +61,3 @@ export function LookGroup({ list }: { list: List }) {
     </FormGroup>
   );
 }
-
-const styles = StyleSheet.create({
-  // The group's own hairline replaces the divider of the last row.
-  preview: { marginBottom: -1, pointerEvents: 'none' },
-});

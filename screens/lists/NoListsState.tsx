@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
+import { HelpLink } from '@/components/HelpLink';
 import { EmptyState } from '@/components/screen/EmptyState';
 import { useFileImport } from '@/hooks/useFileImport';
 
@@ -15,6 +16,7 @@ export function NoListsState() {
         label={t('files.importFile')}
         onPress={importFile}
       />
+      <HelpLink topicId="gettingStarted" />
     </EmptyState>
   );
 }

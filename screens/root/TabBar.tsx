@@ -13,6 +13,7 @@ export const TABS = [
   { routeName: 'today', labelKey: 'common.tabs.today', icon: 'calendar-today-outline' },
   { routeName: 'files', labelKey: 'common.tabs.files', icon: 'folder-outline' },
   { routeName: 'settings', labelKey: 'common.tabs.settings', icon: 'cog-outline' },
+  { routeName: 'help', labelKey: 'common.tabs.help', icon: 'lifebuoy' },
 ] as const;
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { FormScrollView } from '@/components/form/FormScrollView';
 import { Screen } from '@/components/screen/Screen';
 import { TabHeader } from '@/components/screen/TabHeader';
+import { AboutGroup } from '@/screens/about/AboutGroup';
 import { WatchSettingsGroup } from '@/screens/watch/WatchSettingsGroup';
 
 import { AppearanceGroup } from './AppearanceGroup';
@@ -21,6 +22,7 @@ export function SettingsScreen() {
         <UnitsGroup />
         <MapsGroup />
         <WatchSettingsGroup />
+        <AboutGroup />
       </FormScrollView>
     </Screen>
   );

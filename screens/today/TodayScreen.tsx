@@ -1,6 +1,7 @@
 import { format } from 'date-fns/format';
 
 import { Button } from '@/components/Button';
+import { HelpLink } from '@/components/HelpLink';
 import { EmptyState } from '@/components/screen/EmptyState';
 import { LoadingState } from '@/components/screen/LoadingState';
 import { Screen } from '@/components/screen/Screen';
@@ -29,7 +30,9 @@ export function TodayScreen() {
     if (!groups) return <LoadingState />;
     if (groups.length > 0) return <AgendaList groups={groups} />;
     return (
-      <EmptyState scene="today" title={t('today.empty.title')} message={t('today.empty.message')} />
+      <EmptyState scene="today" title={t('today.empty.title')} message={t('today.empty.message')}>
+        <HelpLink topicId="today" />
+      </EmptyState>
     );
   }
 

@@ -1,0 +1,48 @@
+import { FlashList } from '@shopify/flash-list';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import licenses from '@/assets/licenses.json';
+import { AppText } from '@/components/AppText';
+import { ButtonRow } from '@/components/form/ButtonRow';
+import { Screen } from '@/components/screen/Screen';
+import { ScreenHeader } from '@/components/screen/ScreenHeader';
+import { useOverlays } from '@/contexts/OverlayContext';
+import { spacing } from '@/lib/design/metrics';
+
+export function LicensesScreen() {
+  const { t } = useTranslation();
+  const { showSheet } = useOverlays();
+
+  function showLicense({
+    name,
+    license,
+    copyright,
+    textIndex,
+  }: (typeof licenses.packages)[number]) {
+    showSheet(name, () => (
+      <AppText variant="secondary" color="secondaryText" style={styles.text}>
+        {[license, copyright, licenses.texts[textIndex]].filter(Boolean).join('\n\n')}
+      </AppText>
+    ));
+  }
+
+  return (
+    <Screen>
+      <ScreenHeader title={t('help.about.licenses')} />
+      <FlashList
+        data={licenses.packages}
+        keyExtractor={({ name }) => name}
+        contentContainerStyle={styles.list}
+        renderItem={({ item }) => (
+          <ButtonRow label={item.name} detail={item.license} onPress={() => showLicense(item)} />
+        )}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { paddingHorizontal: spacing.xs, paddingBottom: spacing.xxl },
+  text: { paddingHorizontal: spacing.gutter },
+});
