@@ -33,8 +33,8 @@ export default function WatchPreviewRoot() {
 }
 
 const styles = StyleSheet.create({
-  page: { flex: 1, alignItems: 'center', justifyContent: 'center', backgroundColor: sand[200] },
-  screen: { overflow: 'hidden', boxShadow: `0 0 0 8px black, 0 0 0 12px ${sand[600]}` },
+  page: { flex: 1, alignItems: 'center', justifyContent: 'center', backgroundColor: 'black' },
+  screen: { overflow: 'hidden', boxShadow: `0 0 0 6px black, 0 0 0 10px ${sand[750]}` },
   // The sizes of the smallest round Wear OS screen and of a rectangular one, in dp.
   round: { width: 192, height: 192, borderRadius: 96 },
   square: { width: 180, height: 200, borderRadius: 20 },

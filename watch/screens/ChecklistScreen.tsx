@@ -51,7 +51,7 @@ export function ChecklistScreen({
             <AppText
               variant="heading"
               tint={list.tint}
-              numberOfLines={1}
+              numberOfLines={2}
               style={[sharedStyles.title, styles.title]}
             >
               {list.name}
@@ -88,7 +88,7 @@ function ItemRow({ item, onPress }: { item: WatchItem; onPress(): void }) {
       <AppText
         variant="bodyStrong"
         color={isCompleted ? 'secondaryText' : 'text'}
-        style={[sharedStyles.rowText, styles.itemTitle, isCompleted && styles.completedTitle]}
+        style={[sharedStyles.rowText, sharedStyles.rowTitle, isCompleted && styles.completedTitle]}
       >
         {title}
       </AppText>
@@ -99,7 +99,7 @@ function ItemRow({ item, onPress }: { item: WatchItem; onPress(): void }) {
 const styles = StyleSheet.create({
   header: { justifyContent: 'center', minHeight: sizes.touchTarget },
   titleRow: { flexDirection: 'row', alignItems: 'center', maxWidth: '100%' },
-  title: { flexShrink: 1 },
+  title: { flexShrink: 1, fontSize: 16 },
   completedRow: { backgroundColor: colors.card },
   box: {
     width: 26,
@@ -112,6 +112,5 @@ const styles = StyleSheet.create({
     borderColor: colors.secondaryText,
   },
   completedBox: { backgroundColor: colors.completed, borderColor: colors.completed },
-  itemTitle: { lineHeight: 20 },
   completedTitle: { textDecorationLine: 'line-through' },
 });

@@ -35,7 +35,7 @@ export function ChecklistsScreen({ lists, shape, statusText, onOpen }: Checklist
           >
             <ListProgressRing list={list} />
             <View style={sharedStyles.rowText}>
-              <AppText variant="bodyStrong" numberOfLines={1}>
+              <AppText variant="bodyStrong" numberOfLines={2} style={sharedStyles.rowTitle}>
                 {list.name}
               </AppText>
               <AppText variant="captionStrong" color="secondaryText">
