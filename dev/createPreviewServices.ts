@@ -10,6 +10,7 @@ import { createStreamWatchLink } from '@/services/watch/streamWatchLink';
 import { browserDocumentPicker, browserIncomingFiles, browserSharing } from './browserFileExchange';
 import { openBrowserFileStore } from './browserFileStore';
 import { createBrowserNetwork } from './browserNetwork';
+import { browserPrinter } from './browserPrinter';
 import { previewDatePicker } from './previewDatePicker';
 import { createPreviewGeoServices } from './previewGeoServices';
 import { previewLinkOpener } from './previewLinkOpener';
@@ -42,6 +43,7 @@ export async function createPreviewServices(parameters: URLSearchParams): Promis
     fileStore: await openBrowserFileStore(getNow),
     incomingFiles: browserIncomingFiles,
     network: createBrowserNetwork(parameters.has('offline')),
+    printer: browserPrinter,
     sharing: browserSharing,
     ...createPreviewGeoServices(parameters, getNow),
     watchLink: createStreamWatchLink(createTabConnector(parameters.get('watch'))),

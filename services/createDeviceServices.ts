@@ -21,6 +21,7 @@ import { createDeviceMapService } from './map/deviceMapService';
 import { createDeviceNetwork } from './network/deviceNetwork';
 import { deviceNotifier } from './notifications/deviceNotifier';
 import { createBundledPlaceSearch } from './places/bundledPlaceSearch';
+import { devicePrinter } from './printer/devicePrinter';
 import type { Services } from './services';
 import { deviceSharing } from './sharing/deviceSharing';
 import { createBluetoothConnector } from './watch/bluetooth';
@@ -48,6 +49,7 @@ export function createDeviceServices(): Services {
     compass: deviceCompass,
     map: createDeviceMapService(),
     places: createBundledPlaceSearch(readDeviceAsset),
+    printer: devicePrinter,
     sharing: deviceSharing,
     watchLink: createStreamWatchLink(createBluetoothConnector()),
   };

@@ -16,6 +16,7 @@ import type { MapService } from './map/mapService';
 import type { Notifier } from './notifications/notifier';
 import type { Network } from './network/network';
 import type { PlaceSearch } from './places/placeSearch';
+import type { Printer } from './printer/printer';
 import type { Sharing } from './sharing/sharing';
 import type { WatchLink } from './watch/watchLink';
 
@@ -40,6 +41,7 @@ export interface Services {
   compass: Compass;
   map: MapService;
   places: PlaceSearch;
+  printer: Printer;
   sharing: Sharing;
   watchLink: WatchLink;
 }

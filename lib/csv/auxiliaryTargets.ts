@@ -1,7 +1,8 @@
+import { isLocalDate } from '@/lib/dates/localDate';
 import type { FieldKindId } from '@/lib/fields/fieldDefinition';
 import type { ListTypeDefinition } from '@/lib/listTypes/listTypeDefinition';
 import { DATE_KINDS, REPEAT_FREQUENCIES } from '@/lib/model/item';
-import { isLocalDate } from '@/lib/dates/localDate';
+
 
 import { isCurrencyMarker } from './currencyMarkers';
 import { parseTimeText } from './dateText';
@@ -17,6 +18,10 @@ interface AuxiliaryTarget {
   isInternal?: boolean;
 }
 
+function normalizeKeyword(text: string): string {
+  return text.normalize('NFKC').toLowerCase().replace(/[.\uFE0F]$/, '');
+}
+
 /** `wordsByValue` maps each stored value to its words, separated by "|". */
 function createKeywordParser(wordsByValue: Record<string, string>): KeywordParser {
   const valuesByWord = new Map(
@@ -25,12 +30,7 @@ function createKeywordParser(wordsByValue: Record<string, string>): KeywordParse
     ),
   );
   return (text) =>
-    valuesByWord.get(
-      text
-        .normalize('NFKC')
-        .toLowerCase()
-        .replace(/[.\uFE0F]$/, ''),
-    );
+    valuesByWord.get(text) ?? valuesByWord.get(normalizeKeyword(text));
 }
 
 export const parseState = createKeywordParser({
@@ -80,7 +80,7 @@ const targets = {
   balance: { kind: 'money', appliesTo: ({ listFields }) => listFields !== undefined },
   currency: {
     kind: 'text',
-    parseKeyword: (text) => [text, text.toUpperCase()].find(isCurrencyMarker),
+    parseKeyword: (text) => [text, normalizeKeyword(text).toUpperCase()].find(isCurrencyMarker),
   },
   unit: { kind: 'text', appliesTo: createFieldTest('weight') },
   time: { kind: 'text', parseKeyword: parseTimeText },

@@ -3,6 +3,7 @@ import type { FormatContext } from '@/lib/i18n/formatContext';
 import { cleanText } from '@/lib/import/cleanText';
 import { reportProgress, ROW_BATCH_SIZE } from '@/lib/import/importProgress';
 import type { ImportContext, ImportOptions } from '@/lib/import/importTypes';
+import { listTypes } from '@/lib/listTypes/listTypes';
 import type { FieldValue } from '@/lib/model/values';
 
 import { unescapeFormula } from './cellText';
@@ -64,10 +65,9 @@ export async function createRowReader(
 ) {
   const { mapping, isOwnExport } = plan;
   const unitColumn = findMappedColumn(mapping, 'unit');
-  const hasUnitField = plan.layout.targetChoices.some(({ value }) => value === 'storeName');
-  const hasSecondaryPhone = plan.layout.targetChoices.some(
-    ({ value }) => value === 'secondaryPhone',
-  );
+  const fieldKeys = listTypes[plan.type].fields.map(({ key }) => key);
+  const hasUnitField = fieldKeys.includes('unit');
+  const hasSecondaryPhone = fieldKeys.includes('secondaryPhone');
 
   const mappedColumns: MappedColumn[] = [];
   for (const [column, target] of mapping) {

@@ -6,7 +6,7 @@ import type { ColumnInput, ColumnReader } from './columnReader';
 import {
   DATE_ORDERS,
   joinDateParts,
-  splitDateText,
+  splitDateCell,
   type DateOrder,
   type DateParts,
 } from './dateText';
@@ -25,27 +25,24 @@ interface DateCell {
 function inferDateOrder(cells: readonly DateCell[], languageTag: string, maxYear: number) {
   const isMonthFirstUsual =
     MONTH_FIRST_LOCALE_PATTERN.test(languageTag) && !/^\d+\./.test(cells[0]?.text ?? '');
-  const orders: DateOrder[] = isMonthFirstUsual ? ['mdy', 'dmy', 'ymd'] : ['dmy', 'mdy', 'ymd'];
-  const readings = orders.map((order) => {
+  const readCells = (order: DateOrder) => {
     const dates = cells.map(({ parts }) => joinDateParts(parts, order, maxYear));
     return { order, dates, validCount: dates.filter(Boolean).length };
-  });
-  // Most dates with a two-digit year also read year-first, so that order has to read all of them.
-  const [best, runnerUp] = readings
-    .filter(
-      ({ order, validCount }) =>
-        order !== 'ymd' ||
-        readings.every((other) => other.order === 'ymd' || other.validCount * 2 < validCount),
-    )
-    .sort((first, second) => second.validCount - first.validCount);
-  const order = best?.order ?? 'dmy';
+  };
+  const usual = readCells(isMonthFirstUsual ? 'mdy' : 'dmy');
+  const unusual = readCells(isMonthFirstUsual ? 'dmy' : 'mdy');
+  const [best, other] = unusual.validCount > usual.validCount ? [unusual, usual] : [usual, unusual];
+  // Most dates with a two-digit year also read year-first, so that order needs a clear lead.
+  if (best.validCount * 2 < cells.length && readCells('ymd').validCount > best.validCount * 2) {
+    return { order: 'ymd' as const };
+  }
 
-  const isTie = best?.validCount === runnerUp?.validCount;
+  const isTie = best.validCount === other.validCount;
   const ambiguousCell = cells.find((_cell, index) => {
-    const [date, otherDate] = [best?.dates[index], runnerUp?.dates[index]];
+    const [date, otherDate] = [best.dates[index], other.dates[index]];
     return otherDate && date !== otherDate && (isTie || !date);
   });
-  return { order, ambiguousText: ambiguousCell?.text };
+  return { order: best.order, ambiguousText: ambiguousCell?.text };
 }
 
 /** Decides the order of day, month and year once for the whole column. */
@@ -54,7 +51,7 @@ export function createDateColumnReader(input: ColumnInput): ColumnReader {
   const { t } = context;
   const maxYear = context.now.getFullYear() + (field.isDayOnly ? 0 : MAX_FUTURE_YEAR_COUNT);
   const cells = texts.flatMap((text): DateCell | [] => {
-    const parts = splitDateText(text);
+    const parts = splitDateCell(text);
     return parts ? { text, parts } : [];
   });
   const unorderedCells = cells.filter(({ parts }) => !parts.order);
@@ -81,7 +78,7 @@ export function createDateColumnReader(input: ColumnInput): ColumnReader {
     answer: order,
     openMessage:
       inference.ambiguousText && !chosenOrder
-        ? t(`fileImport.questions.ambiguousDate.${order}`, {
+        ? t(`fileImport.questions.ambiguousDate.${inference.order}`, {
             column: column.label,
             text: inference.ambiguousText,
           })

@@ -13,6 +13,9 @@ export interface DateParts {
 }
 
 const MAX_DATE_TEXT_LENGTH = 60;
+const MINUTES_PER_DAY = 1440;
+const SERIAL_EPOCH_MS = Date.UTC(1899, 11, 30);
+const SERIAL_DATE_PATTERN = /^[2-5]\d{4}([.,]\d+)?$/;
 const MONTH_NAMES =
   'january february march april may june july august september october november december'.split(
     ' ',
@@ -62,6 +65,13 @@ export function splitDateText(text: string): DateParts | undefined {
   const offset = /\d/.test(zone) ? `${zone.slice(0, 3)}:${zone.slice(-2)}` : 'Z';
   const instant = new Date(`${joinDateParts({ ...parts, time }, 'ymd', 0)}:00${offset}`);
   return Number.isNaN(instant.getTime()) ? undefined : splitDateText(toLocalDateTime(instant));
+}
+
+/** Also reads the day count that a spreadsheet shows for an unformatted date, from 1954 to 2064. */
+export function splitDateCell(text: string): DateParts | undefined {
+  if (!SERIAL_DATE_PATTERN.test(text)) return splitDateText(text);
+  const minuteCount = Math.round(Number(text.replace(',', '.')) * MINUTES_PER_DAY);
+  return splitDateText(new Date(SERIAL_EPOCH_MS + minuteCount * 60_000).toISOString().slice(0, 16));
 }
 
 /** A two-digit year means the latest such year up to `maxYear`. An invalid date gives undefined. */

@@ -51,5 +51,7 @@ export function getTableLikelihood(text: string): 'namedColumns' | 'regularColum
   // Leading tabs are the indentation of an outline.
   if (delimiter === '\t' && !/\S *\t/.test(text)) return 'none';
   if (knownNameCount > 1 && regularRowCount * 2 >= rowCount) return 'namedColumns';
-  return rowCount > 1 && regularRowCount >= rowCount * 0.9 ? 'regularColumns' : 'none';
+  // Sentences have a space after their commas.
+ if (delimiter === ',' && text.includes(', ')) return 'none';
+ return rowCount > 1 && regularRowCount >= rowCount * 0.9 ? 'regularColumns' : 'none';
 }

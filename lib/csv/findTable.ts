@@ -29,6 +29,9 @@ export interface CsvTable {
 
 const SAMPLE_COUNT = 50;
 
+/** One of these alone makes a row the header. Other names, such as "Car", could be an item. */
+const UNMISTAKABLE_NAME_PATTERN = /^(title|name|items?|tasks?|content|notes?|description|question)$/i;
+
 export function isNumberText(text: string): boolean {
   const parts = splitNumberText(text);
   return parts !== undefined && (!parts.unit || isCurrencyMarker(parts.unit));
@@ -38,27 +41,36 @@ function isTypedValue(text: string): boolean {
   return isNumberText(text) || splitDateText(text) !== undefined || /\w@\w|^https?:/.test(text);
 }
 
-function getFilledCells({ cells }: CsvRow): string[] {
+export function getFilledCells({ cells }: CsvRow): string[] {
   return cells.map((cell) => cell.trim()).filter(Boolean);
+}
+
+/** Counts the known names of a row, unless it is more likely data that has words such as "Check". */
+function scoreHeader(cells: readonly string[], previousCells: readonly string[] = []): number {
+  // A year can name a column.
+  if (cells.some((cell) => isTypedValue(cell) && !/^\d+$/.test(cell))) return 0;
+  const nameCount = countKnownNames(cells);
+  return nameCount > 2 || previousCells.length < cells.length ? nameCount : 0;
 }
 
 function findHeader(rows: readonly CsvRow[], hasHeader?: boolean) {
   const leadingRows = rows.slice(0, MAX_PREAMBLE_ROW_COUNT);
   const cellLists = leadingRows.map(getFilledCells);
-  const nameCounts = cellLists.map((cells) =>
-    cells.filter(isTypedValue).length * 2 >= cells.length ? 0 : countKnownNames(cells),
-  );
-  const maxNameCount = Math.max(0, ...nameCounts);
-  if (maxNameCount > 1) return { index: nameCounts.indexOf(maxNameCount), isCertain: true };
+  const scores = cellLists.map((cells, index) => {
+    const followsBlankRow = leadingRows[index - 1]?.number !== (leadingRows[index]?.number ?? 0) - 1;
+    return scoreHeader(cells, followsBlankRow ? [] : cellLists[index - 1]);
+  });
+  const maxScore = Math.max(0, ...scores);
+  if (maxScore > 1) return { index: scores.indexOf(maxScore), isCertain: true };
 
   // A title has one cell. In a list that mostly has one cell per row, the first row is no title.
   const isWide = cellLists.filter(({ length }) => length > 1).length * 2 >= cellLists.length;
   const index = isWide ? cellLists.findIndex(({ length }) => length > 1) : 0;
   const cells = cellLists[index] ?? [];
-  if (hasHeader) return { index, isCertain: true };
-  if (cells.some(isTypedValue)) return undefined;
-  if (nameCounts[index] === 1) return { index, isCertain: true };
-  if (!isWide) return undefined;
+  if (hasHeader || cells.some((cell) => UNMISTAKABLE_NAME_PATTERN.test(cell))) {
+    return { index, isCertain: true };
+  }
+  if (!isWide || cells.some(isTypedValue)) return undefined;
 
   const laterRows = leadingRows.slice(index + 1);
   const isRepeatedBelow = leadingRows[index]?.cells.some(

@@ -3,7 +3,7 @@ import type { FormatContext } from '@/lib/i18n/formatContext';
 
 import { SOURCE_PROFILES } from './columnSynonyms';
 import type { ColumnTarget } from './columnTargets';
-import { splitDateText } from './dateText';
+import { splitDateCell } from './dateText';
 import { isNumberText, type CsvColumn } from './findTable';
 import { splitNumberText } from './numberText';
 
@@ -19,7 +19,7 @@ function fitsValues(target: ColumnTarget, { samples }: CsvColumn, context: Forma
   if (parseKeyword)
     return samples.filter((text) => parseKeyword(text)).length * 2 >= samples.length;
   return samples.some((text) => {
-    if (field.kind === 'date') return splitDateText(text) !== undefined;
+    if (field.kind === 'date') return splitDateCell(text) !== undefined;
     if (field.kind === 'money') return isNumberText(text);
     if (field.kind === 'integer' || field.kind === 'decimal') return splitNumberText(text);
     if (field.kind === 'weight' || field.kind === 'distance')
@@ -47,7 +47,8 @@ export function mapColumns(
   const candidates = columns.filter(
     ({ key, dataColumn }) => !dataColumn && profile?.targetKeysByName[key] !== null,
   );
-  const mapping: ColumnMapping = new Map();
+  const hasNoValues = columns.every(({ samples }) => samples.length === 0);
+ const mapping: ColumnMapping = new Map();
   const usedTargets = new Set<ColumnTarget>();
 
   function assignColumns(target: ColumnTarget, name: string, isExactName: boolean) {
@@ -56,7 +57,7 @@ export function mapColumns(
       if (usedTargets.has(target) && !REPEATABLE_TARGET_KEYS.has(target.field.key)) return;
       // One bad value under a field's own name is a row error, not a different kind of column.
       const isTrusted = isExactName && column.samples.length <= (target.parseKeyword ? 0 : 1);
-      if (isTrusted || (column.samples.length > 0 && fitsValues(target, column, context))) {
+      if (isTrusted || hasNoValues || (column.samples.length > 0 && fitsValues(target, column, context))) {
         mapping.set(column, target);
         usedTargets.add(target);
       }

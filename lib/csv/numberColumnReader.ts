@@ -17,21 +17,26 @@ import {
 
 const UNIT_CHOICES = { weight: ['g', 'kg', 'oz', 'lb'], distance: ['km', 'mi'] } as const;
 
+/** Degrees and our own numbers have no thousands separator. */
+function isUngrouped({ field, isOwnExport }: ColumnInput): boolean {
+  return isOwnExport || field.key === 'latitude' || field.key === 'longitude';
+}
+
 /** The separator that a value such as "1,234" most likely means, if no other value tells. */
-function guessSeparator({ field, context, isOwnExport }: ColumnInput, digits: string) {
-  const separator: DecimalSeparator = digits.includes(',') ? ',' : '.';
-  if (isOwnExport || /^l(at|ong)itude$/.test(field.key)) return separator;
+function guessSeparator(input: ColumnInput, digits: string): DecimalSeparator {
+  const separator = digits.includes(',') ? ',' : '.';
+  if (isUngrouped(input)) return separator;
   // Amounts and counts rarely have three decimals.
-  if (field.kind === 'money' || field.kind === 'integer') return separator === ',' ? '.' : ',';
-  return context.decimalSeparator === ',' ? ',' : '.';
+  if (input.field.kind === 'money' || input.field.kind === 'integer') return separator === ',' ? '.' : ',';
+  return input.context.decimalSeparator === ',' ? ',' : '.';
 }
 
 function decideSeparator(
   input: ColumnInput,
   partsByText: ReadonlyMap<string, NumberParts | undefined>,
 ) {
-  const { column, field, context } = input;
-  const votes = { '.': 0, ',': 0 };
+  const { column, context } = input;
+ const votes = { '.': 0, ',': 0 };
   let ambiguousCell: { text: string; digits: string } | undefined;
   for (const [text, parts] of partsByText) {
     if (!parts || !/[.,]/.test(parts.digits)) continue;
@@ -49,8 +54,7 @@ function decideSeparator(
   const majority = votes[','] > votes['.'] ? ',' : '.';
   const answer =
     chosen ?? (isTie && ambiguousCell ? guessSeparator(input, ambiguousCell.digits) : majority);
-  const isSettled = input.isOwnExport || /^l(at|ong)itude$/.test(field.key);
-  const isAmbiguous = isTie && ambiguousCell !== undefined && !isSettled;
+  const isAmbiguous = isTie && ambiguousCell !== undefined && !isUngrouped(input);
   const isMixed = votes['.'] > 0 && votes[','] > 0;
   if (!isAmbiguous && !isMixed) return { answer, questions: [] };
 

@@ -18,6 +18,7 @@ import { isNumberText, type CsvColumn, type CsvTable } from './findTable';
 import { inferListType, isOwnExport } from './inferListType';
 import { findMappedColumn, hasNegativeSample, mapColumns, type ColumnMapping } from './mapColumns';
 import { splitNumberText } from './numberText';
+import { createTargetChoices } from './targetChoices';
 
 /** Where the values of each column go. */
 export interface ColumnPlan {
@@ -62,25 +63,28 @@ function inferMapping(table: CsvTable, targets: readonly ColumnTarget[], context
     if (column) mapping.delete(column);
   };
   if (!findColumn('amount') || hasNegativeSample(findColumn('amount'))) unmapColumn('direction');
-  if (!findColumn('date')) unmapColumn('time');
+  if (findColumn('amount')) ['debit', 'credit'].forEach(unmapColumn);
+  if (!findColumn('date')) ['time', 'repeat'].forEach(unmapColumn);
   if (!findColumn('longitude')) unmapColumn('latitude');
   if (!findColumn('latitude')) unmapColumn('longitude');
 
-  // An item needs a primary text, so the first unknown column of text gives it.
+  if (findColumn('firstName') ?? findColumn('lastName')) {
+    if (!findColumn('title')?.key.endsWith('name')) unmapColumn('title');
+    return mapping;
+  }
   const titleTarget = targets.find(({ field }) => field.property === 'title');
-  const hasText = [...mapping.values()].some(
-    ({ field }) => field === titleTarget?.field || /^(first|last)Name$/.test(field.key),
-  );
-  const freeColumns = table.columns.filter(
-    (column) => !mapping.has(column) && column.samples.length,
-  );
-  const textColumn = freeColumns.find(({ samples }) => samples.some((text) => /\p{L}/u.test(text)));
-  const titleColumn =
-    mapping.size === 0
-      ? (table.header && freeColumns[0]) || textColumn || freeColumns[0]
-      : textColumn;
-  if (!hasText && titleTarget && titleColumn) mapping.set(titleColumn, titleTarget);
+  if (titleTarget && !findColumn(titleTarget.field.key)) {
+    const titleColumn = findTitleColumn(table, mapping);
+    if (titleColumn) mapping.set(titleColumn, titleTarget);
+  }
   return mapping;
+}
+
+/** Chooses the primary text among the unknown columns, where no name says which it is. */
+function findTitleColumn({ columns }: CsvTable, mapping: ColumnMapping): CsvColumn | undefined {
+  const freeColumns = columns.filter((column) => !mapping.has(column) && column.samples.length > 0);
+  if (mapping.size === 0) return freeColumns[0];
+  return freeColumns.find(({ samples }) => samples.some((text) => /\p{L}/u.test(text)));
 }
 
 export function planColumns(
@@ -126,19 +130,13 @@ export function planColumns(
   });
 
   const usedKeys = new Set(columns.map(({ targetKey }) => targetKey));
-  const targetChoices = [
-    ...targets
-      .filter(({ field, isInternal }) => !isInternal || usedKeys.has(field.key))
-      .map(({ field, label }) => ({ value: field.key, label })),
-    ...(hasColumns
-      ? [{ value: DATA_COLUMN_TARGET_KEY, label: t('fileImport.targets.dataColumn') }]
-      : []),
-    { value: LABELLED_TARGET_KEY, label: t('fileImport.targets.labelledContent') },
-    { value: SKIPPED_TARGET_KEY, label: t('fileImport.targets.skipped') },
-  ];
+  const offeredTargets = targets.filter(
+    ({ field, isInternal }) => !isInternal || usedKeys.has(field.key),
+  );
   return {
     type,
-    isOwnExport: isOwnExport(table.columns),
+    // A padded header shows that the file was retyped, so its spaces are not part of its values.
+ isOwnExport: isOwnExport(table.columns) && !table.header?.cells.some((name) => name !== name.trim()),
     mapping,
     labelledColumns,
     dataColumns,
@@ -146,7 +144,7 @@ export function planColumns(
     layout: {
       hasHeader: table.header !== undefined,
       columns: columns.filter(({ sampleText }) => sampleText),
-      targetChoices,
+      targetChoices: createTargetChoices(offeredTargets, hasColumns === true, t),
     },
   };
 }

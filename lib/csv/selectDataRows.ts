@@ -6,14 +6,12 @@ import type { RowError } from '@/lib/import/importTypes';
 
 import { isMeasurementUnit } from './columnName';
 import { isCurrencyMarker } from './currencyMarkers';
-import { isNumberText, type CsvTable } from './findTable';
+import { getFilledCells, isNumberText, type CsvTable } from './findTable';
 import type { CsvRow } from './parseCsvRows';
 
+/** People who type a narrow table by hand leave trailing cells out. Programs do not. */
+const MIN_EXPORTED_COLUMN_COUNT = 4;
 const TOTAL_PATTERN = /^((grand |sub)?totals?|sum|summe|gesamt):?$/i;
-
-function getFilledCells({ cells }: CsvRow): string[] {
-  return cells.map((cell) => cell.trim()).filter(Boolean);
-}
 
 /** Loading a row of totals would count every amount twice. */
 function isTotalRow(row: CsvRow): boolean {
@@ -27,11 +25,14 @@ function parseUnit(cell = ''): string | undefined {
   return isMeasurementUnit(unit) || isCurrencyMarker(unit) ? unit : undefined;
 }
 
-/** A last row that has no line break and is shorter than all others was cut off. */
-function isTruncated({ header, rows }: CsvTable): boolean {
-  const cellCount = header?.cells.length ?? 0;
-  const shortRowIndex = rows.findIndex(({ cells }) => cells.length < cellCount);
-  return rows.length > 2 && shortRowIndex === rows.length - 1;
+function isUnitsRow(row: CsvRow): boolean {
+  return getFilledCells(row).every((cell) => parseUnit(cell) ?? /^(\(\D+\)|\[\D+\])$/.test(cell));
+}
+
+/** Returns the last row if it is the only one with fewer cells than the header. */
+function findShortLastRow({ header, rows }: CsvTable): CsvRow | undefined {
+  const shortRow = rows.find(({ cells }) => cells.length < (header?.cells.length ?? 0));
+  return rows.length > 1 && shortRow === rows.at(-1) ? shortRow : undefined;
 }
 
 /** Sets aside the rows that are no items, and says so for each of them. */
@@ -41,9 +42,9 @@ export function selectDataRows(
   t: TFunction,
 ) {
   const { header, columns } = table;
-  const lastRow = table.rows.at(-1);
-  if (lastRow && !file.hasFinalLineBreak && isTruncated(table)) {
-    throw new ImportRefusal(t('fileImport.refusals.truncatedRow', { row: lastRow.number }));
+  const cutRow = file.hasFinalLineBreak ? undefined : findShortLastRow(table);
+  if (cutRow && columns.length >= MIN_EXPORTED_COLUMN_COUNT && !isTotalRow(cutRow)) {
+    throw new ImportRefusal(t('fileImport.refusals.truncatedRow', { row: cutRow.number }));
   }
 
   const describeRow = (row: CsvRow) => ({
@@ -56,10 +57,13 @@ export function selectDataRows(
   if (header && table.isHeaderUncertain)
     notices.push(t('fileImport.notices.uncertainHeader', describeRow(header)));
 
-  const errors: RowError[] = [];
+  if (cutRow) notices.push(t('fileImport.notices.shortLastRow', describeRow(cutRow)));
+
+ const errors: RowError[] = [];
   const rows = table.rows.flatMap((row, index): CsvRow | [] => {
     const { number, cells } = row;
-    if (header && index === 0 && getFilledCells(row).every(parseUnit)) {
+    if (header && index === 0 && isUnitsRow(row)) {
+ notices.push(t('fileImport.notices.unitsRow', describeRow(row)));
       for (const column of columns) column.unit ??= parseUnit(cells[column.index]);
       return [];
     }

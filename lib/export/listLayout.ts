@@ -25,10 +25,14 @@ export function getSectionGroups({ sections, items }: ListContents): SectionGrou
   return [leadingGroup, ...groupsBySectionId.values()];
 }
 
+/** A file or a page outlives the current day and year, which dates on screen are relative to. */
+export function withAbsoluteDates(context: FormatContext): FormatContext {
+  return { ...context, now: new Date(0) };
+}
+
 /** Returns "Label: value" for each of the item's values besides its title and content. */
 export function getDetailLines(item: Item, list: List, context: FormatContext): string[] {
-  // A file outlives the current year, which a date omits on screen.
-  const fileContext = { ...context, now: new Date(0) };
+  const fileContext = withAbsoluteDates(context);
   const lines = getItemFields(list).flatMap((field) => {
     if (field.property === 'title' || field.property === 'content') return [];
     const text = formatField(item, field, fileContext);

@@ -15,12 +15,8 @@ export function writeGpx(contents: ListContents, context: FormatContext): string
   function writeWaypoint(item: Item): string | undefined {
     const { coordinate, url, category } = item;
     if (!coordinate) return undefined;
-    const remainingValues = { ...item, coordinate: undefined, url: undefined };
-    const detailLines = getDetailLines(
-      { ...remainingValues, category: NO_CATEGORY },
-      contents.list,
-      context,
-    );
+    const remainingValues = { ...item, coordinate: undefined, url: undefined, category: NO_CATEGORY };
+ const detailLines = getDetailLines(remainingValues, contents.list, context);
     // The schema fixes the order of these elements.
     return joinLines([
       `  <wpt lat="${formatPlainNumber(coordinate.latitude)}" lon="${formatPlainNumber(coordinate.longitude)}">`,
@@ -38,7 +34,7 @@ export function writeGpx(contents: ListContents, context: FormatContext): string
     '<gpx version="1.1" creator="Puffling" xmlns="http://www.topografix.com/GPX/1/1">',
     `  <metadata><name>${escapeMarkup(contents.list.name)}</name></metadata>`,
     ...getSectionGroups(contents).flatMap(({ items }) =>
-      items.flatMap((i) => writeWaypoint(i) ?? []),
+      items.flatMap((item) => writeWaypoint(item) ?? []),
     ),
     '</gpx>',
   ];

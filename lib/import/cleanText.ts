@@ -1,12 +1,14 @@
 import { truncateText } from '@/lib/lists/names';
 
 const MAX_EXCERPT_LENGTH = 60;
+const TERMINAL_STYLE_PATTERN = /\x1B\[[\d;]*m/g;
 
 /** Trims, composes accents, and removes control characters other than tabs and line breaks. */
 export function cleanText(text: string): string {
   if (!/[^ -~]/.test(text)) return text.trim();
   return text
-    .replace(/[^\P{Cc}\t\n\r]|\uFEFF/gu, '')
+    .replace(TERMINAL_STYLE_PATTERN, '')
+.replace(/[^\P{Cc}\t\n\r]|\uFEFF/gu, '')
     .replaceAll('\u00A0', ' ')
     .normalize('NFC')
     .trim();

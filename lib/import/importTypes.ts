@@ -1,3 +1,4 @@
+import type { IconName } from '@/lib/design/iconName';
 import type { ListContents } from '@/lib/files/listContents';
 import type { FormatContext } from '@/lib/i18n/formatContext';
 import type { ListTypeId } from '@/lib/model/list';
@@ -30,6 +31,7 @@ export interface RowError {
 export interface ImportChoice {
   value: string;
   label: string;
+  icon?: IconName;
 }
 
 /** How the values of one column are read: their date order, decimal separator or unit. */

@@ -44,11 +44,9 @@ export function isListLine(line: string): boolean {
 
 /** Adds a backslash where `parseLine` would take the start of `text` for syntax. */
 export function escapeLine(text: string): string {
-  return /^(\\|\d+[.)](\s|$))/.test(text) ||
-    !/^(text|blank)$/.test(parseLine(text).kind) ||
-    /^(```|[*_]{3})/.test(text)
-    ? text.replace(/^\d*/, '$&\\')
-    : text;
+  const isSyntax = text !== '' && (text.startsWith('\\') || parseLine(text).kind !== 'text');
+  // In "1. Step" the backslash goes before the point, as Markdown requires.
+  return isSyntax ? text.replace(/^\d*/, '$&\\') : text;
 }
 
 export function unescapeLine(text: string): string {

@@ -1,9 +1,15 @@
 import { createExcerpt, joinLines } from '@/lib/import/cleanText';
 import { ImportRefusal } from '@/lib/import/importLimits';
 import { visitInBatches } from '@/lib/import/importProgress';
-import type { FileContents, ImportContext, TextSource } from '@/lib/import/importTypes';
+import type {
+  FileContents,
+  ImportContext,
+  ImportOptions,
+  TextSource,
+} from '@/lib/import/importTypes';
 import { ListBuilder } from '@/lib/import/listBuilder';
-import type { Item, ItemState } from '@/lib/model/item';
+import { listTypes } from '@/lib/listTypes/listTypes';
+import type { Item, ItemState, Subitem } from '@/lib/model/item';
 import type { ListTypeId } from '@/lib/model/list';
 
 import { parseLine, unescapeLine, type ParsedLine } from './parseLine';
@@ -22,6 +28,7 @@ const LINK_PATTERN = /^\[([^\]]+)\]\((https?:[^\s)]+)\)$/;
 export async function readMarkdown(
   source: TextSource,
   context: ImportContext,
+  options: ImportOptions,
 ): Promise<FileContents> {
   const { t } = context.formatContext;
   const lines = await parseLines(source.text, context);
@@ -36,29 +43,35 @@ export async function readMarkdown(
     builder.notices.add(t('fileImport.notices.linesSkipped', values));
   }
 
-  const hasCheckBoxes = entries.some(({ state }) => state);
-  const maxDepth = entries.reduce((depth, entry) => Math.max(depth, entry.depth), 1);
-  // A subitem has only a line of text, so entries that nest further or have notes need an outline.
-  const hasSubitems =
-    hasCheckBoxes &&
-    maxDepth === 2 &&
-    entries.every(({ depth, contentLines }) => depth === 1 || contentLines.length === 0);
-
-  let subitems: Item['subitems'][number][] = [];
+  const type = options.listType ?? inferListType(entries);
+  const { hasLevels, subitemStyle } = listTypes[type];
+  let subitems: Subitem[] | undefined;
   await visitInBatches(entries, context, 0.5, (entry) => {
-    if (hasSubitems && entry.depth > 1) {
-      const done = entry.state === 'completed';
-      subitems.push({ id: context.createId(), text: entry.text, done });
+    if (subitemStyle && subitems && entry.depth > 1) {
+      const text = [entry.text, ...entry.contentLines].join(' ');
+      subitems.push({ id: context.createId(), text, done: entry.state === 'completed' });
       return;
     }
     subitems = [];
-    const level = builder.clampLevel(entry.depth);
+    const level = hasLevels ? builder.clampLevel(entry.depth) : 1;
     builder.addItem(builder.createItem({ ...toItemValues(entry), level, subitems }));
   });
+  return {
+    lists: [builder.build(name, type)],
+    errors: [],
+    notices: [...builder.notices],
+    questions: [],
+  };
+}
 
-  const nestedType: ListTypeId = hasSubitems ? 'miniList' : 'outline';
-  const lists = [builder.build(name, maxDepth > 1 ? nestedType : 'standard')];
-  return { lists, errors: [], notices: [...builder.notices], questions: [] };
+function inferListType(entries: readonly Entry[]): ListTypeId {
+  const nestedEntries = entries.filter(({ depth }) => depth > 1);
+  if (nestedEntries.length === 0) return 'standard';
+  // A subitem has only a line of text, so entries that nest further or have notes need an outline.
+  const fitsSubitems = nestedEntries.every(
+    ({ depth, state, contentLines }) => depth === 2 && state && contentLines.length === 0,
+  );
+  return fitsSubitems ? 'miniList' : 'outline';
 }
 
 async function parseLines(text: string, context: ImportContext): Promise<ParsedLine[]> {
@@ -92,11 +105,10 @@ function takeName(lines: ParsedLine[]): string | undefined {
 
 function collectEntries(lines: readonly ParsedLine[], builder: ListBuilder) {
   // Unmarked lines are the items of a plain list, and prose in a document with a marked list.
-  const countLines = (kind: string) =>
+  const countTopLevelLines = (kind: string) =>
     lines.filter((line) => line.kind === kind && 'indent' in line && line.indent === 0).length;
   const hasMarkers = lines.some(({ kind }) => kind === 'listItem');
-  const isPlainList =
-    !hasMarkers || (countLines('text') > countLines('listItem') && countLines('listItem') > 0);
+  const isPlainList = !hasMarkers || countTopLevelLines('text') > countTopLevelLines('listItem');
 
   const entries: Entry[] = [];
   const skippedTexts: string[] = [];

@@ -16,6 +16,5 @@ export const fileExport = {
     failed: 'This list couldn’t be printed. Try again.',
     tooLong:
       'Lists of up to {{maxCount, number}} items can be printed. Share this one as CSV instead.',
-    empty: 'No items',
   },
 } as const;

@@ -38,8 +38,10 @@ export const fileImport = {
     preambleRow: 'Row {{row}} (“{{text}}”) is above the column names and was left out.',
     totalRow: 'Row {{row}} (“{{text}}”) is a total and was left out.',
     uncertainHeader:
-      'Row {{row}} (“{{text}}”) was read as column names. If it is an item, change that in Review.',
-    noRows: 'This file has column names but no rows.',
+      'Row {{row}} (“{{text}}”) was read as column names. If it is an item, turn off “Has column names”.',
+    unitsRow: 'Row {{row}} (“{{text}}”) gives units and is not an item.',
+ shortLastRow: 'Row {{row}} (“{{text}}”) is shorter than the others. Check that the file isn’t cut off.',
+ noRows: 'This file has column names but no rows.',
     balanceMismatch:
       'The file’s running balance doesn’t match its amounts. The opening balance comes from the earliest row, so check the final balance.',
     levelsClamped: 'Outlines have three levels, so deeper rows were moved up to level 3.',
@@ -50,16 +52,15 @@ export const fileImport = {
     tracks_one: 'The file’s recorded track was left out.',
     tracks_other: 'The file’s {{count, number}} recorded tracks were left out.',
     legacyEncoding:
-      'The text was read as Western European. If letters look wrong, change the encoding in Review.',
+      'The text was read as Western European. If letters look wrong, choose another encoding.',
     unreadableCharacters:
-      'Some characters couldn’t be read and show as �. Try another encoding in Review.',
+      'Some characters couldn’t be read and show as �. Try another encoding.',
   },
   questions: {
     dateOrder: 'Date order of “{{column}}”',
     ambiguousDate: {
-      mdy: 'Dates in “{{column}}” such as {{text}} are ambiguous: they can be day first or month first. They were read month first.',
-      dmy: 'Dates in “{{column}}” such as {{text}} are ambiguous: they can be day first or month first. They were read day first.',
-      ymd: 'Dates in “{{column}}” such as {{text}} are ambiguous. They were read year first.',
+      mdy: 'Dates in “{{column}}” such as {{text}} are ambiguous. They were read month first, but could be day first.',
+      dmy: 'Dates in “{{column}}” such as {{text}} are ambiguous. They were read day first, but could be month first.',
     },
     decimalSeparator: 'Decimal separator of “{{column}}”',
     ambiguousNumber:

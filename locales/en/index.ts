@@ -3,6 +3,7 @@ import { drafts } from './drafts';
 import { fields } from './fields';
 import { fileExport } from './fileExport';
 import { fileImport } from './fileImport';
+import { importReview } from './importReview';
 import { files } from './files';
 import { gps } from './gps';
 import { help } from './help';
@@ -31,6 +32,8 @@ export const en = {
   fields,
   fileExport,
   fileImport,
+  importReview,
+  gps,
   files,
   gps,
   help,

@@ -10,6 +10,7 @@ import { FakeLinkOpener } from './fakeLinkOpener';
 import { createFakeNetwork } from './fakeNetwork';
 import { FakeWatchLink } from './fakeWatchLink';
 import { createFakeNotifier } from './fakeNotifier';
+import { createFakePrinter } from './fakePrinter';
 import { InMemoryListRepository } from './inMemoryListRepository';
 
 export type FakeServices = ReturnType<typeof createFakeServices>;
@@ -30,6 +31,7 @@ export function createFakeServices() {
     locale: { getLocale: () => TEST_LOCALE },
     clipboard: createFakeClipboard(),
     network: createFakeNetwork(),
+    printer: createFakePrinter(),
     ...createFakeGeoServices(),
     ...createFakeFileServices(),
     watchLink: new FakeWatchLink(),

@@ -1,0 +1,1 @@
+export { ImportReviewScreen as default } from '@/screens/importReview/ImportReviewScreen';
