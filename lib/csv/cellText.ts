@@ -1,6 +1,9 @@
 import type { Repeat } from '@/lib/model/item';
 import type { LocalDate } from '@/lib/model/values';
 
+/** The empty column that identifies the export of a Data list that has no columns of its own. */
+export const NO_DATA_COLUMNS_NAME = 'noColumns';
+
 /** Includes text that already starts with apostrophes, so that the escape is reversible. */
 const FORMULA_PATTERN = /^'*(?:[\t\r]|\s*[=+\-@＝＋－＠])/;
 

@@ -154,6 +154,8 @@ export function createItemAssembler(
       ' ',
     );
     item.address = mergeParts(item.address, addressParts, ', ');
+    if (values.repeat && !item.repeat)
+      labelledLines.push(`${t('fileImport.targets.repeat')}: ${values.repeat}`);
     if (labelledLines.length > 0) item.content = joinLines([item.content, ...labelledLines]);
 
     const error = definition.validateItem?.(item, listContext);

@@ -30,7 +30,8 @@ export interface CsvTable {
 const SAMPLE_COUNT = 50;
 
 /** One of these alone makes a row the header. Other names, such as "Car", could be an item. */
-const UNMISTAKABLE_NAME_PATTERN = /^(title|name|items?|tasks?|content|notes?|description|question)$/i;
+const UNMISTAKABLE_NAME_PATTERN =
+  /^(title|name|items?|tasks?|content|notes?|description|question)$/i;
 
 export function isNumberText(text: string): boolean {
   const parts = splitNumberText(text);
@@ -57,7 +58,8 @@ function findHeader(rows: readonly CsvRow[], hasHeader?: boolean) {
   const leadingRows = rows.slice(0, MAX_PREAMBLE_ROW_COUNT);
   const cellLists = leadingRows.map(getFilledCells);
   const scores = cellLists.map((cells, index) => {
-    const followsBlankRow = leadingRows[index - 1]?.number !== (leadingRows[index]?.number ?? 0) - 1;
+    const followsBlankRow =
+      leadingRows[index - 1]?.number !== (leadingRows[index]?.number ?? 0) - 1;
     return scoreHeader(cells, followsBlankRow ? [] : cellLists[index - 1]);
   });
   const maxScore = Math.max(0, ...scores);
@@ -92,18 +94,27 @@ function collectSamples(rows: readonly CsvRow[], columnIndex: number): string[] 
 
 /** Names the columns of a table without a header by their values, as far as that is safe. */
 function inferColumnKeys(columns: readonly CsvColumn[]): void {
-  const findColumn = (isMatch: (text: string) => boolean) =>
-    columns.find(({ key, samples }) => !key && samples.filter(isMatch).length * 2 > samples.length);
-  const assignKey = (key: string, isMatch: (text: string) => boolean) => {
-    const column = findColumn(isMatch);
+  function assignKey(
+    key: string,
+    candidates: readonly CsvColumn[],
+    isMatch: (text: string) => boolean,
+  ) {
+    const column = candidates.find(
+      (candidate) =>
+        !candidate.key && candidate.samples.filter(isMatch).length * 2 > candidate.samples.length,
+    );
     if (column) column.key = key;
     return column;
-  };
-  if (assignKey('date', (text) => splitDateText(text) !== undefined)) {
-    assignKey('amount', (text) => isNumberText(text) && /[.,]\d|-/.test(text));
   }
-  assignKey('email', (text) => /^\S+@\S+$/.test(text));
-  assignKey('title', (text) => /\p{L}/u.test(text) && !isTypedValue(text));
+  if (assignKey('date', columns, (text) => splitDateText(text) !== undefined)) {
+    // An account or check number has neither decimals nor a sign.
+    const signedColumns = columns.filter(({ samples }) =>
+      samples.some((text) => /[.,]\d|^-/.test(text)),
+    );
+    assignKey('amount', signedColumns, isNumberText);
+  }
+  assignKey('email', columns, (text) => /^\S+@\S+$/.test(text));
+  assignKey('title', columns, (text) => /\p{L}/u.test(text) && !isTypedValue(text));
 }
 
 /** Finds the header and the columns. `hasHeader` is the user's correction. */

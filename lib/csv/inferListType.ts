@@ -3,6 +3,7 @@ import { listTypes } from '@/lib/listTypes/listTypes';
 import type { ListTypeDefinition } from '@/lib/listTypes/listTypeDefinition';
 import type { ListTypeId } from '@/lib/model/list';
 
+import { NO_DATA_COLUMNS_NAME } from './cellText';
 import { getColumnTargets } from './columnTargets';
 import type { CsvColumn } from './findTable';
 import { findMappedColumn, hasNegativeSample, mapColumns } from './mapColumns';
@@ -53,7 +54,9 @@ function getSignature({ fields, hasLevels, subitemStyle }: ListTypeDefinition): 
 /** Returns the type with the most fields that the header names in full. */
 function findTypeBySignature(columns: readonly CsvColumn[]): ListTypeDefinition | undefined {
   const keys = new Set(columns.map(({ key }) => key));
-  const hasDataColumns = columns.some(({ dataColumn }) => dataColumn);
+  const hasDataColumns = columns.some(
+    ({ dataColumn, label }) => dataColumn ?? label === NO_DATA_COLUMNS_NAME,
+  );
   return Object.values(listTypes)
     .filter((definition) => hasDataColumns === Boolean(definition.hasColumns))
     .filter((definition) => getSignature(definition).every((key) => keys.has(key)))

@@ -64,7 +64,7 @@ function inferMapping(table: CsvTable, targets: readonly ColumnTarget[], context
   };
   if (!findColumn('amount') || hasNegativeSample(findColumn('amount'))) unmapColumn('direction');
   if (findColumn('amount')) ['debit', 'credit'].forEach(unmapColumn);
-  if (!findColumn('date')) ['time', 'repeat'].forEach(unmapColumn);
+  if (!findColumn('date')) unmapColumn('time');
   if (!findColumn('longitude')) unmapColumn('latitude');
   if (!findColumn('latitude')) unmapColumn('longitude');
 
@@ -136,7 +136,8 @@ export function planColumns(
   return {
     type,
     // A padded header shows that the file was retyped, so its spaces are not part of its values.
- isOwnExport: isOwnExport(table.columns) && !table.header?.cells.some((name) => name !== name.trim()),
+    isOwnExport:
+      isOwnExport(table.columns) && !table.header?.cells.some((name) => name !== name.trim()),
     mapping,
     labelledColumns,
     dataColumns,

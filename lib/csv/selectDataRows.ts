@@ -26,7 +26,7 @@ function parseUnit(cell = ''): string | undefined {
 }
 
 function isUnitsRow(row: CsvRow): boolean {
-  return getFilledCells(row).every((cell) => parseUnit(cell) ?? /^(\(\D+\)|\[\D+\])$/.test(cell));
+  return getFilledCells(row).every((cell) => parseUnit(cell) ?? /^(-|\(\D+\)|\[\D+\])$/.test(cell));
 }
 
 /** Returns the last row if it is the only one with fewer cells than the header. */
@@ -59,11 +59,11 @@ export function selectDataRows(
 
   if (cutRow) notices.push(t('fileImport.notices.shortLastRow', describeRow(cutRow)));
 
- const errors: RowError[] = [];
+  const errors: RowError[] = [];
   const rows = table.rows.flatMap((row, index): CsvRow | [] => {
     const { number, cells } = row;
     if (header && index === 0 && isUnitsRow(row)) {
- notices.push(t('fileImport.notices.unitsRow', describeRow(row)));
+      notices.push(t('fileImport.notices.unitsRow', describeRow(row)));
       for (const column of columns) column.unit ??= parseUnit(cells[column.index]);
       return [];
     }

@@ -12,7 +12,7 @@ import type { Section } from '@/lib/model/section';
 import type { FieldValue, Money } from '@/lib/model/values';
 import { toDecimalText } from '@/lib/money/money';
 
-import { escapeFormula, formatRepeat, joinParts } from './cellText';
+import { escapeFormula, formatRepeat, joinParts, NO_DATA_COLUMNS_NAME } from './cellText';
 
 /** A row without an item carries an empty section, or the values of an empty list. */
 export interface ExportRow {
@@ -66,7 +66,7 @@ function createFieldColumn(
 }
 
 function getStructureColumns({ list, sections }: ListContents): ExportColumn[] {
-  const { hasLevels, subitemStyle } = listTypes[list.type];
+  const { hasLevels, subitemStyle, hasColumns } = listTypes[list.type];
   const hasRepeatedTitles = new Set(sections.map(({ title }) => title)).size < sections.length;
   const sectionNumbers = new Map(sections.map(({ id }, index) => [id, String(index + 1)]));
   const subitemColumns = [
@@ -80,6 +80,9 @@ function getStructureColumns({ list, sections }: ListContents): ExportColumn[] {
     ),
   ];
   return [
+    ...(hasColumns && list.columns.length === 0
+      ? [createItemColumn(NO_DATA_COLUMNS_NAME, () => '', true)]
+      : []),
     ...(hasLevels ? [createItemColumn('level', ({ level }) => String(level), true)] : []),
     ...(subitemStyle ? subitemColumns : []),
     createItemColumn('state', ({ state }) => state, true),
