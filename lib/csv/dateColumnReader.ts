@@ -78,9 +78,10 @@ export function createDateColumnReader(input: ColumnInput): ColumnReader {
     answer: order,
     openMessage:
       inference.ambiguousText && !chosenOrder
-        ? t(`fileImport.questions.ambiguousDate.${inference.order}`, {
+        ? t('fileImport.questions.ambiguousDate', {
             column: column.label,
             text: inference.ambiguousText,
+            order: t(`fileImport.dateOrders.${order}`).toLowerCase(),
           })
         : undefined,
   };

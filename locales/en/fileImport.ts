@@ -40,8 +40,9 @@ export const fileImport = {
     uncertainHeader:
       'Row {{row}} (“{{text}}”) was read as column names. If it is an item, turn off “Has column names”.',
     unitsRow: 'Row {{row}} (“{{text}}”) gives units and is not an item.',
- shortLastRow: 'Row {{row}} (“{{text}}”) is shorter than the others. Check that the file isn’t cut off.',
- noRows: 'This file has column names but no rows.',
+    shortLastRow:
+      'Row {{row}} (“{{text}}”) is shorter than the others. Check that the file isn’t cut off.',
+    noRows: 'This file has column names but no rows.',
     balanceMismatch:
       'The file’s running balance doesn’t match its amounts. The opening balance comes from the earliest row, so check the final balance.',
     levelsClamped: 'Outlines have three levels, so deeper rows were moved up to level 3.',
@@ -53,15 +54,12 @@ export const fileImport = {
     tracks_other: 'The file’s {{count, number}} recorded tracks were left out.',
     legacyEncoding:
       'The text was read as Western European. If letters look wrong, choose another encoding.',
-    unreadableCharacters:
-      'Some characters couldn’t be read and show as �. Try another encoding.',
+    unreadableCharacters: 'Some characters couldn’t be read and show as �. Try another encoding.',
   },
   questions: {
     dateOrder: 'Date order of “{{column}}”',
-    ambiguousDate: {
-      mdy: 'Dates in “{{column}}” such as {{text}} are ambiguous. They were read month first, but could be day first.',
-      dmy: 'Dates in “{{column}}” such as {{text}} are ambiguous. They were read day first, but could be month first.',
-    },
+    ambiguousDate:
+      'Dates in “{{column}}” such as {{text}} are ambiguous: the day or the month could come first. They were read {{order}}.',
     decimalSeparator: 'Decimal separator of “{{column}}”',
     ambiguousNumber:
       'Numbers in “{{column}}” are ambiguous: the separator in {{text}} can mark decimals or thousands. It was read as {{number}}.',
