@@ -4,19 +4,32 @@ import { KeyDialog } from '@/components/share/KeyDialog';
 import { useOverlays, type MenuAction } from '@/contexts/OverlayContext';
 import { useAppStore } from '@/contexts/StoreContext';
 import { getBundleLists } from '@/lib/bundles/bundleChanges';
+import type { IconName } from '@/lib/design/iconName';
+import { getExportFormats, type ExportFormat } from '@/lib/export/exportFormats';
 import { createEncryptionKey } from '@/lib/files/encryptionKey';
 import { splitFileName } from '@/lib/files/fileNames';
 import { isList, type Entry } from '@/lib/lists/placement';
 import {
   createAppFileExport,
+  createTextFileExport,
   exportToFile,
   shareStoredFile,
   type FileExport,
 } from '@/stores/actions/exportFile';
 import { showNotice } from '@/stores/actions/notices';
+import { printList } from '@/stores/actions/printList';
+import { getFormatContext } from '@/stores/getFormatContext';
 
 import { useNavigator } from './useNavigator';
 import { useProgressDialog } from './useProgressDialog';
+
+const TEXT_FORMAT_ICONS: Record<ExportFormat['id'], IconName> = {
+  csv: 'file-delimited-outline',
+  gpx: 'map-marker-path',
+  opml: 'file-tree-outline',
+  markdown: 'language-markdown-outline',
+  text: 'text',
+};
 
 /** Share and Save to Documents, for a list or a bundle. */
 export function useShareActions(entry: Entry): MenuAction[] {
@@ -72,8 +85,19 @@ export function useShareActions(entry: Entry): MenuAction[] {
     };
   }
 
+  function createTextChoices(run: (fileExport: FileExport) => Promise<void>): MenuAction[] {
+    if (!isList(entry)) return [];
+    return getExportFormats(entry, getFormatContext(store)).map((format) => ({
+      key: format.id,
+      label: format.label,
+      detail: format.description,
+      icon: TEXT_FORMAT_ICONS[format.id],
+      run: () => void run(createTextFileExport(store, entry, format)),
+    }));
+  }
+
   function showShareChoices() {
-    showActionSheet(t('files.share.title', { name }), [
+    const choices: MenuAction[] = [
       createAppFileChoice(share),
       {
         key: 'encryptedFile',
@@ -82,11 +106,24 @@ export function useShareActions(entry: Entry): MenuAction[] {
         icon: 'lock-outline',
         run: () => void shareEncrypted(),
       },
-    ]);
+      ...createTextChoices(share),
+    ];
+    if (isList(entry)) {
+      choices.push({
+        key: 'print',
+        label: t('fileExport.print.label'),
+        detail: t('fileExport.print.description'),
+        icon: 'printer-outline',
+        run: () => void printList(store, entry),
+      });
+    }
+    showActionSheet(t('files.share.title', { name }), choices);
   }
 
   function showSaveChoices() {
-    void save(createAppFile());
+    const choices = [createAppFileChoice(save), ...createTextChoices(save)];
+    if (choices.length > 1) showActionSheet(t('files.share.saveTitle', { name }), choices);
+    else void save(createAppFile());
   }
 
   return [

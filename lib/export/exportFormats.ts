@@ -74,3 +74,8 @@ export function getExportFormats(list: List, context: FormatContext): ExportForm
     }),
   );
 }
+
+/** `extension` includes its dot. Returns undefined if no text format has it. */
+export function findMimeType(extension: string): string | undefined {
+  return FORMATS.find((format) => `.${format.extension}` === extension)?.mimeType;
+}

@@ -26,6 +26,7 @@ export const files = {
       'This older file mentions an attachment but doesn’t contain it. Everything else will load.',
     missingAttachments_other:
       'This older file mentions {{count, number}} attachments but doesn’t contain them. Everything else will load.',
+    rowError: 'Row {{row}}: {{message}}',
     moreProblems: '{{message}} And {{count, number}} more.',
   },
   actions: {
@@ -73,8 +74,6 @@ export const files = {
     appFileDetail: 'Keeps everything, attachments included.',
     encryptedFile: 'Encrypted Puffling file',
     encryptedFileDetail: 'Opens only with a key that you send separately.',
-    print: 'Print or PDF',
-    printDetail: 'A clean page for paper or for a PDF.',
     progress: 'Preparing “{{name}}”',
     saved: 'Saved “{{name}}” to Documents',
   },
@@ -107,12 +106,12 @@ export const files = {
   },
   errors: {
     diskFull: 'Your device is out of storage. Free up some space and try again.',
-    receiveFailed: 'That file couldn’t be copied to Puffling. Try sending it again.',
+    receiveFailed:
+      'That file couldn’t be copied to Puffling. Try again from Files, with Import a file.',
     deleteFailed: 'That file couldn’t be deleted. Try again.',
     readFailed: 'This file couldn’t be read. Try again.',
     renameFailed: 'That file couldn’t be renamed. Try again.',
     shareFailed: 'That couldn’t be shared. Try again.',
     saveFailed: 'That couldn’t be saved to Documents. Try again.',
-    printFailed: 'That list couldn’t be printed. Try again.',
   },
 } as const;

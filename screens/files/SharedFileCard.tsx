@@ -27,7 +27,7 @@ export function SharedFileCard({ file }: { file: FileInfo }) {
 
   const actionsByKind = {
     appFile: { label: t('files.actions.load'), run: () => void load(heading.title, key) },
-    text: { label: t('files.actions.review'), run: () => void review() },
+    text: { label: t('files.actions.review'), run: review },
     encrypted: {
       label: t('files.actions.enterKey'),
       run: () => showOverlay((close) => <KeyEntryDialog tryKey={tryKey} onClose={close} />),

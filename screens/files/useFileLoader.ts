@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { useAppStore } from '@/contexts/StoreContext';
 import { useNavigator } from '@/hooks/useNavigator';
 import { useProgressDialog } from '@/hooks/useProgressDialog';
-import { receiveFiles } from '@/stores/actions/inbox';
 import { loadFile } from '@/stores/actions/loadFile';
 import type { LoadedLists } from '@/stores/actions/loadListContents';
 import { showNotice } from '@/stores/actions/notices';
@@ -43,13 +42,8 @@ export function useFileLoader(directory: ListedDirectoryName, fileName: string) 
     });
   }
 
-  /** The Review screen consumes its file, so a document is copied to Shared Files first. */
-  async function review() {
-    const uri = store.services.fileStore.getUri(directory, fileName);
-    const [inboxFileName] =
-      directory === 'inbox' ? [fileName] : await receiveFiles(store, [{ name: fileName, uri }]);
-    if (!inboxFileName) return;
-    router.navigate({ pathname: '/files/review', params: { fileName: inboxFileName } });
+  function review() {
+    router.navigate({ pathname: '/files/review', params: { directory, fileName } });
   }
 
   return { load, review };

@@ -1,6 +1,5 @@
 import { useEffect, useState } from 'react';
 
-import { useFormatContext } from '@/contexts/FormatContext';
 import { useAppStore } from '@/contexts/StoreContext';
 import { createTaskQueue } from '@/lib/async/createTaskQueue';
 import type { FileInfo } from '@/services/fileStore/fileStore';
@@ -20,7 +19,6 @@ interface PreviewState {
 
 export function useFilePreview(directory: ListedDirectoryName, file: FileInfo) {
   const store = useAppStore();
-  const context = useFormatContext();
   const [state, setState] = useState<PreviewState>({ preview: previewsByFile.get(file) });
   const hasPreview = state.preview !== undefined;
 
@@ -29,17 +27,17 @@ export function useFilePreview(directory: ListedDirectoryName, file: FileInfo) {
     let isCurrent = true;
     void enqueuePreview(async () => {
       if (!isCurrent) return;
-      const preview = await previewFile(store, { directory, fileName: file.fileName }, context);
+      const preview = await previewFile(store, { directory, fileName: file.fileName });
       if (preview.kind !== 'refused') previewsByFile.set(file, preview);
       if (isCurrent) setState({ preview });
     });
     return () => {
       isCurrent = false;
     };
-  }, [store, context, directory, file, hasPreview]);
+  }, [store, directory, file, hasPreview]);
 
   async function tryKey(key: Uint8Array): Promise<boolean> {
-    const preview = await previewFile(store, { directory, fileName: file.fileName }, context, key);
+    const preview = await previewFile(store, { directory, fileName: file.fileName }, key);
     if (preview.kind === 'encrypted') return false;
     setState({ preview, key });
     return true;

@@ -4,6 +4,7 @@ import type { MenuAction } from '@/contexts/OverlayContext';
 import { useAppState, useAppStore } from '@/contexts/StoreContext';
 import { useNamePrompt } from '@/hooks/useNamePrompt';
 import { useNavigator } from '@/hooks/useNavigator';
+import { useShareActions } from '@/hooks/useShareActions';
 import { useWatchActions } from '@/hooks/useWatchActions';
 import { isChangeSetEmpty } from '@/lib/changes/changeSet';
 import { listTypes } from '@/lib/listTypes/listTypes';
@@ -18,6 +19,7 @@ export function useListMenuActions(list: List, onStartSelecting?: () => void): M
   const store = useAppStore();
   const { editList } = useNavigator();
   const promptForName = useNamePrompt();
+  const shareActions = useShareActions(list);
   const watchActions = useWatchActions(list);
   const hasCompletedItems = useAppState(
     (state) => !!state.totalsByListId.get(list.id)?.completedCount,
@@ -54,6 +56,7 @@ export function useListMenuActions(list: List, onStartSelecting?: () => void): M
       icon: 'drag-horizontal-variant',
       run: onStartSelecting,
     },
+    ...shareActions,
     ...watchActions,
     hasCompletedItems && {
       key: 'uncheckAll',

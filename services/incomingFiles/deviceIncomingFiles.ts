@@ -22,6 +22,8 @@ async function deliverOpenedFile(uri: string, listener: IncomingFileListener) {
 
 async function readSharedPayloads(): Promise<IncomingFile[]> {
   const payloads = getSharedPayloads();
+  // On Android, expo-sharing drops a file that is shared with the type text/plain.
+  if (payloads.length === 0) throw new Error('The share has no payload');
   // Resolving a web address would fetch it, so text is passed on unresolved.
   if (payloads.every(({ shareType }) => shareType === 'text' || shareType === 'url')) {
     return payloads.map(({ value }) => ({ text: value }));

@@ -12,7 +12,8 @@ export async function renameDocument(
   baseName: string,
 ): Promise<boolean> {
   const newFileName = baseName + splitFileName(fileName).extension;
-  if (newFileName === fileName) return true;
+  // iOS treats both Unicode forms of a name as one file, which must not overwrite itself.
+  if (newFileName.normalize() === fileName.normalize()) return true;
   try {
     await store.services.fileStore.moveFile(
       { directory: 'documents', fileName },

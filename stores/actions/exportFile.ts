@@ -1,13 +1,22 @@
 import { encodeAppFile } from '@/lib/appFile/encodeAppFile';
 import { writeArchive } from '@/lib/archive/writeArchive';
-import { scaleProgress, type ReportProgress } from '@/lib/async/progress';
+import { createProgressCounter, scaleProgress, type ReportProgress } from '@/lib/async/progress';
+import { findMimeType, type ExportFormat } from '@/lib/export/exportFormats';
+import { encodeUtf8 } from '@/lib/files/bytes';
 import type { ExportSource } from '@/lib/files/exportSource';
-import { APP_FILE_EXTENSION, APP_FILE_MIME_TYPE, sanitizeBaseName } from '@/lib/files/fileNames';
+import {
+  APP_FILE_EXTENSION,
+  APP_FILE_MIME_TYPE,
+  sanitizeBaseName,
+  splitFileName,
+} from '@/lib/files/fileNames';
 import {
   MAX_APP_FILE_BYTE_COUNT,
   MAX_APP_FILE_ITEM_COUNT,
   MAX_INLINE_ATTACHMENT_BYTE_COUNT,
 } from '@/lib/files/limits';
+import type { Item } from '@/lib/model/item';
+import type { List } from '@/lib/model/list';
 import { t } from '@/locales/i18n';
 import type { FileAddress } from '@/services/fileStore/fileStore';
 
@@ -47,6 +56,28 @@ export function createAppFileExport(
   };
 }
 
+export function createTextFileExport(
+  store: AppStore,
+  list: List,
+  format: ExportFormat,
+): FileExport {
+  return {
+    extension: `.${format.extension}`,
+    async write({ directory, fileName }, reportProgress) {
+      const source = await createExportSource(store, { bundles: [], lists: [list], media: [] });
+      const countItems = createProgressCounter(reportProgress, source.itemCount);
+      const pages: (readonly Item[])[] = [];
+      await source.readItemPages(list.id, (page) => {
+        pages.push(page);
+        return countItems(page.length);
+      });
+      const sections = source.lists.flatMap((entry) => entry.sections);
+      const text = format.writeText({ list, sections, items: pages.flat() });
+      await store.services.fileStore.writeFile(directory, fileName, encodeUtf8(text));
+    },
+  };
+}
+
 function fitsInAppFile({ itemCount, attachments }: ExportSource): boolean {
   const byteCount = attachments.reduce((sum, { source }) => sum + source.byteCount, 0);
   return itemCount <= MAX_APP_FILE_ITEM_COUNT && byteCount <= MAX_INLINE_ATTACHMENT_BYTE_COUNT;
@@ -80,7 +111,8 @@ export async function shareStoredFile(
   const { fileStore, sharing } = store.services;
   try {
     const uri = fileStore.getUri(directory, fileName);
-    await sharing.shareFile({ uri, fileName, mimeType: APP_FILE_MIME_TYPE });
+    const mimeType = findMimeType(splitFileName(fileName).extension) ?? APP_FILE_MIME_TYPE;
+    await sharing.shareFile({ uri, fileName, mimeType });
     return true;
   } catch (error) {
     showFileError(store, t('files.errors.shareFailed'), error);

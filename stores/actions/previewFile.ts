@@ -1,11 +1,14 @@
 import { FileRefusedError } from '@/lib/files/fileRefusal';
 import type { FileSummary } from '@/lib/files/openedFile';
-import type { FormatContext } from '@/lib/i18n/formatContext';
+import { MAX_TEXT_FILE_BYTE_COUNT } from '@/lib/import/importLimits';
+import type { FileContents } from '@/lib/import/importTypes';
+import { getOpenQuestionMessages, readTextFile } from '@/lib/import/readTextFile';
 import { t } from '@/locales/i18n';
 import type { FileAddress } from '@/services/fileStore/fileStore';
 
 import type { AppStore } from '../appStore';
 import { openStoredFile } from '../fileAccess';
+import { getFormatContext } from '../getFormatContext';
 import { describeFileError } from './fileErrors';
 
 export interface TextFileSummary {
@@ -25,13 +28,12 @@ export type FilePreview =
 export async function previewFile(
   store: AppStore,
   address: FileAddress,
-  context: FormatContext,
   key?: Uint8Array,
 ): Promise<FilePreview> {
   try {
     const file = await openStoredFile(store, address, key);
     if (file) return { kind: 'appFile', summary: file.summary };
-    throw new FileRefusedError('notAppFile');
+    return await previewTextFile(store, address);
   } catch (error) {
     const reason = error instanceof FileRefusedError ? error.reason : undefined;
     if (reason === 'keyRequired' || reason === 'wrongKey') return { kind: 'encrypted' };
@@ -39,4 +41,30 @@ export async function previewFile(
     if (!message) console.warn(`Reading ${address.fileName} failed`, error);
     return { kind: 'refused', message: message ?? t('files.errors.readFailed') };
   }
+}
+
+async function previewTextFile(
+  store: AppStore,
+  { directory, fileName }: FileAddress,
+): Promise<FilePreview> {
+  const { createId, fileStore } = store.services;
+  // One byte over the limit is enough for the reader to refuse a file of any size.
+  const bytes = await fileStore.readChunk(directory, fileName, 0, MAX_TEXT_FILE_BYTE_COUNT + 1);
+  const context = { formatContext: getFormatContext(store), createId };
+  const result = await readTextFile(bytes, fileName, {}, context);
+  if (result.status === 'cancelled') throw new Error('A read without a signal was cancelled');
+  if (result.status === 'refused') return { kind: 'refused', message: result.message };
+  return { kind: 'text', summary: summarizeTextFile(result) };
+}
+
+function summarizeTextFile(contents: FileContents): TextFileSummary {
+  const { lists, errors } = contents;
+  const [firstError] = errors;
+  const questionMessages = getOpenQuestionMessages(contents);
+  return {
+    itemCount: lists.reduce((sum, { items }) => sum + items.length, 0),
+    typeName: t(`listTypes.${lists[0]?.list.type ?? 'standard'}.name`),
+    firstProblem: firstError ? t('files.preview.rowError', { ...firstError }) : questionMessages[0],
+    problemCount: errors.length + questionMessages.length,
+  };
 }
