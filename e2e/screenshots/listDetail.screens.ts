@@ -42,6 +42,18 @@ test('an outline with its row actions', async ({ page }) => {
   await captureScreen(page, 'list-detail-add-below');
 });
 
+test('an outline with bullets and a long row', async ({ page }) => {
+  await openPreview(page, '/lists/sample-outline?sampleData');
+  await chooseMenuAction(page, 'Edit list');
+  await page.getByRole('radio', { name: 'Bullets' }).click();
+  await getButton(page, 'Save').click();
+  await page.getByRole('checkbox', { name: 'Wildlife, not completed' }).click();
+  await page
+    .getByRole('textbox', { name: 'Add a row' })
+    .fill('Write down what worked, what stayed in the pack all week, and what to buy\n');
+  await captureScreen(page, 'list-detail-outline-bullets');
+});
+
 test('search', async ({ page }) => {
   await openPreview(page, '/lists/sample-outline?sampleData');
   await getButton(page, 'Search').click();
@@ -56,7 +68,7 @@ test('selecting and deleting', async ({ page }) => {
   await openPreview(page, '/lists/sample-outline?sampleData');
   await chooseMenuAction(page, 'Select and reorder');
   await page.getByRole('checkbox', { name: 'Permits and fees' }).click();
-  await page.getByRole('checkbox', { name: 'Spring melt' }).click();
+  await page.getByRole('checkbox', { name: 'Weather windows' }).click();
   await captureScreen(page, 'list-detail-select');
 
   await getButton(page, 'Select all').click();

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { IconButton } from '@/components/IconButton';
@@ -13,6 +14,8 @@ import type { List } from '@/lib/model/list';
 import { useListMenuActions } from './useListMenuActions';
 
 const ICON_TILE_SIZE = 38;
+/** In a narrower window, in points at normal text size, the name needs the icon's space. */
+const MIN_ICON_WINDOW_WIDTH = 350;
 const SEPARATOR = ' · ';
 
 interface ListHeaderProps {
@@ -24,13 +27,15 @@ interface ListHeaderProps {
 export function ListHeader({ list, canSelect, onStartSelecting }: ListHeaderProps) {
   const { t } = useTranslation();
   const { showActionSheet } = useOverlays();
+  const { width, fontScale } = useWindowDimensions();
+  const showsIcon = width / fontScale >= MIN_ICON_WINDOW_WIDTH;
   const menuActions = useListMenuActions(list, canSelect ? onStartSelecting : undefined);
 
   return (
     <ScreenHeader
       title={list.name}
       subtitle={<SummaryText list={list} />}
-      leading={<IconTile icon={list.icon} tint={list.tint} size={ICON_TILE_SIZE} />}
+      leading={showsIcon && <IconTile icon={list.icon} tint={list.tint} size={ICON_TILE_SIZE} />}
     >
       <IconButton
         isRaised

@@ -30,7 +30,7 @@ const SORT_ICONS: Record<SortMode, IconName> = {
 
 /** Window widths, in points at normal text size, below which an outline's toolbar drops a label. */
 const MIN_SEARCH_LABEL_WIDTH = 420;
-const MIN_LEVEL_LABEL_WIDTH = 360;
+const MIN_SORT_LABEL_WIDTH = 384;
 
 export function ListToolbar({ list, search }: { list: List; search: Search }) {
   const { t } = useTranslation();
@@ -39,7 +39,7 @@ export function ListToolbar({ list, search }: { list: List; search: Search }) {
   const { width, fontScale } = useWindowDimensions();
   const { openWaypointMap } = useNavigator();
   const { hasLevels, hasMap } = listTypes[list.type];
-  const isNarrow = width / fontScale < MIN_SEARCH_LABEL_WIDTH;
+  const scaledWidth = width / fontScale;
   const sortModeName = t(`listDetail.sort.modes.${list.sortMode}`);
 
   const showSortModes = () =>
@@ -61,7 +61,7 @@ export function ListToolbar({ list, search }: { list: List; search: Search }) {
         isRound
         icon="magnify"
         label={t('listDetail.search.open')}
-        isIconOnly={hasLevels && isNarrow}
+        isIconOnly={hasLevels && scaledWidth < MIN_SEARCH_LABEL_WIDTH}
         onPress={search.open}
       />
       <Chip
@@ -69,6 +69,7 @@ export function ListToolbar({ list, search }: { list: List; search: Search }) {
         icon="swap-vertical"
         label={t('listDetail.sort.button', { mode: sortModeName })}
         text={sortModeName}
+        isIconOnly={hasLevels && scaledWidth < MIN_SORT_LABEL_WIDTH}
         onPress={showSortModes}
       />
       {hasMap && (
@@ -80,9 +81,7 @@ export function ListToolbar({ list, search }: { list: List; search: Search }) {
           onPress={() => openWaypointMap(list.id)}
         />
       )}
-      {hasLevels && (
-        <LevelControl list={list} showsLabel={width / fontScale >= MIN_LEVEL_LABEL_WIDTH} />
-      )}
+      {hasLevels && <LevelControl list={list} />}
     </View>
   );
 }
@@ -105,16 +104,14 @@ function SearchBar({ search }: { search: Search }) {
   );
 }
 
-function LevelControl({ list, showsLabel }: { list: List; showsLabel: boolean }) {
+function LevelControl({ list }: { list: List }) {
   const { t } = useTranslation();
   const store = useAppStore();
   return (
     <View style={styles.levelControl}>
-      {showsLabel && (
-        <AppText aria-hidden variant="caption" color="secondaryText">
-          {t('listDetail.outline.level')}
-        </AppText>
-      )}
+      <AppText aria-hidden variant="caption" color="secondaryText">
+        {t('listDetail.outline.level')}
+      </AppText>
       <ChipGroup
         label={t('listDetail.outline.shownLevel')}
         options={OUTLINE_LEVELS.map((level) => ({

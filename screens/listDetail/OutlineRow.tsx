@@ -38,7 +38,7 @@ export function OutlineRow({ list, item, entry, query, onPress, actionProps }: O
   const { colors } = useTheme();
   const store = useAppStore();
   const { level, outlineNumber, descendantCount, isCollapsed } = entry;
-  const row = describeItemRow(item, { list }, context);
+  const row = describeItemRow(item, { list, isGrouped: entry.isGrouped }, context);
   const hiddenMatch = query && findHiddenMatch(item, list, query, [row.title, row.detail]);
   const isNumbered = list.marker === 'number';
   const positionText = isNumbered

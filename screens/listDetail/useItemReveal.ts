@@ -3,6 +3,7 @@ import { useEffect, useRef, useState, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAppState, useAppStore } from '@/contexts/StoreContext';
+import { sizes } from '@/lib/design/metrics';
 import type { List } from '@/lib/model/list';
 import type { HeaderRow, Row } from '@/lib/rows/row';
 import { setGroupCollapsed } from '@/stores/actions/listView';
@@ -54,7 +55,7 @@ export function useItemReveal(
     const rowIndex = rows.findLastIndex(({ id }) => id === itemId);
     if (rowIndex >= 0) {
       scrolledItemId.current = itemId;
-      scrollIntoView(listRef.current, rowIndex);
+      scrollIntoView(listRef.current, rowIndex, rows.length);
       return;
     }
     // Each of these changes the rows, which runs this effect again.
@@ -86,10 +87,15 @@ function findCollapsedHeader(rows: readonly Row[], itemId: string): HeaderRow | 
     .find(({ isCollapsed, entries }) => isCollapsed && entries.some(({ id }) => id === itemId));
 }
 
-function scrollIntoView(list: FlashListRef<Row> | null, index: number): void {
+function scrollIntoView(list: FlashListRef<Row> | null, index: number, rowCount: number): void {
   if (!list) return;
   // The first and the last visible row may be partly cut off.
   const { startIndex, endIndex } = list.computeVisibleIndices();
   if (index > startIndex && index < endIndex) return;
-  void list.scrollToIndex({ index, viewPosition: 0.5 });
+  // Centering the last row would aim past the end, and recycle rows that then stay on screen.
+  const alignment =
+    index === rowCount - 1
+      ? { viewPosition: 1, viewOffset: sizes.addButtonClearance }
+      : { viewPosition: 0.5 };
+  void list.scrollToIndex({ index, ...alignment });
 }

@@ -18,6 +18,8 @@ interface SelectableRowProps {
   list: List;
   entry: EntryRow;
   isSelected: boolean;
+  /** An ancestor is selected, so this row counts as selected and cannot be toggled. */
+  isInSelectedRow: boolean;
   canReorder: boolean;
   onToggle(): void;
   /** The screen reader's alternatives to dragging. */
@@ -29,6 +31,7 @@ export function SelectableRow({
   list,
   entry,
   isSelected,
+  isInSelectedRow,
   canReorder,
   onToggle,
   onMoveUp,
@@ -43,22 +46,24 @@ export function SelectableRow({
   if (!item) return null;
 
   const label = getItemLabel(item) ?? t('common.untitled');
+  const isChecked = isSelected || isInSelectedRow;
+  const toggleIcon = isSelected ? 'check-circle' : 'circle-outline';
   const surface = isDragged
     ? { backgroundColor: colors.card, boxShadow: shadows.floating }
-    : { backgroundColor: isSelected ? tints.teal.fill : colors.background };
+    : { backgroundColor: isChecked ? tints.teal.fill : colors.background };
 
   return (
     <View style={[styles.row, surface, { borderColor: colors.hairline }]}>
       <Touchable
         role="checkbox"
         aria-label={label}
-        aria-checked={isSelected}
-        onPress={onToggle}
+        aria-checked={isChecked}
+        onPress={isInSelectedRow ? undefined : onToggle}
         style={[styles.main, { paddingStart: spacing.gutter + (entry.level - 1) * spacing.xl }]}
       >
         <Icon
-          name={isSelected ? 'check-circle' : 'circle-outline'}
-          color={isSelected ? 'focus' : 'controlOutline'}
+          name={isInSelectedRow ? 'check-circle-outline' : toggleIcon}
+          color={isChecked ? 'focus' : 'controlOutline'}
         />
         <AppText
           numberOfLines={2}
@@ -109,5 +114,9 @@ const styles = StyleSheet.create({
   },
   label: { flex: 1 },
   completed: { textDecorationLine: 'line-through' },
-  handle: { width: sizes.touchTarget + spacing.gutter, alignItems: 'center', justifyContent: 'center' },
+  handle: {
+    width: sizes.touchTarget + spacing.gutter,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
 });

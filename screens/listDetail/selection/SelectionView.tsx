@@ -5,6 +5,7 @@ import ReorderableList, { reorderItems } from 'react-native-reorderable-list';
 
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
+import { Chip } from '@/components/Chip';
 import { Screen } from '@/components/screen/Screen';
 import { ScreenHeader } from '@/components/screen/ScreenHeader';
 import { useAppStore } from '@/contexts/StoreContext';
@@ -67,6 +68,7 @@ export function SelectionView({ list, rows: storedRows, query, onClose }: Select
         list={list}
         entry={row}
         isSelected={selection.itemIds.has(row.id)}
+        isInSelectedRow={selection.descendantIds.has(row.id)}
         canReorder={isManual && index < sortableRowCount}
         onToggle={() => selection.toggleItem(row.id)}
         onMoveUp={() => void moveRow(index, index - 1)}
@@ -79,7 +81,9 @@ export function SelectionView({ list, rows: storedRows, query, onClose }: Select
   return (
     <Screen bottomBar={<SelectionBar list={list} itemIds={selection.itemIds} onDone={onClose} />}>
       <ScreenHeader
-        title={t(count > 0 ? 'listDetail.selection.count' : 'listDetail.selection.title', { count })}
+        title={t(count > 0 ? 'listDetail.selection.count' : 'listDetail.selection.title', {
+          count,
+        })}
         subtitle={list.name}
         onClose={onClose}
       >
@@ -96,8 +100,8 @@ export function SelectionView({ list, rows: storedRows, query, onClose }: Select
             icon="swap-vertical"
             message={t('listDetail.selection.sortedHint')}
             trailing={
-              <Button
-                variant="link"
+              <Chip
+                isRound
                 label={t('listDetail.selection.sortManually')}
                 onPress={() => void updateListView(store, list.id, { sortMode: 'manual' })}
               />

@@ -16,6 +16,7 @@ export function useSelection(rows: readonly Row[]) {
 
   return {
     itemIds,
+    descendantIds: findDescendantIds(rows, itemIds),
     isAllSelected,
     toggleAll: () => setChosenIds(isAllSelected ? new Set() : selectableIds),
     toggleItem(itemId: string) {
@@ -24,4 +25,16 @@ export function useSelection(rows: readonly Row[]) {
       setChosenIds(nextIds);
     },
   };
+}
+
+/** The shown outline rows below a selected row. Every action on that row includes them. */
+function findDescendantIds(rows: readonly Row[], itemIds: ReadonlySet<string>): Set<string> {
+  const descendantIds = new Set<string>();
+  let selectedLevel = Infinity;
+  for (const row of rows) {
+    if (row.kind !== 'entry') continue;
+    if (row.level > selectedLevel) descendantIds.add(row.id);
+    else selectedLevel = itemIds.has(row.id) ? row.level : Infinity;
+  }
+  return descendantIds;
 }
