@@ -74,7 +74,7 @@ export const lists = {
     inactive: 'inactive',
     truncated: 'Showing {{maxCount, number}} matches. Type more to narrow them down.',
     emptyTitle: 'Nothing found',
-    emptyMessage: 'No list or item has “{{query}}”. Check the spelling or try fewer letters.',
+    emptyMessage: 'No list or item has “{{query}}”.',
     failedTitle: 'Search didn’t finish',
     failedMessage: 'Your lists are safe. Try the search again.',
   },

@@ -15,7 +15,7 @@ const UNIT_CHOICES = [
   { key: 'distance', units: ['km', 'mi'] },
 ] as const satisfies readonly { key: keyof UnitSelection; units: readonly string[] }[];
 
-const EXAMPLE = { itemGrams: 312, totalGrams: 7420, meters: 12_400 };
+const EXAMPLE = { itemGrams: 283.5, totalGrams: 7371, meters: 12_400 };
 
 export function UnitsGroup() {
   const { t } = useTranslation();

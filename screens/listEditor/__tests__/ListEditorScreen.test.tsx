@@ -1,4 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
 import { parseCategories } from '@/lib/lists/categories';
 import { buildItem, buildList } from '@/test/builders';
@@ -66,6 +67,29 @@ test('a typed name is restored after a restart', async () => {
   await renderApp({ url: '/lists/new', services });
 
   expect(await findNameField()).toHaveDisplayValue('Half a thought');
+});
+
+test('a chosen type is restored after a restart', async () => {
+  const { user, services, view } = await renderApp({ url: '/lists/new' });
+  await user.press(await findButton('Type, Standard'));
+  await user.press(await screen.findByRole('radio', { name: 'Diary' }));
+  await advanceTime(1000);
+  view.unmount();
+
+  await renderApp({ url: '/lists/new', services });
+
+  expect(await findButton('Type, Diary')).toBeOnTheScreen();
+});
+
+test('Save returns to the List Detail that opened the editor, and Back then leads to Lists', async () => {
+  const list = buildList();
+  const { user, view } = await renderApp({ data: { lists: [list] }, url: `/lists/${list.id}` });
+  act(() => router.navigate(`/lists/${list.id}/edit`));
+
+  await user.press(await findButton('Save'));
+  await user.press(await findButton('Back'));
+
+  expect(view.getPathname()).toBe('/');
 });
 
 describe('a pack list with an item in Shelter', () => {

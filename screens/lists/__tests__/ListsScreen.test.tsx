@@ -23,6 +23,12 @@ test('a card shows the progress of its list without loading the items', async ()
   expect(loadItems).not.toHaveBeenCalled();
 });
 
+test('of 500 lists, fewer than 50 cards are mounted', async () => {
+  await renderApp({ data: { lists: Array.from({ length: 500 }, () => buildList()) } });
+
+  expect((await screen.findAllByText('Packing')).length).toBeLessThan(50);
+});
+
 test('Undo after a confirmed deletion brings the list back with its items', async () => {
   const { user } = await renderApp({ data });
   await user.longPress(await findButton(/^Packing/));
@@ -74,6 +80,19 @@ test('a late response to an earlier query does not replace the results', async (
   await act(async () => resolveFirstSearch([tent]));
 
   expect(screen.getByRole('button', { name: 'Stove' })).toBeOnTheScreen();
+});
+
+test('items that are added during a search join its results', async () => {
+  const { user } = await renderApp({
+    data: { lists: [list], items: buildItems(list, ['Backpack']) },
+  });
+  await user.paste(await findSearchField(), 'pack');
+  await findButton('Backpack');
+
+  await user.longPress(await findButton('Packing, 0 of 1 done'));
+  await user.press(await findButton('Duplicate'));
+
+  expect(await findButton('Packing (2), 1 match')).toBeOnTheScreen();
 });
 
 test('a search with 201 matches says that it shows 200', async () => {
