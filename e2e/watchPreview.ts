@@ -12,6 +12,8 @@ export async function openWatchTab(context: BrowserContext, shape = 'round') {
 
 /** Starts on the Lists tab. */
 export async function sendListToWatch(page: Page, listName: string) {
+  // A background tab draws so few frames that the sheet would take many seconds to open.
+  await page.bringToFront();
   await longPress(page.getByRole('button', { name: new RegExp(`^${listName}`) }).first());
   await page.getByRole('button', { name: 'Send to watch' }).click();
 }

@@ -43,6 +43,7 @@ for (const shape of ['round', 'square']) {
     await watchPage.getByRole('button', { name: /^Groceries/ }).waitFor();
     await captureScreen(page, 'watch-connected');
 
+    await watchPage.bringToFront();
     await captureWatchScreen(watchPage, `${shape}-lists`);
     await watchPage.getByRole('button', { name: /^Weekend jobs/ }).click();
     await watchPage.getByRole('checkbox', { name: 'Return the library books' }).click();

@@ -69,7 +69,7 @@ function WatchListRow({ list, entry }: { list: List; entry: WatchEntry }) {
         <AppText variant="bodyStrong" numberOfLines={2}>
           {list.name}
         </AppText>
-        <AppText variant="secondary" color="secondaryText">
+        <AppText variant="caption" color="secondaryText">
           {getStatusText()}
         </AppText>
       </View>
