@@ -1,6 +1,6 @@
 import { isAmbiguousNumberText, normalizeNumberText } from '@/lib/numbers/normalizeNumberText';
 
-import { isShoppingUnit } from './shoppingUnits';
+import { isShoppingUnit, isWeightOrVolumeUnit } from './shoppingUnits';
 
 export interface ShoppingEntry {
   title: string;
@@ -10,6 +10,8 @@ export interface ShoppingEntry {
 
 /** A larger number is more likely a product code than a quantity. */
 const MAX_QUANTITY = 99_999;
+/** A longer text is prose. The limit also bounds the backtracking of the patterns below. */
+const MAX_ENTRY_LENGTH = 120;
 const FRACTION_VALUES: Record<string, number> = { '¼': 0.25, '½': 0.5, '¾': 0.75 };
 
 /** "1 1/2", "1/2", "1½", "1,5" or "3". */
@@ -34,10 +36,10 @@ export function parseShoppingText(
     .map((part) => part.trim().replace(/\s+/g, ' '))
     .filter(Boolean)
     .map((title) => {
-      if (isKnownTitle(title)) return { title };
+      if (title.length > MAX_ENTRY_LENGTH || isKnownTitle(title)) return { title };
       const reading = readLeadingQuantity(title) ?? readTrailingQuantity(title);
       const quantity = reading && parseQuantity(reading.numberText, decimalSeparator);
-      const isUsable = quantity && quantity <= MAX_QUANTITY && /\p{L}/u.test(reading.title);
+      const isUsable = quantity && quantity <= MAX_QUANTITY && isProductName(reading.title);
       return isUsable ? { title: reading.title, quantity, unit: reading.unit } : { title };
     });
 }
@@ -46,6 +48,10 @@ interface QuantityReading {
   title: string;
   numberText: string;
   unit?: string;
+}
+
+function isProductName(text: string): boolean {
+return /\p{L}/u.test(text) && !isWeightOrVolumeUnit(text);
 }
 
 function readLeadingQuantity(text: string): QuantityReading | undefined {
