@@ -8,6 +8,8 @@ import { captureScreen } from './captureScreen';
 for (const type of LIST_TYPE_IDS) {
   test(`the sample ${type} list`, async ({ page }) => {
     await openPreview(page, `/lists/sample-${type}?sampleData`);
+    await page.getByRole('button', { name: /^Sort by/ }).waitFor();
+    await page.getByRole('progressbar').waitFor({ state: 'hidden' });
     const expandButtons = page.getByRole('button', { name: /^Expand / });
     if (type !== 'outline' && (await expandButtons.count()) > 0)
       await expandButtons.first().click();
@@ -20,3 +22,21 @@ test('the shopping add field with a preview and suggestions', async ({ page }) =
   await page.getByRole('textbox').fill('500 g rice, 2 ch');
   await captureScreen(page, 'types-shopping-entry');
 });
+
+test('a search that matches a field which the row does not show', async ({ page }) => {
+  await openPreview(page, '/lists/sample-catalog?sampleData');
+  await page.getByRole('button', { name: 'Search' }).click();
+  await page.getByLabel('Search this list').fill('5521');
+  await captureScreen(page, 'types-hidden-match');
+});
+
+for (const type of ['shopping', 'mileage']) {
+  test(`the sample ${type} list in condensed mode`, async ({ page }) => {
+    await openPreview(page, `/lists/sample-${type}?sampleData`);
+    await page.getByRole('button', { name: 'List menu' }).click();
+    await page.getByRole('button', { name: 'Edit list' }).click();
+    await page.getByRole('switch', { name: /Condensed/ }).click();
+    await page.getByRole('button', { name: 'Save' }).click();
+    await captureScreen(page, `types-${type}-condensed`);
+  });
+}
