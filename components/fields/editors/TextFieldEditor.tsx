@@ -1,6 +1,8 @@
 import type { ComponentProps } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { FormRow } from '@/components/form/FormRow';
+import { spacing } from '@/lib/design/metrics';
 import { getFieldLabel } from '@/lib/fields/fieldAccess';
 import type { FieldKindId } from '@/lib/fields/fieldDefinition';
 import type { TranslationKey } from '@/lib/i18n/formatContext';
@@ -50,17 +52,32 @@ export function TextFieldEditor({
     INPUT_OPTIONS[field.kind] ?? {};
   return (
     <FormRow label={label} error={error}>
-      <RowInput
-        {...inputProps}
-        ref={inputRef}
-        aria-label={label}
-        placeholder={context.t(placeholderKey)}
-        value={text}
-        onChangeText={onChange}
-        onBlur={onBlur}
-        onNext={onNext}
-      />
-      {trailing}
+      <View style={styles.content}>
+        <RowInput
+          {...inputProps}
+          ref={inputRef}
+          aria-label={label}
+          placeholder={context.t(placeholderKey)}
+          value={text}
+          onChangeText={onChange}
+          onBlur={onBlur}
+          onNext={onNext}
+          style={styles.input}
+        />
+        {trailing}
+      </View>
     </FormRow>
   );
 }
+
+const styles = StyleSheet.create({
+  // `trailing` moves below the input when it would leave the input less than its minimum width.
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.md,
+  },
+  input: { minWidth: 104 },
+});
