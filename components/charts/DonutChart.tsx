@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 
 import { useTheme } from '@/contexts/ThemeContext';
@@ -9,41 +9,46 @@ import type { ChartEntry } from '@/lib/listTypes/summaryCardDescription';
 
 import { AppText } from '../AppText';
 
-const SIZE = 116;
-const RING_WIDTH = 15;
-const CENTER = SIZE / 2;
-const RADIUS = CENTER - RING_WIDTH / 2;
-const CIRCUMFERENCE = 2 * Math.PI * RADIUS;
+const SIZES = { regular: 116, narrow: 96 };
+/** At normal text size. With less room, the legend moves below the ring. */
+const MIN_LEGEND_WIDTH = 130;
+const RING_WIDTH_FRACTION = 0.13;
 
 interface DonutChartProps {
   entries: readonly ChartEntry[];
   center: LabeledText;
+  isNarrow: boolean;
 }
 
-export function DonutChart({ entries, center }: DonutChartProps) {
+export function DonutChart({ entries, center, isNarrow }: DonutChartProps) {
   const { chartColors } = useTheme();
+  const { fontScale } = useWindowDimensions();
+  const size = isNarrow ? SIZES.narrow : SIZES.regular;
+  const ringWidth = size * RING_WIDTH_FRACTION;
+  const radius = (size - ringWidth) / 2;
+  const circumference = 2 * Math.PI * radius;
   return (
     <View style={styles.chart}>
-      <View style={styles.ring}>
-        <Svg width={SIZE} height={SIZE} style={StyleSheet.absoluteFill}>
+      <View style={[styles.ring, { width: size, height: size }]}>
+        <Svg width={size} height={size} style={StyleSheet.absoluteFill}>
           {calculateDonutSlices(entries.map(({ value }) => value)).map(
             ({ start, length }, index) => (
               <Circle
                 key={index}
-                cx={CENTER}
-                cy={CENTER}
-                r={RADIUS}
+                cx={size / 2}
+                cy={size / 2}
+                r={radius}
                 fill="none"
                 stroke={chartColors[index]}
-                strokeWidth={RING_WIDTH}
-                strokeDasharray={[length * CIRCUMFERENCE, CIRCUMFERENCE]}
-                transform={`rotate(${start * 360 - 90} ${CENTER} ${CENTER})`}
+                strokeWidth={ringWidth}
+                strokeDasharray={[length * circumference, circumference]}
+                transform={`rotate(${start * 360 - 90} ${size / 2} ${size / 2})`}
               />
             ),
           )}
         </Svg>
         <AppText
-          variant="cardTitle"
+          variant={isNarrow ? 'secondaryStrong' : 'cardTitle'}
           allowFontScaling={false}
           numberOfLines={2}
           adjustsFontSizeToFit
@@ -56,14 +61,18 @@ export function DonutChart({ entries, center }: DonutChartProps) {
           {center.label}
         </AppText>
       </View>
-      <View style={styles.legend}>
+      <View style={[styles.legend, { flexBasis: MIN_LEGEND_WIDTH * fontScale }]}>
         {entries.map(({ label, text }, index) => (
           <View key={index} style={styles.legendEntry}>
             <View style={[styles.swatch, { backgroundColor: chartColors[index] }]} />
-            <AppText variant="secondary" numberOfLines={1} style={styles.legendLabel}>
+            <AppText
+              variant={isNarrow ? 'caption' : 'secondary'}
+              numberOfLines={1}
+              style={styles.legendLabel}
+            >
               {label}
             </AppText>
-            <AppText variant="secondaryStrong">{text}</AppText>
+            <AppText variant={isNarrow ? 'captionStrong' : 'secondaryStrong'}>{text}</AppText>
           </View>
         ))}
       </View>
@@ -77,11 +86,11 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: spacing.lg,
+    gap: spacing.md,
   },
-  ring: { width: SIZE, height: SIZE, alignItems: 'center', justifyContent: 'center' },
-  total: { maxWidth: SIZE - 2 * RING_WIDTH - spacing.sm, lineHeight: 20, textAlign: 'center' },
-  legend: { flexGrow: 1, flexBasis: 160, gap: spacing.sm },
+  ring: { alignItems: 'center', justifyContent: 'center' },
+  total: { maxWidth: '68%', lineHeight: 20, textAlign: 'center' },
+  legend: { flexGrow: 1, gap: spacing.sm },
   legendEntry: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   legendLabel: { flex: 1 },
   swatch: { width: 10, height: 10, borderRadius: 3 },

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useFormatContext } from '@/contexts/FormatContext';
 import { useTheme } from '@/contexts/ThemeContext';
@@ -14,22 +14,30 @@ import { Chart } from '../charts/Chart';
 import { Pill } from '../Pill';
 import { StatisticsTable } from './StatisticsTable';
 
+/** Below this window width, the donut and three figures fit side by side only in smaller sizes. */
+const MIN_REGULAR_WIDTH = 375;
+
 interface ListSummaryCardProps {
   list: List;
   derived?: DerivedListValues;
+  /** Leaves room for search results above the keyboard. */
+  hidesChart?: boolean;
 }
 
 /** The totals and the chart of the whole list. Renders nothing for a list that has none. */
-export function ListSummaryCard({ list, derived }: ListSummaryCardProps) {
+export function ListSummaryCard({ list, derived, hidesChart }: ListSummaryCardProps) {
   const context = useFormatContext(list);
   const totals = useListTotals(list.id);
   const { colors } = useTheme();
+  const isNarrow = useWindowDimensions().width < MIN_REGULAR_WIDTH;
   const card = totals.activeCount
     ? listTypes[list.type].describeSummaryCard?.(totals, { list, derived }, context)
     : undefined;
   if (!card) return null;
 
-  const { headline, pill, chart, statistics } = card;
+  const { pill, statistics } = card;
+  const chart = hidesChart ? undefined : card.chart;
+  const headline = hidesChart && card.chart?.kind === 'donut' ? card.chart.center : card.headline;
   const figures = card.figures?.filter((figure) => figure !== false);
   return (
     <Card style={styles.card}>
@@ -51,7 +59,7 @@ export function ListSummaryCard({ list, derived }: ListSummaryCardProps) {
           {pill && <Pill text={pill.text} tint={pill.tint} icon={pill.icon} />}
         </View>
       )}
-      {chart && <Chart chart={chart} />}
+      {chart && <Chart chart={chart} isNarrow={isNarrow} />}
       {chart?.kind === 'donut' && (
         <View style={[styles.divider, { backgroundColor: colors.hairline }]} />
       )}
@@ -59,7 +67,7 @@ export function ListSummaryCard({ list, derived }: ListSummaryCardProps) {
         <View style={styles.figures}>
           {figures.map(({ label, text }) => (
             <View key={label} accessible aria-label={`${label}: ${text}`} style={styles.figure}>
-              <AppText variant="cardTitle">{text}</AppText>
+              <AppText variant={isNarrow ? 'secondaryStrong' : 'cardTitle'}>{text}</AppText>
               <AppText variant="caption" color="secondaryText">
                 {label}
               </AppText>
@@ -90,6 +98,6 @@ const styles = StyleSheet.create({
   headlineTexts: { maxWidth: '100%' },
   headlineValue: { fontSize: 28, lineHeight: 34 },
   divider: { height: 1 },
-  figures: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  figures: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
   figure: { flexGrow: 1, alignItems: 'center' },
 });

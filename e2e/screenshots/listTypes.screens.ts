@@ -24,9 +24,9 @@ test('the shopping add field with a preview and suggestions', async ({ page }) =
 });
 
 test('a search that matches a field which the row does not show', async ({ page }) => {
-  await openPreview(page, '/lists/sample-catalog?sampleData');
+  await openPreview(page, '/lists/sample-packWeight?sampleData');
   await page.getByRole('button', { name: 'Search' }).click();
-  await page.getByLabel('Search this list').fill('5521');
+  await page.getByLabel('Search this list').fill('food');
   await captureScreen(page, 'types-hidden-match');
 });
 
@@ -37,6 +37,7 @@ for (const type of ['shopping', 'mileage']) {
     await page.getByRole('button', { name: 'Edit list' }).click();
     await page.getByRole('switch', { name: /Condensed/ }).click();
     await page.getByRole('button', { name: 'Save' }).click();
+    await page.getByRole('button', { name: 'Save' }).waitFor({ state: 'hidden' });
     await captureScreen(page, `types-${type}-condensed`);
   });
 }

@@ -56,7 +56,9 @@ export function RowList({ list, rows, query, showsCounts, reveal, onAddBelow }: 
       ref={listRef}
       data={rows}
       renderItem={renderRow}
-      ListHeaderComponent={<ListSummaryCard list={list} derived={derived} />}
+      ListHeaderComponent={
+        <ListSummaryCard hidesChart={query !== ''} list={list} derived={derived} />
+      }
       keyExtractor={getRowId}
       getItemType={getRowKind}
       onLoad={onListLoad}
