@@ -22,6 +22,9 @@ async function measurePlaceQueries(): Promise<void> {
   const driver = createSqlDriver(async () => connectToSqlJs(database));
   const { searchPlaces } = createSqlitePlaceSearch(driver);
 
+  // The first runs include the compilation of SQLite's WebAssembly.
+  for (const query of QUERIES) await searchPlaces(query);
+
   for (const query of QUERIES) {
     const durations: number[] = [];
     while (durations.length < REPETITION_COUNT) {

@@ -20,7 +20,7 @@ const MIN_PIN_SPACING = 30;
 const NEIGHBOR_OFFSETS = [-1, 0, 1];
 
 /**
- * The pins that do not overlap at `zoom`, with the selected one last so that it is drawn on top.
+ * The pins that do not overlap at `zoom`, in their own order. The selected one is always kept.
  * The result does not depend on the center, so panning never changes which pins show.
  */
 export function selectSpacedPins(
@@ -46,24 +46,26 @@ export function selectSpacedPins(
     return !hasOverlap;
   }
 
-  const selectedPins = pins.filter((pin) => pin.id === selectedPinId && claimCell(pin));
-  return [...pins.filter(claimCell), ...selectedPins];
+  const selectedPin = pins.find(({ id }) => id === selectedPinId);
+  if (selectedPin) claimCell(selectedPin);
+  return pins.filter((pin) => pin === selectedPin || claimCell(pin));
 }
 
-/** The topmost of `pins` that covers `touch`. */
+/** Of the `pins` that cover `touch`, the one whose center is nearest to it. */
 export function findPinAt(
   pins: readonly Pin[],
   touch: Point,
   camera: Camera,
   size: Size,
 ): Pin | undefined {
-  return pins.findLast(({ point }) => {
-    const tip = locateInView(point, camera, size);
-    const heightAboveTip = tip.y - touch.y;
-    return (
-      Math.abs(touch.x - tip.x) <= PIN_SIZE.width / 2 &&
-      heightAboveTip >= 0 &&
-      heightAboveTip <= PIN_SIZE.height
-    );
-  });
+  let nearest: { pin: Pin; distance: number } | undefined;
+  for (const pin of pins) {
+    const tip = locateInView(pin.point, camera, size);
+    const offsetX = Math.abs(touch.x - tip.x);
+    const offsetY = Math.abs(touch.y - (tip.y - PIN_SIZE.height / 2));
+    if (offsetX > PIN_SIZE.width / 2 || offsetY > PIN_SIZE.height / 2) continue;
+    const distance = Math.hypot(offsetX, offsetY);
+    if (!nearest || distance < nearest.distance) nearest = { pin, distance };
+  }
+  return nearest?.pin;
 }

@@ -20,6 +20,7 @@ import type { Item } from '@/lib/model/item';
 import type { Coordinate } from '@/lib/model/values';
 import type { MapViewProps } from '@/services/map/mapService';
 
+import { HeaderScrim } from './HeaderScrim';
 import { ScaleBar } from './ScaleBar';
 import { TileMapView } from './tileMap/TileMapView';
 import { useMapCamera } from './useMapCamera';
@@ -110,6 +111,7 @@ function MeasuredMapArea(props: MapAreaProps & { size: Size }) {
           />
         )}
       </Suspense>
+      <HeaderScrim headerHeight={insets.top + HEADER_HEIGHT} color={mapColors[scheme].land} />
       {!selectedItem.coordinate && (
         <View style={styles.crosshair}>
           <Icon name="crosshairs" size={40} color="link" />

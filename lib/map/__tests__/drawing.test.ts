@@ -26,8 +26,8 @@ describe('pins', () => {
     expect(selectSpacedPins(pins, 'second', 8)).toMatchObject([{ id: 'second' }]);
   });
 
-  test('zoomed in, both show, with the selected one on top', () => {
-    expect(selectSpacedPins(pins, 'first', 14)).toMatchObject([{ id: 'second' }, { id: 'first' }]);
+  test('zoomed in, both show in their order', () => {
+    expect(selectSpacedPins(pins, 'first', 14)).toMatchObject([{ id: 'first' }, { id: 'second' }]);
   });
 
   test.each([

@@ -77,7 +77,11 @@ export const MapLayer = memo(function MapLayer(props: MapLayerProps) {
             role="button"
             aria-label={label}
             onPress={() => props.onSelectPin(id)}
-            style={[styles.positioned, styles.pin, { left: tip.x, top: tip.y }]}
+            style={[
+              styles.positioned,
+              styles.pin,
+              { left: tip.x, top: tip.y, zIndex: id === selectedPinId ? 1 : 0 },
+            ]}
           >
             <PinMarker number={number} isSelected={id === selectedPinId} colors={colors} />
           </Pressable>
