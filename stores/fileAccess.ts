@@ -15,7 +15,8 @@ import type { FileAddress } from '@/services/fileStore/fileStore';
 
 import type { AppStore } from './appStore';
 
-const PAGE_SIZE = 500;
+/** An archive deflates each page in one step, which blocks input. */
+const PAGE_SIZE = 200;
 
 /** Resolves to undefined if the file does not exist. */
 export async function findByteSource(

@@ -15,3 +15,10 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 
 // The test renderer has no native view handles, and the bottom sheet warns when it finds none.
 jest.mock('@gorhom/bottom-sheet/src/utilities/findNodeHandle', () => ({ findNodeHandle: () => 1 }));
+
+// Node's Buffer makes this library take Expo's UTF-8-only TextDecoder for a complete one. Hermes
+// has no Buffer, so there it uses its own decoders.
+jest.mock('../node_modules/@exodus/bytes/fallback/platform.native.js', () => ({
+  ...jest.requireActual('../node_modules/@exodus/bytes/fallback/platform.native.js'),
+  nativeDecoder: null,
+}));

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useStore, type StoreApi } from 'zustand';
 
 import { Button } from '@/components/Button';
@@ -30,7 +30,7 @@ export function ProgressDialog({ title, progressStore }: ProgressDialogProps) {
   const [isVisible, setIsVisible] = useState(false);
   const percent = Math.round(fraction * 100);
   const isFinishing = fraction >= 1;
-  const cancel = () => progressStore.setState({ isCancelled: !isFinishing });
+  const cancel = () => progressStore.setState({ isCancelled: true });
 
   useHardwareBack(!isVisible, cancel);
   useEffect(() => {
@@ -40,12 +40,15 @@ export function ProgressDialog({ title, progressStore }: ProgressDialogProps) {
 
   // The empty view takes touches from the start, so a second tap cannot start the task again.
   if (!isVisible) return <View collapsable={false} style={StyleSheet.absoluteFill} />;
+  if (isFinishing) {
+    return (
+      <Dialog title={title} message={t('files.progress.finishing')} onClose={cancel}>
+        <ActivityIndicator aria-label={title} color={colors.focus} />
+      </Dialog>
+    );
+  }
   return (
-    <Dialog
-      title={title}
-      message={isFinishing ? t('files.progress.finishing') : t('files.progress.done', { percent })}
-      onClose={cancel}
-    >
+    <Dialog title={title} message={t('files.progress.done', { percent })} onClose={cancel}>
       <View
         accessible
         role="progressbar"
@@ -60,7 +63,7 @@ export function ProgressDialog({ title, progressStore }: ProgressDialogProps) {
       <Button
         label={t('common.cancel')}
         variant="secondary"
-        disabled={isFinishing || isCancelled}
+        disabled={isCancelled}
         onPress={cancel}
       />
     </Dialog>

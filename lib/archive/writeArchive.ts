@@ -11,7 +11,7 @@ import { startBlockWriter, type Block, type BlockWriter } from './archiveBlocks'
 import type { BackupManifest, Manifest } from './archiveManifest';
 
 const ATTACHMENT_BLOCK_BYTE_COUNT = 1_048_576;
-const TRASH_BLOCK_ITEM_COUNT = 500;
+const TRASH_BLOCK_ITEM_COUNT = 200;
 /** Writing one item takes about as long as copying this many bytes of an attachment. */
 const WORK_PER_ITEM = 5000;
 

@@ -8,7 +8,6 @@ export const files = {
     sharedWithCount: 'Shared Files · {{count, number}}',
   },
   kinds: {
-    list: 'List',
     bundle: 'Bundle',
     backup: 'Backup',
     encrypted: 'Encrypted',

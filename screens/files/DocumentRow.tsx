@@ -19,7 +19,7 @@ export function DocumentRow({ file }: { file: FileInfo }) {
   const actions = useDocumentActions(file.fileName);
   const showPreview = () =>
     showSheet(description.title, (close) => (
-      <DocumentSheet file={file} actions={actions} onClose={close} />
+      <DocumentSheet file={file} title={description.title} actions={actions} onClose={close} />
     ));
 
   return (

@@ -14,11 +14,12 @@ import { useFilePreview } from './useFilePreview';
 
 interface DocumentSheetProps {
   file: FileInfo;
+  title: string;
   actions: readonly MenuAction[];
   onClose(): void;
 }
 
-export function DocumentSheet({ file, actions, onClose }: DocumentSheetProps) {
+export function DocumentSheet({ file, title, actions, onClose }: DocumentSheetProps) {
   const { colors } = useTheme();
   const { preview } = useFilePreview('documents', file);
   const { detail } = describeFile(file, preview, useFormatContext());
@@ -30,7 +31,7 @@ export function DocumentSheet({ file, actions, onClose }: DocumentSheetProps) {
         <AppText variant="secondary" color="secondaryText">
           {detail}
         </AppText>
-        {preview && <FilePreviewBody preview={preview} />}
+        {preview && <FilePreviewBody preview={preview} title={title} />}
       </View>
       <ActionList
         actions={actions.filter(({ key }) => !isRefused || key !== 'load')}

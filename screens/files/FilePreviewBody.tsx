@@ -10,14 +10,30 @@ import { spacing } from '@/lib/design/metrics';
 import type { FileSummary } from '@/lib/files/openedFile';
 import type { FilePreview } from '@/stores/actions/previewFile';
 
+import { getOnlyList } from './describeFile';
+
 const INITIAL_LIST_COUNT = 6;
 const LIST_COUNT_STEP = 50;
 
-export function FilePreviewBody({ preview }: { preview: FilePreview }) {
+interface FilePreviewBodyProps {
+  preview: FilePreview;
+  /** The title above the body. A single list of this name is not repeated. */
+  title: string;
+}
+
+export function FilePreviewBody({ preview, title }: FilePreviewBodyProps) {
   const { t } = useTranslation();
   switch (preview.kind) {
-    case 'appFile':
-      return <FileLists summary={preview.summary} />;
+    case 'appFile': {
+      const { lists, missingAttachmentCount: count } = preview.summary;
+      const showsLists = lists.length > 0 && getOnlyList(preview.summary)?.list.name !== title;
+      return (
+        <>
+          {showsLists && <FileLists lists={lists} />}
+          {count > 0 && <Banner message={t('files.preview.missingAttachments', { count })} />}
+        </>
+      );
+    }
     case 'encrypted':
       return <Banner tint="purple" icon="key-outline" message={t('files.preview.needsKey')} />;
     case 'refused':
@@ -35,10 +51,9 @@ export function FilePreviewBody({ preview }: { preview: FilePreview }) {
   }
 }
 
-export function FileLists({ summary }: { summary: FileSummary }) {
+export function FileLists({ lists }: Pick<FileSummary, 'lists'>) {
   const { t } = useTranslation();
   const [shownCount, setShownCount] = useState(INITIAL_LIST_COUNT);
-  const { lists, missingAttachmentCount } = summary;
   const hiddenCount = lists.length - shownCount;
 
   return (
@@ -61,11 +76,6 @@ export function FileLists({ summary }: { summary: FileSummary }) {
           label={t('files.preview.showMore', { count: Math.min(hiddenCount, LIST_COUNT_STEP) })}
           variant="link"
           onPress={() => setShownCount(shownCount + LIST_COUNT_STEP)}
-        />
-      )}
-      {missingAttachmentCount > 0 && (
-        <Banner
-          message={t('files.preview.missingAttachments', { count: missingAttachmentCount })}
         />
       )}
     </View>

@@ -41,7 +41,7 @@ export function SharedFileCard({ file }: { file: FileInfo }) {
   return (
     <Card style={styles.card}>
       <FileHeading {...heading} />
-      {preview && <FilePreviewBody preview={preview} />}
+      {preview && <FilePreviewBody preview={preview} title={heading.title} />}
       <View style={styles.buttons}>
         <Button
           label={t('files.actions.discard')}

@@ -66,24 +66,56 @@ export function describeFile(
       return { title: fileName, detail, icon: 'file-delimited-outline', tint: 'green' };
     }
     case 'appFile': {
-      const { kind, ...description } = identifyContents(preview.summary, baseName);
+      const description = describeContents(preview.summary, baseName, context);
       const count = preview.summary.media.length;
       const attachments = count > 0 && t('files.attachmentCount', { count });
-      return { ...description, detail: joinDetails(t(`files.kinds.${kind}`), size, attachments) };
+      return { ...description, detail: joinDetails(description.detail, size, attachments) };
     }
   }
 }
 
-function identifyContents({ isBackup, bundles, lists }: FileSummary, baseName: string) {
-  const [bundle] = bundles;
-  const list = lists[0]?.list;
-  if (isBackup) {
-    return { kind: 'backup', title: baseName, icon: 'backup-restore', tint: 'blue' } as const;
+/** The file's list, if it holds just one and no bundle. */
+export function getOnlyList({ isBackup, bundles, lists }: FileSummary) {
+  return !isBackup && bundles.length === 0 && lists.length === 1 ? lists[0] : undefined;
+}
+
+function describeContents(
+  summary: FileSummary,
+  baseName: string,
+  { t }: FormatContext,
+): FileDescription {
+  const onlyList = getOnlyList(summary);
+  if (onlyList) {
+    const { name, type, icon, tint } = onlyList.list;
+    const itemCountText = t('common.itemCount', { count: onlyList.itemCount });
+    return {
+      title: name,
+      detail: joinDetails(t(`listTypes.${type}.name`), itemCountText),
+      icon,
+      tint,
+    };
   }
-  if (bundle && bundles.length === 1) {
-    return { kind: 'bundle', title: bundle.name, icon: BUNDLE_ICON, tint: BUNDLE_TINT } as const;
+  if (summary.isBackup) {
+    return {
+      title: baseName,
+      detail: t('files.kinds.backup'),
+      icon: 'backup-restore',
+      tint: 'blue',
+    };
   }
-  const appearance = { icon: 'file-document-outline', tint: 'yellow' } as const;
-  if (list && lists.length === 1) return { kind: 'list', title: list.name, ...appearance } as const;
-  return { kind: 'appFile', title: baseName, ...appearance } as const;
+  const [bundle] = summary.bundles;
+  if (bundle && summary.bundles.length === 1) {
+    return {
+      title: bundle.name,
+      detail: t('files.kinds.bundle'),
+      icon: BUNDLE_ICON,
+      tint: BUNDLE_TINT,
+    };
+  }
+  return {
+    title: baseName,
+    detail: t('files.kinds.appFile'),
+    icon: 'file-document-outline',
+    tint: 'yellow',
+  };
 }

@@ -46,7 +46,7 @@ test('the fixture opens to the lists of the version 2 fixture', async () => {
   expect(await archive.readLists(ignoreProgress)).toEqual(await appFile.readLists(ignoreProgress));
 });
 
-test('1,001 items, which span three blocks, come back in order', async () => {
+test('1,001 items, which span several blocks, come back in order', async () => {
   const items = buildItems(
     list,
     Array.from({ length: 1001 }, (_, index) => `Item ${index}`),
