@@ -11,14 +11,15 @@ export const ADDRESS_GROUPS = ['address1', 'home', 'business', 'other'];
 
 /**
  * The header names that other programs and people use, for each column target, by priority. A key
- * of the form "type.target" adds names for one list type. Names are in the form that
+ * of the form "type.target" puts names first for one list type. Names are in the form that
  * `normalizeName` returns.
  */
 export const COLUMN_SYNONYMS: Readonly<Record<string, readonly string[] | undefined>> = {
   title: splitNames(
     'title task taskname todo name fullname displayname itemname item items product productname article subject summary purpose expense description transactiondescription desc payee payeename merchant merchantname counterparty auftraggeberempfanger begunstigterzahlungspflichtiger namezahlungsbeteiligter empfanger narrative particulars beschreibung buchungstext libelle concepto omschrijving naamomschrijving activity event place waypoint gear text titel artikel',
   ),
-  content: splitNames(
+  'account.title': splitNames('name payee description'),
+ content: splitNames(
     'content note notes memo description desc comment comments remarks details body entry text verwendungszweck notiz notizen bemerkung',
   ),
   date: splitNames(

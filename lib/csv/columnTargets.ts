@@ -26,7 +26,7 @@ export interface ColumnTarget {
 }
 
 function getSynonyms(type: ListTypeId, { key, property }: FieldDefinition): string[] {
-  return [key, property, `${type}.${key}`].flatMap((name) => (name && COLUMN_SYNONYMS[name]) || []);
+  return [`${type}.${key}`, key, property].flatMap((name) => (name && COLUMN_SYNONYMS[name]) || []);
 }
 
 export function getColumnTargets(type: ListTypeId, context: FormatContext): ColumnTarget[] {

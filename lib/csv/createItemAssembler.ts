@@ -7,7 +7,7 @@ import { joinLines } from '@/lib/import/cleanText';
 import type { ImportContext } from '@/lib/import/importTypes';
 import type { ListBuilder } from '@/lib/import/listBuilder';
 import { getItemFields, listTypes } from '@/lib/listTypes/listTypes';
-import { NO_CATEGORY, OUTLINE_LEVELS, type Item, type Subitem } from '@/lib/model/item';
+import { OUTLINE_LEVELS, type Item, type Subitem } from '@/lib/model/item';
 import type { FieldValue, Money } from '@/lib/model/values';
 import { toSumUnits } from '@/lib/money/money';
 import { formatPlainNumber } from '@/lib/numbers/formatNumber';
@@ -44,6 +44,8 @@ interface TypedValues extends Partial<
   repeat?: string;
 }
 
+const NAME_PART_KEYS = ['firstName', 'middleName', 'lastName'];
+
 function addMoney(
   first: Money | undefined,
   second: Money | undefined,
@@ -55,8 +57,8 @@ function addMoney(
   return { minorUnits: sumUnits / toSumUnits({ minorUnits: 1, exponent }), exponent };
 }
 
-function readRepeat(text: string | undefined, date: string | undefined): Item['repeat'] {
-  const [frequency, anchorDate = date] = text?.split(' from ') ?? [];
+function readRepeat(text: string, date: string | undefined): Item['repeat'] {
+  const [frequency, anchorDate = date] = text.split(' from ');
   return frequency && anchorDate ? ({ frequency, anchorDate } as Item['repeat']) : undefined;
 }
 
@@ -78,7 +80,8 @@ export function createItemAssembler(
     negativeCount > 0 &&
     negativeCount * 2 >= debitSamples.filter((text) => /[1-9]/.test(text)).length;
   const debitSign = hasSignedDebits ? creditSign : -creditSign;
-  const firstLevel = findMappedColumn(plan.mapping, 'level')?.samples.includes('0') ? 0 : 1;
+  const hasNameParts = [...plan.mapping.values()].some(({ field }) => NAME_PART_KEYS.includes(field.key));
+ const firstLevel = findMappedColumn(plan.mapping, 'level')?.samples.includes('0') ? 0 : 1;
 
   function getAmount({ amount, debit, credit, direction }: TypedValues): Money | undefined {
     if (!amount) return addMoney(addMoney(undefined, credit, creditSign), debit, debitSign);
@@ -86,8 +89,7 @@ export function createItemAssembler(
     return addMoney(undefined, amount, direction === 'credit' ? creditSign : -creditSign);
   }
 
-  function getSubitems({ subitems, subitemStates = '' }: TypedValues): Subitem[] {
-    if (subitems === undefined) return [];
+  function getSubitems(subitems: string, subitemStates = ''): Subitem[] {
     const states = splitParts(subitemStates);
     return splitParts(subitems)
       .map((text, index) => ({
@@ -98,10 +100,22 @@ export function createItemAssembler(
       .filter(({ text }) => text !== '');
   }
 
-  function getLevel({ level }: TypedValues): Item['level'] {
-    if (level === undefined) return 1;
+  function getLevel(level: number): Item['level'] {
     const ownLevel = plan.isOwnExport && OUTLINE_LEVELS.find((candidate) => candidate === level);
     return ownLevel || builder.clampLevel(level - firstLevel + 1);
+  }
+
+  /** Assigns in place, because object spreads are slow without a JIT. */
+  function assignProperties(item: Item, values: TypedValues): void {
+    item.state = values.state ?? (values.completedAt ? 'completed' : 'normal');
+    if (values.level !== undefined) item.level = getLevel(values.level);
+    if (values.subitems) item.subitems = getSubitems(values.subitems, values.subitemStates);
+    if (values.category) item.category = builder.ensureCategory(values.category);
+    if (values.createdAt) item.createdAt = values.createdAt;
+    if (values.completedAt) item.completedAt = values.completedAt;
+    if (values.dateKind) item.dateKind = values.dateKind;
+    if (values.reminderLeadMinutes !== undefined) item.reminderLeadMinutes = Math.max(0, values.reminderLeadMinutes);
+    if (values.repeat) item.repeat = readRepeat(values.repeat, values.date);
   }
 
   return (row: RowValues): ParseResult<Item> => {
@@ -126,36 +140,20 @@ export function createItemAssembler(
       valuesByKey.coordinate = result.value;
     }
 
-    const properties: Record<string, FieldValue> = {};
     const fields: Record<string, FieldValue> = {};
+    const item = builder.createItem({ fields });
     for (const { key, property, storageKey = key } of itemFields) {
       const value = valuesByKey[key];
       if (value === undefined) continue;
-      if (property) properties[property] = value;
+      if (property) Object.assign(item, { [property]: value });
       else fields[storageKey] = value;
     }
-
-    const item = builder.createItem({
-      ...properties,
-      fields,
-      state: values.state ?? (values.completedAt ? 'completed' : 'normal'),
-      level: getLevel(values),
-      subitems: getSubitems(values),
-      category: values.category ? builder.ensureCategory(values.category) : NO_CATEGORY,
-      completedAt: values.completedAt,
-      dateKind: values.dateKind,
-      reminderLeadMinutes: values.reminderLeadMinutes,
-      repeat: readRepeat(values.repeat, values.date),
-    });
-    item.createdAt = values.createdAt ?? item.createdAt;
-    item.title = mergeParts(
-      item.title,
-      [values.firstName, values.middleName, values.lastName],
-      ' ',
-    );
-    item.address = mergeParts(item.address, addressParts, ', ');
-    if (values.repeat && !item.repeat)
-      labelledLines.push(`${t('fileImport.targets.repeat')}: ${values.repeat}`);
+    assignProperties(item, values);
+    if (hasNameParts) {
+      item.title = mergeParts(item.title, [values.firstName, values.middleName, values.lastName], ' ');
+    }
+    if (addressParts.length > 0) item.address = mergeParts(item.address, addressParts, ', ');
+    if (values.repeat && !item.repeat) labelledLines.push(`${t('fileImport.targets.repeat')}: ${values.repeat}`);
     if (labelledLines.length > 0) item.content = joinLines([item.content, ...labelledLines]);
 
     const error = definition.validateItem?.(item, listContext);

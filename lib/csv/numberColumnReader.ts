@@ -17,15 +17,19 @@ import {
 
 const UNIT_CHOICES = { weight: ['g', 'kg', 'oz', 'lb'], distance: ['km', 'mi'] } as const;
 
-/** Degrees and our own numbers have no thousands separator. */
-function isUngrouped({ field, isOwnExport }: ColumnInput): boolean {
-  return isOwnExport || field.key === 'latitude' || field.key === 'longitude';
+function getOwnSeparator(digits: string): DecimalSeparator {
+  return digits.includes(',') ? ',' : '.';
+}
+
+/** Degrees have no thousands, so either separator is the decimal one. */
+function isDegreeColumn({ field }: ColumnInput): boolean {
+  return field.key === 'latitude' || field.key === 'longitude';
 }
 
 /** The separator that a value such as "1,234" most likely means, if no other value tells. */
 function guessSeparator(input: ColumnInput, digits: string): DecimalSeparator {
-  const separator = digits.includes(',') ? ',' : '.';
-  if (isUngrouped(input)) return separator;
+  const separator = getOwnSeparator(digits);
+ if (input.isOwnExport) return separator;
   // Amounts and counts rarely have three decimals.
   if (input.field.kind === 'money' || input.field.kind === 'integer') return separator === ',' ? '.' : ',';
   return input.context.decimalSeparator === ',' ? ',' : '.';
@@ -54,9 +58,9 @@ function decideSeparator(
   const majority = votes[','] > votes['.'] ? ',' : '.';
   const answer =
     chosen ?? (isTie && ambiguousCell ? guessSeparator(input, ambiguousCell.digits) : majority);
-  const isAmbiguous = isTie && ambiguousCell !== undefined && !isUngrouped(input);
+  const isAmbiguous = isTie && ambiguousCell !== undefined && !input.isOwnExport;
   const isMixed = votes['.'] > 0 && votes[','] > 0;
-  if (!isAmbiguous && !isMixed) return { answer, questions: [] };
+  if (isDegreeColumn(input) || (!isAmbiguous && !isMixed)) return { answer, questions: [] };
 
   const { t } = context;
   const text = ambiguousCell?.text ?? '';
@@ -110,7 +114,8 @@ export function createNumberColumnReader(input: ColumnInput): ColumnReader {
   const { t, currency } = context;
   const kind = fieldKinds[field.kind];
   const isMeasurement = field.kind === 'weight' || field.kind === 'distance';
-  const partsByText = new Map(texts.map((text) => [text, splitNumberText(text)]));
+  const isDegrees = isDegreeColumn(input);
+ const partsByText = new Map(texts.map((text) => [text, splitNumberText(text)]));
   const separator = decideSeparator(input, partsByText);
   const unit = decideUnit(
     input,
@@ -123,17 +128,14 @@ export function createNumberColumnReader(input: ColumnInput): ColumnReader {
       const parts = partsByText.get(text);
       // The kind reads a compound value such as "2 lb 3 oz", and words the error for anything else.
       if (!parts) return kind.parseCsv(createExcerpt(text), field, context);
-      const digits = joinNumberParts(parts, separator.answer);
+      const digits = joinNumberParts(parts, isDegrees ? getOwnSeparator(parts.digits) : separator.answer);
       if (!digits) return rejectValue(t('fileImport.errors.otherSeparator', { text }));
 
       if (isMeasurement) {
         return kind.parseCsv(`${digits} ${parts.unit ?? rowUnit ?? unit.answer}`, field, context);
       }
-      if (!parts.unit) return kind.parseCsv(digits, field, context);
-      if (field.kind !== 'money') {
-        const isDegrees = parts.unit === '°';
-        return kind.parseCsv(isDegrees ? digits : text, field, context);
-      }
+      if (!parts.unit || (isDegrees && parts.unit === '°')) return kind.parseCsv(digits, field, context);
+ if (field.kind !== 'money') return rejectValue(t('fields.errors.notNumber', { text }));
       const cellCurrency = resolveCurrency(parts.unit, currency);
       if (cellCurrency === currency) return kind.parseCsv(digits, field, context);
       return rejectValue(

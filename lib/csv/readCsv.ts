@@ -86,7 +86,7 @@ export async function readCsv(
 
     const result = assembleItem(row.value);
     if (!result.isValid) return void errors.push({ row: number, message: result.message });
-    result.value.sectionId = sectionId;
+    if (sectionId) result.value.sectionId = sectionId;
     builder.addItem(result.value);
     if (listFields.length > 0)
       statementRows.push({ item: result.value, balance: balance as Money | undefined });

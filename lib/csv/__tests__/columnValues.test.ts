@@ -124,6 +124,12 @@ describe('units', () => {
     expect((await importFile('Item,Weight\nTent,40\n')).openQuestions).toEqual([expect.stringContaining('unit')]);
   });
 
+  test('degrees with three decimals are never read as thousands', async () => {
+    const { rows } = await importFile('Name;Lat;Lon\nPeak;46,5;8,25\nHut;46.123;-8.456\n');
+
+    expect(rows).toMatchObject([{ coordinate: '46.5, 8.25' }, { coordinate: '46.123, -8.456' }]);
+  });
+
   test('a shopping quantity of "2 cups" fills the unit too', async () => {
     expect((await importFile('Item,Qty\nRice,2 cups\n')).rows).toMatchObject([{ quantity: '2', unit: 'cups' }]);
   });

@@ -1,0 +1,73 @@
+import { expect, test, type Page } from '@playwright/test';
+
+import { importFiles } from '../importFiles';
+import { openPreview } from '../preview';
+import { captureScreen } from './captureScreen';
+
+const STATEMENT = `Date,Description,Withdrawal,Deposit,Balance,Branch
+01/09/2027,Harbor Bakery,$12.40,,"$2,318.40",Downtown
+01/08/2027,Salary,,"$1,850.00","$2,330.80",
+01/06/2027,Northern Lights Electric Cooperative monthly bill,$84.15,,$480.80,
+01/04/2027,Bookshop,$23.00,,$564.95,Downtown
+01/03/2027,Ferry tickets,$46.00,,$587.95,
+01/02/2027,Farmers market,$31.25,,$633.95,
+`;
+const FAILING_ROWS = ['Tea,12..40', 'Jam,n/a', 'Bus,€3.00', 'Hat,ten', 'Map,5,00'].map((row) => `01/01/2027,${row},,,x\n`);
+
+async function openReview(page: Page, name: string, content: string) {
+  await importFiles(page, { name, mimeType: 'text/plain', buffer: Buffer.from(content) });
+  await page.getByRole('button', { name: `Review ${name}` }).click();
+  await page.getByRole('heading', { name: 'Preview' }).waitFor();
+}
+
+test('Review of a statement', async ({ page }) => {
+  await openPreview(page, '/files');
+  await openReview(page, 'Checking.csv', STATEMENT);
+  await captureScreen(page, 'import-review');
+  await page.getByRole('button', { name: /^Encoding/ }).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'import-review-columns');
+  await page.getByRole('button', { name: 'Branch, Add to note' }).click();
+  await captureScreen(page, 'import-review-column-choices');
+  await page.getByText('Leave out').click();
+  await page.getByRole('button', { name: 'Load 6 items' }).click();
+  await page.getByRole('button', { name: 'Back' }).last().click();
+
+  await openReview(page, 'February.csv', STATEMENT.replace('\n', '\n01/15/2027,Plumber,$90.00,,"$2,228.40",\n'));
+  await page.getByRole('button', { name: /^Add to, / }).click();
+  await page.getByText('Checking', { exact: true }).last().click();
+  await page.getByRole('switch', { name: /^Skip/ }).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'import-review-append');
+  await page.getByRole('button', { name: 'Show all 7' }).click();
+  await captureScreen(page, 'import-review-all-items');
+});
+
+test('Review with failed rows', async ({ page }) => {
+  await openPreview(page, '/files');
+  await openReview(page, 'Checking.csv', STATEMENT.replace('01/09', '01/19') + FAILING_ROWS.join(''));
+  await captureScreen(page, 'import-review-errors');
+  await page.getByRole('button', { name: 'Show all 5' }).click();
+  await captureScreen(page, 'import-review-all-errors');
+});
+
+test('Review of an outline', async ({ page }) => {
+  await openPreview(page, '/files');
+  await openReview(page, 'Talk.md', '# Seabirds\n\n## Opening\n- Auks\n  - Puffin\n    - Diet\n      - Sand eels\n- Gulls\n');
+  await captureScreen(page, 'import-review-outline');
+});
+
+test('Review of a file that is gone', async ({ page }) => {
+  await openPreview(page, '/files/review?fileName=Checking.csv');
+  await page.getByText('This file is gone').waitFor();
+  await captureScreen(page, 'import-review-missing');
+});
+
+test('Printed page', async ({ page }) => {
+  await openPreview(page, '/lists/sample-packWeight?sampleData');
+  await page.getByRole('button', { name: 'Search' }).click();
+  await page.getByText('Share', { exact: true }).click();
+  await page.getByText('Print or PDF').click();
+  const frame = page.locator('iframe[name=print]');
+  await expect(frame).toBeAttached();
+  await page.setContent((await frame.getAttribute('srcdoc')) ?? '');
+  await captureScreen(page, 'import-printed-page');
+});
