@@ -17,8 +17,11 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 jest.mock('@gorhom/bottom-sheet/src/utilities/findNodeHandle', () => ({ findNodeHandle: () => 1 }));
 
 // Node's Buffer makes this library take Expo's UTF-8-only TextDecoder for a complete one. Hermes
-// has no Buffer, so there it uses its own decoders.
-jest.mock('../node_modules/@exodus/bytes/fallback/platform.native.js', () => ({
-  ...jest.requireActual('../node_modules/@exodus/bytes/fallback/platform.native.js'),
-  nativeDecoder: null,
-}));
+// has no Buffer, so the library loads without it here too, and uses its own decoders.
+jest.mock('@exodus/bytes/encoding-lite.js', () => {
+  const nodeBuffer = globalThis.Buffer;
+  Object.assign(globalThis, { Buffer: undefined });
+  const library = jest.requireActual('@exodus/bytes/encoding-lite.js');
+  Object.assign(globalThis, { Buffer: nodeBuffer });
+  return library;
+});

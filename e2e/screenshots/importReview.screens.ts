@@ -12,7 +12,9 @@ const STATEMENT = `Date,Description,Withdrawal,Deposit,Balance,Branch
 01/03/2027,Ferry tickets,$46.00,,$587.95,
 01/02/2027,Farmers market,$31.25,,$633.95,
 `;
-const FAILING_ROWS = ['Tea,12..40', 'Jam,n/a', 'Bus,€3.00', 'Hat,ten', 'Map,5,00'].map((row) => `01/01/2027,${row},,,x\n`);
+const FAILING_ROWS = ['Tea,12..40', 'Jam,n/a', 'Bus,€3.00', 'Hat,ten', 'Map,5,00'].map(
+  (row) => `01/01/2027,${row},,,x\n`,
+);
 
 async function openReview(page: Page, name: string, content: string) {
   await importFiles(page, { name, mimeType: 'text/plain', buffer: Buffer.from(content) });
@@ -32,7 +34,11 @@ test('Review of a statement', async ({ page }) => {
   await page.getByRole('button', { name: 'Load 6 items' }).click();
   await page.getByRole('button', { name: 'Back' }).last().click();
 
-  await openReview(page, 'February.csv', STATEMENT.replace('\n', '\n01/15/2027,Plumber,$90.00,,"$2,228.40",\n'));
+  await openReview(
+    page,
+    'February.csv',
+    STATEMENT.replace('\n', '\n01/15/2027,Plumber,$90.00,,"$2,228.40",\n'),
+  );
   await page.getByRole('button', { name: /^Add to, / }).click();
   await page.getByText('Checking', { exact: true }).last().click();
   await page.getByRole('switch', { name: /^Skip/ }).scrollIntoViewIfNeeded();
@@ -43,7 +49,11 @@ test('Review of a statement', async ({ page }) => {
 
 test('Review with failed rows', async ({ page }) => {
   await openPreview(page, '/files');
-  await openReview(page, 'Checking.csv', STATEMENT.replace('01/09', '01/19') + FAILING_ROWS.join(''));
+  await openReview(
+    page,
+    'Checking.csv',
+    STATEMENT.replace('01/09', '01/19') + FAILING_ROWS.join(''),
+  );
   await captureScreen(page, 'import-review-errors');
   await page.getByRole('button', { name: 'Show all 5' }).click();
   await captureScreen(page, 'import-review-all-errors');
@@ -51,7 +61,11 @@ test('Review with failed rows', async ({ page }) => {
 
 test('Review of an outline', async ({ page }) => {
   await openPreview(page, '/files');
-  await openReview(page, 'Talk.md', '# Seabirds\n\n## Opening\n- Auks\n  - Puffin\n    - Diet\n      - Sand eels\n- Gulls\n');
+  await openReview(
+    page,
+    'Talk.md',
+    '# Seabirds\n\n## Opening\n- Auks\n  - Puffin\n    - Diet\n      - Sand eels\n- Gulls\n',
+  );
   await captureScreen(page, 'import-review-outline');
 });
 
@@ -63,7 +77,7 @@ test('Review of a file that is gone', async ({ page }) => {
 
 test('Printed page', async ({ page }) => {
   await openPreview(page, '/lists/sample-packWeight?sampleData');
-  await page.getByRole('button', { name: 'Search' }).click();
+  await page.getByRole('button', { name: 'List menu' }).click();
   await page.getByText('Share', { exact: true }).click();
   await page.getByText('Print or PDF').click();
   const frame = page.locator('iframe[name=print]');

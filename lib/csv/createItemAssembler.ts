@@ -80,13 +80,17 @@ export function createItemAssembler(
     negativeCount > 0 &&
     negativeCount * 2 >= debitSamples.filter((text) => /[1-9]/.test(text)).length;
   const debitSign = hasSignedDebits ? creditSign : -creditSign;
-  const hasNameParts = [...plan.mapping.values()].some(({ field }) => NAME_PART_KEYS.includes(field.key));
- const firstLevel = findMappedColumn(plan.mapping, 'level')?.samples.includes('0') ? 0 : 1;
+  const hasNameParts = [...plan.mapping.values()].some(({ field }) =>
+    NAME_PART_KEYS.includes(field.key),
+  );
+  const firstLevel = findMappedColumn(plan.mapping, 'level')?.samples.includes('0') ? 0 : 1;
 
+  /** Adds up all mapped columns, so that a fee mapped to "Money out" counts too. */
   function getAmount({ amount, debit, credit, direction }: TypedValues): Money | undefined {
-    if (!amount) return addMoney(addMoney(undefined, credit, creditSign), debit, debitSign);
-    if (!direction || amount.minorUnits < 0) return amount;
-    return addMoney(undefined, amount, direction === 'credit' ? creditSign : -creditSign);
+    const isDirected = direction !== undefined && amount !== undefined && amount.minorUnits > 0;
+    const directionSign = direction === 'credit' ? creditSign : -creditSign;
+    const signedAmount = isDirected ? addMoney(undefined, amount, directionSign) : amount;
+    return addMoney(addMoney(signedAmount, credit, creditSign), debit, debitSign);
   }
 
   function getSubitems(subitems: string, subitemStates = ''): Subitem[] {
@@ -114,7 +118,8 @@ export function createItemAssembler(
     if (values.createdAt) item.createdAt = values.createdAt;
     if (values.completedAt) item.completedAt = values.completedAt;
     if (values.dateKind) item.dateKind = values.dateKind;
-    if (values.reminderLeadMinutes !== undefined) item.reminderLeadMinutes = Math.max(0, values.reminderLeadMinutes);
+    if (values.reminderLeadMinutes !== undefined)
+      item.reminderLeadMinutes = Math.max(0, values.reminderLeadMinutes);
     if (values.repeat) item.repeat = readRepeat(values.repeat, values.date);
   }
 
@@ -150,10 +155,15 @@ export function createItemAssembler(
     }
     assignProperties(item, values);
     if (hasNameParts) {
-      item.title = mergeParts(item.title, [values.firstName, values.middleName, values.lastName], ' ');
+      item.title = mergeParts(
+        item.title,
+        [values.firstName, values.middleName, values.lastName],
+        ' ',
+      );
     }
     if (addressParts.length > 0) item.address = mergeParts(item.address, addressParts, ', ');
-    if (values.repeat && !item.repeat) labelledLines.push(`${t('fileImport.targets.repeat')}: ${values.repeat}`);
+    if (values.repeat && !item.repeat)
+      labelledLines.push(`${t('fileImport.targets.repeat')}: ${values.repeat}`);
     if (labelledLines.length > 0) item.content = joinLines([item.content, ...labelledLines]);
 
     const error = definition.validateItem?.(item, listContext);

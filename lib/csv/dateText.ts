@@ -1,4 +1,4 @@
-import { isLocalDate, toLocalDateTime } from '@/lib/dates/localDate';
+import { getDay, isLocalDate, toLocalDateTime } from '@/lib/dates/localDate';
 import type { LocalDate } from '@/lib/model/values';
 
 export const DATE_ORDERS = ['mdy', 'dmy', 'ymd'] as const;
@@ -71,7 +71,8 @@ export function splitDateText(text: string): DateParts | undefined {
 export function splitDateCell(text: string): DateParts | undefined {
   if (!SERIAL_DATE_PATTERN.test(text)) return splitDateText(text);
   const minuteCount = Math.round(Number(text.replace(',', '.')) * MINUTES_PER_DAY);
-  return splitDateText(new Date(SERIAL_EPOCH_MS + minuteCount * 60_000).toISOString().slice(0, 16));
+  const dateTime = new Date(SERIAL_EPOCH_MS + minuteCount * 60_000).toISOString().slice(0, 16);
+  return splitDateText(minuteCount % MINUTES_PER_DAY === 0 ? getDay(dateTime) : dateTime);
 }
 
 /** A two-digit year means the latest such year up to `maxYear`. An invalid date gives undefined. */

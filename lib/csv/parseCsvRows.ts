@@ -1,6 +1,11 @@
 import Papa from 'papaparse';
 
-import { ImportRefusal, MAX_COLUMN_COUNT, MAX_ROW_COUNT } from '@/lib/import/importLimits';
+import {
+  createRowLimitRefusal,
+  ImportRefusal,
+  MAX_COLUMN_COUNT,
+  MAX_ROW_COUNT,
+} from '@/lib/import/importLimits';
 import { reportProgress, ROW_BATCH_SIZE } from '@/lib/import/importProgress';
 import type { ImportContext, RowError } from '@/lib/import/importTypes';
 
@@ -71,9 +76,7 @@ function isBlankRow(cells: readonly string[]): boolean {
 /** Splits `fileText` into its non-blank rows. A row with an unbalanced quote becomes an error. */
 export async function parseCsvRows(fileText: string, context: ImportContext) {
   const { t } = context.formatContext;
-  if (hasTooManyRows(fileText)) {
-    throw new ImportRefusal(t('fileImport.refusals.tooManyRows', { maxCount: MAX_ROW_COUNT }));
-  }
+  if (hasTooManyRows(fileText)) throw createRowLimitRefusal(t);
   // Excel obeys and hides a first line such as "sep=;".
   const [delimiterLine = '', delimiter = detectDelimiter(fileText)] =
     DELIMITER_LINE_PATTERN.exec(fileText) ?? [];

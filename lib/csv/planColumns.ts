@@ -99,6 +99,10 @@ export function planColumns(
   const targets = getColumnTargets(type, formatContext);
   const mapping = inferMapping(table, targets, context);
 
+  // A column that the user chose for a target displaces the inferred one.
+  const chosenKeys = new Set(Object.values(targetKeysByColumnIndex));
+  for (const [column, { field }] of mapping) if (chosenKeys.has(field.key)) mapping.delete(column);
+
   const labelledColumns: CsvColumn[] = [];
   const dataColumns: DataColumn[] = [];
   const columns = table.columns.map((column) => {

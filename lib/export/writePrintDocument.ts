@@ -4,7 +4,7 @@ import type { ListContents } from '@/lib/files/listContents';
 import { withListCurrency } from '@/lib/i18n/createFormatContext';
 import type { FormatContext } from '@/lib/i18n/formatContext';
 import { listTypes } from '@/lib/listTypes/listTypes';
-import type { Item } from '@/lib/model/item';
+import { NO_CATEGORY, type Item } from '@/lib/model/item';
 import type { List } from '@/lib/model/list';
 import { sortByOrder } from '@/lib/ordering/order';
 import { getGroupTitle } from '@/lib/rows/automaticGroups';
@@ -61,6 +61,8 @@ function writeItem(list: List, item: Item, entry: EntryRow, context: FormatConte
   const subitems = (subitemStyle ? item.subitems : []).map(
     ({ text, done }) => `<div class="row">${writeCheckBox(done)}${writeParagraph('', text)}</div>`,
   );
+  const isUnderCategory = entry.isGrouped && list.sortMode === 'category';
+  const detailedItem = isUnderCategory ? { ...item, category: NO_CATEGORY } : item;
   // A cleared transaction or a packed item is not struck through.
   const stateClass = keepsCompletedItems && item.state === 'completed' ? 'normal' : item.state;
   return [
@@ -69,7 +71,7 @@ function writeItem(list: List, item: Item, entry: EntryRow, context: FormatConte
     '<div>',
     writeParagraph('title', item.title),
     writeParagraph('', item.content),
-    writeParagraph('details', getDetailLines(item, list, context).join(' · ')),
+    writeParagraph('details', getDetailLines(detailedItem, list, context).join(' · ')),
     ...subitems,
     '</div></div>',
   ].join('');

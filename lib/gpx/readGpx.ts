@@ -2,7 +2,7 @@ import { commonFields } from '@/lib/fields/commonFields';
 import { fieldKinds } from '@/lib/fields/fieldKinds';
 import type { FormatContext } from '@/lib/i18n/formatContext';
 import { joinLines } from '@/lib/import/cleanText';
-import { ImportRefusal } from '@/lib/import/importLimits';
+import { enforceRowLimit, ImportRefusal } from '@/lib/import/importLimits';
 import { visitInBatches } from '@/lib/import/importProgress';
 import type { FileContents, ImportContext, RowError, TextSource } from '@/lib/import/importTypes';
 import { ListBuilder } from '@/lib/import/listBuilder';
@@ -22,7 +22,8 @@ const MAPPED_ELEMENTS = new Set(['name', 'desc', 'cmt', 'type', 'url']);
 export async function readGpx(source: TextSource, context: ImportContext): Promise<FileContents> {
   const { formatContext } = context;
   const { t } = formatContext;
-  const gpx = parseXml(source.text, 'gpx', t, ['gpx.trk']);
+  enforceRowLimit(source.text, /<(?:wpt|rtept)\b/, t);
+  const gpx = parseXml(removeTrackPoints(source.text), 'gpx', t);
   const builder = new ListBuilder(context);
 
   const routePoints = getChildren(gpx, 'rte').flatMap((route, index) => {
@@ -55,6 +56,14 @@ export async function readGpx(source: TextSource, context: ImportContext): Promi
   const name = getChildText(getChildren(gpx, 'metadata')[0] ?? gpx, 'name') ?? source.defaultName;
   const lists = [builder.build(name, 'waypoints')];
   return { lists, errors, notices: [...builder.notices], questions: [] };
+}
+
+/** Track points are most of a recorded file, and parsing them would block input for seconds. */
+function removeTrackPoints(text: string): string {
+  const parts = text.split('</trkseg>');
+  return parts
+    .map((part, index) => (index < parts.length - 1 ? part.split('<trkseg', 1)[0] : part))
+    .join('');
 }
 
 function parseCoordinate(point: XmlElement, context: FormatContext) {

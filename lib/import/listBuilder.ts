@@ -8,7 +8,7 @@ import type { Section } from '@/lib/model/section';
 import { ORDER_GAP } from '@/lib/ordering/order';
 
 import { createExcerpt } from './cleanText';
-import { ImportRefusal, MAX_ROW_COUNT } from './importLimits';
+import { createRowLimitRefusal, MAX_ROW_COUNT } from './importLimits';
 import type { ImportContext } from './importTypes';
 
 /** Collects the sections and items that a reader finds, and keeps them within the model's rules. */
@@ -75,8 +75,7 @@ export class ListBuilder {
 
   addItem(item: Item): void {
     if (this.items.length === MAX_ROW_COUNT) {
-      const { t } = this.context.formatContext;
-      throw new ImportRefusal(t('fileImport.refusals.tooManyRows', { maxCount: MAX_ROW_COUNT }));
+      throw createRowLimitRefusal(this.context.formatContext.t);
     }
     this.items.push(item);
   }

@@ -10,13 +10,8 @@ export type XmlElement = Readonly<Record<string, unknown>>;
 const ATTRIBUTE_PREFIX = '@';
 const TEXT_KEY = '#text';
 
-/** Returns the root element. The contents of `skippedPaths` are left unparsed. */
-export function parseXml(
-  text: string,
-  rootName: string,
-  t: TFunction,
-  skippedPaths: string[] = [],
-): XmlElement {
+/** Returns the root element, or refuses a file that is cut off, damaged or out of bounds. */
+export function parseXml(text: string, rootName: string, t: TFunction): XmlElement {
   // GPX and OPML need no entities of their own, and nested ones can expand without bound.
   if (text.includes('<!ENTITY')) throw new ImportRefusal(t('fileImport.refusals.xmlEntities'));
   if (!new RegExp(`</(\\w+:)?${rootName}\\s*>`, 'i').test(text.slice(-4096))) {
@@ -33,7 +28,7 @@ export function parseXml(
     // Also enables numeric character references, which OPML uses for line breaks.
     htmlEntities: true,
     maxNestedTags: MAX_XML_DEPTH,
-    stopNodes: skippedPaths,
+
     transformTagName: (name) => name.toLowerCase(),
     isArray: (_name, _path, _isLeaf, isAttribute) => !isAttribute,
   });

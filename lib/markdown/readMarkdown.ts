@@ -1,5 +1,5 @@
 import { createExcerpt, joinLines } from '@/lib/import/cleanText';
-import { ImportRefusal } from '@/lib/import/importLimits';
+import { enforceRowLimit, ImportRefusal } from '@/lib/import/importLimits';
 import { visitInBatches } from '@/lib/import/importProgress';
 import type {
   FileContents,
@@ -31,6 +31,7 @@ export async function readMarkdown(
   options: ImportOptions,
 ): Promise<FileContents> {
   const { t } = context.formatContext;
+  enforceRowLimit(source.text, /^[^\s#]/m, t);
   const lines = await parseLines(source.text, context);
   const builder = new ListBuilder(context);
   const name = takeName(lines) ?? source.defaultName;
@@ -57,7 +58,7 @@ export async function readMarkdown(
     builder.addItem(builder.createItem({ ...toItemValues(entry), level, subitems }));
   });
   return {
-    lists: [builder.build(name, type)],
+    lists: [builder.build(name, type, hasLevels ? { marker: 'bullet' } : {})],
     errors: [],
     notices: [...builder.notices],
     questions: [],

@@ -1,5 +1,5 @@
 import { joinLines } from '@/lib/import/cleanText';
-import { ImportRefusal } from '@/lib/import/importLimits';
+import { enforceRowLimit, ImportRefusal } from '@/lib/import/importLimits';
 import { visitInBatches } from '@/lib/import/importProgress';
 import type { FileContents, ImportContext, TextSource } from '@/lib/import/importTypes';
 import { ListBuilder } from '@/lib/import/listBuilder';
@@ -27,6 +27,7 @@ interface OutlineRow {
 
 export async function readOpml(source: TextSource, context: ImportContext): Promise<FileContents> {
   const { t } = context.formatContext;
+  enforceRowLimit(source.text, /<outline\b/, t);
   const opml = parseXml(source.text, 'opml', t);
   const outlines = getChildren(getChildren(opml, 'body')[0], 'outline');
   if (outlines.length === 0) throw new ImportRefusal(t('fileImport.refusals.noItems'));
@@ -52,7 +53,7 @@ export async function readOpml(source: TextSource, context: ImportContext): Prom
   });
 
   const name = getChildText(getChildren(opml, 'head')[0], 'title') ?? source.defaultName;
-  const lists = [builder.build(name, 'outline')];
+  const lists = [builder.build(name, 'outline', { marker: 'bullet' })];
   return { lists, errors: [], notices: [...builder.notices], questions: [] };
 }
 

@@ -18,7 +18,9 @@ function RowErrorView({ error: { row, message } }: { error: RowError }) {
   const { t } = useTranslation();
   return (
     <View accessible style={styles.row}>
-      <Pill tint="red" text={t('importReview.rowNumber', { row })} />
+      <View style={styles.rowNumber}>
+        <Pill tint="red" text={t('importReview.rowNumber', { row })} />
+      </View>
       <AppText variant="secondary" style={styles.text}>
         {message}
       </AppText>
@@ -82,6 +84,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },
+  rowNumber: { minWidth: 64, alignItems: 'flex-start' },
   text: { flex: 1 },
   fullList: { paddingHorizontal: spacing.xs, paddingBottom: spacing.xxl },
 });

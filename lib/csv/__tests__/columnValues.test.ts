@@ -27,9 +27,12 @@ describe('amounts', () => {
     expect((await importAmounts([text])).rows).toMatchObject([{ amount }]);
   });
 
-  test.each(['n/a', 'about 5', '5k', '1½', '5%', '#REF!', '10-20'])('%s fails its row', async (text) => {
-    expect((await importAmounts(['1', text])).errors).toMatchObject([{ row: 3 }]);
-  });
+  test.each(['n/a', 'about 5', '5k', '1½', '5%', '#REF!', '10-20'])(
+    '%s fails its row',
+    async (text) => {
+      expect((await importAmounts(['1', text])).errors).toMatchObject([{ row: 3 }]);
+    },
+  );
 
   test('"2,50" makes "1.234" in its column a thousand', async () => {
     const { rows, openQuestions } = await importAmounts(['1.234', '2,50']);
@@ -39,7 +42,9 @@ describe('amounts', () => {
   });
 
   test('"1.234" alone leaves a question open', async () => {
-    expect((await importAmounts(['1.234'])).openQuestions).toEqual([expect.stringContaining('1.234')]);
+    expect((await importAmounts(['1.234'])).openQuestions).toEqual([
+      expect.stringContaining('1.234'),
+    ]);
   });
 
   test('choosing the point reads "1.234" as a fraction', async () => {
@@ -97,13 +102,17 @@ describe('dates', () => {
   });
 
   test('a chosen order replaces the inferred one', async () => {
-    const { rows } = await importDates(['3/4/2026'], { answersByQuestionId: { 'dateOrder:1': 'dmy' } });
+    const { rows } = await importDates(['3/4/2026'], {
+      answersByQuestionId: { 'dateOrder:1': 'dmy' },
+    });
 
     expect(rows).toMatchObject([{ date: '2026-04-03' }]);
   });
 
   test('a month-first date among day-first dates fails its row', async () => {
-    expect((await importDates(['14/3/2026', '15/3/2026', '3/16/2026'])).errors).toMatchObject([{ row: 4 }]);
+    expect((await importDates(['14/3/2026', '15/3/2026', '3/16/2026'])).errors).toMatchObject([
+      { row: 4 },
+    ]);
   });
 
   test('the 30th of February fails its row', async () => {
@@ -111,7 +120,9 @@ describe('dates', () => {
   });
 
   test('a birthday with the year 45 lies in the past', async () => {
-    expect((await importFile('name,birthday\nAda,14/3/45\n')).rows).toMatchObject([{ birthday: '1945-03-14' }]);
+    expect((await importFile('name,birthday\nAda,14/3/45\n')).rows).toMatchObject([
+      { birthday: '1945-03-14' },
+    ]);
   });
 });
 
@@ -121,7 +132,9 @@ describe('units', () => {
   });
 
   test('a weight without any unit leaves a question open', async () => {
-    expect((await importFile('Item,Weight\nTent,40\n')).openQuestions).toEqual([expect.stringContaining('unit')]);
+    expect((await importFile('Item,Weight\nTent,40\n')).openQuestions).toEqual([
+      expect.stringContaining('unit'),
+    ]);
   });
 
   test('degrees with three decimals are never read as thousands', async () => {
@@ -131,13 +144,17 @@ describe('units', () => {
   });
 
   test('a shopping quantity of "2 cups" fills the unit too', async () => {
-    expect((await importFile('Item,Qty\nRice,2 cups\n')).rows).toMatchObject([{ quantity: '2', unit: 'cups' }]);
+    expect((await importFile('Item,Qty\nRice,2 cups\n')).rows).toMatchObject([
+      { quantity: '2', unit: 'cups' },
+    ]);
   });
 });
 
 describe('columns', () => {
   test('an unknown column goes into the content with its label', async () => {
-    expect((await importFile('title,content,Color\nTent,Light,Green\n')).items[0]?.content).toBe('Light\nColor: Green');
+    expect((await importFile('title,content,Color\nTent,Light,Green\n')).items[0]?.content).toBe(
+      'Light\nColor: Green',
+    );
   });
 
   test('a "Level" column of words does not make an outline', async () => {
@@ -153,6 +170,22 @@ describe('columns', () => {
 
     expect(items).toMatchObject([{ category: 'Green' }]);
     expect(items[0]?.content).toBeUndefined();
+  });
+
+  test('a column chosen as the title moves the inferred title into the content', async () => {
+    const { items } = await importFile('Name,Model name\nTent,Dome 2\n', {
+      targetKeysByColumnIndex: { 1: 'title' },
+    });
+
+    expect(items).toMatchObject([{ title: 'Dome 2', content: 'Name: Tent' }]);
+  });
+
+  test('a fee mapped to money out is subtracted from the amount', async () => {
+    const content = 'Date,Name,Amount,Fee\n2026-01-20,Cash,-50.00,1.50\n';
+
+    const { rows } = await importFile(content, { targetKeysByColumnIndex: { 3: 'debit' } });
+
+    expect(rows).toMatchObject([{ amount: '-51.50' }]);
   });
 
   test('choosing the Data type turns unknown columns into columns of their kind', async () => {
