@@ -1,3 +1,4 @@
+import type { ReportProgress } from '@/lib/async/progress';
 import { applyRowChanges, type ChangeSet } from '@/lib/changes/changeSet';
 import { getReshapedListIds, prepareCommit, type Commit } from '@/lib/changes/prepareCommit';
 import { updateItemIndex, type ItemIndex } from '@/lib/items/itemIndex';
@@ -6,7 +7,11 @@ import { addTotals, EMPTY_TOTALS } from '@/lib/totals/totals';
 import type { AppState, AppStore } from './appStore';
 
 /** Stores `changeSet` in one transaction and then publishes it. Call it only from a queued task. */
-export async function commitChangeSet(store: AppStore, changeSet: ChangeSet): Promise<void> {
+export async function commitChangeSet(
+  store: AppStore,
+  changeSet: ChangeSet,
+  reportProgress?: ReportProgress,
+): Promise<void> {
   const { repository, getNow } = store.services;
   const reshapedItems = await Promise.all(
     getReshapedListIds(changeSet).map((listId) => repository.loadItems(listId)),
@@ -14,7 +19,7 @@ export async function commitChangeSet(store: AppStore, changeSet: ChangeSet): Pr
   const { lists } = store.getState();
   const commit = prepareCommit(changeSet, lists, reshapedItems.flat(), getNow().toISOString());
 
-  await repository.commit(commit);
+  await repository.commit(commit, reportProgress);
 
   store.setState((state) => applyCommit(state, commit));
   for (const listener of store.commitListeners) listener(commit.changeSet);

@@ -1,3 +1,4 @@
+import { CancelledError, type ReportProgress } from '@/lib/async/progress';
 import { isChangeSetEmpty, type ChangeSet } from '@/lib/changes/changeSet';
 import { invertChangeSet } from '@/lib/changes/invertChangeSet';
 import type { OperationContext } from '@/lib/changes/operationContext';
@@ -17,6 +18,8 @@ export interface Operation {
   computeChanges(context: OperationContext): ChangeSet | Promise<ChangeSet>;
   /** Shown in the snackbar with an Undo button, if anything changed. */
   undoMessage?: string | ((changeSet: ChangeSet) => string | undefined);
+  /** Follows the writing of items. Cancel rolls it back, as a failure that shows no error. */
+  reportProgress?: ReportProgress;
 }
 
 /**
@@ -33,11 +36,11 @@ export function runOperation(
       const changeSet = await operation.computeChanges(createOperationContext(store));
       if (isChangeSetEmpty(changeSet)) return changeSet;
 
-      await commitChangeSet(store, changeSet);
+      await commitChangeSet(store, changeSet, operation.reportProgress);
       offerUndo(store, changeSet, operation);
       return changeSet;
     } catch (error) {
-      showError(store, t('common.saveFailed'), error);
+      if (!(error instanceof CancelledError)) showError(store, t('common.saveFailed'), error);
       return undefined;
     }
   });

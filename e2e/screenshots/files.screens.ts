@@ -64,7 +64,7 @@ test('loading a long list', async ({ page }) => {
   await openPreview(page, '/files');
   await importFiles(page, [createFile('Inventory.puffling', JSON.stringify(file))]);
   await pressButton(page, 'Load Inventory');
-  await page.getByRole('dialog', { name: /^Loading/ }).waitFor();
+  await page.getByRole('progressbar').waitFor();
   await captureScreen(page, 'files-progress');
 });
 

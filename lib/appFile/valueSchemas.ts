@@ -3,7 +3,7 @@ import * as v from 'valibot';
 import { isLocalDate } from '@/lib/dates/localDate';
 import { truncateText } from '@/lib/lists/names';
 import { MAX_NAME_LENGTH } from '@/lib/model/list';
-import { isCurrencyCode, MAX_MONEY_EXPONENT } from '@/lib/money/money';
+import { MAX_MONEY_EXPONENT } from '@/lib/money/money';
 
 /** The editors refuse 1e11 and above, so that sums stay exact. */
 const MAX_MAGNITUDE = 1e11;
@@ -36,7 +36,8 @@ export const instantSchema = v.pipe(
   v.string(),
   v.check((text) => INSTANT_PATTERN.test(text) && !Number.isNaN(Date.parse(text))),
 );
-export const currencySchema = v.pipe(v.string(), v.check(isCurrencyCode));
+/** Any well-formed code, because the sender's app may know a currency that this one does not. */
+export const currencySchema = v.pipe(v.string(), v.regex(/^[A-Z]{3}$/));
 
 export const coordinateSchema = v.object({
   latitude: createMagnitudeSchema(90),

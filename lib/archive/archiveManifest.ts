@@ -31,7 +31,7 @@ const WEIGHT_UNITS = ['g', 'kg', 'oz', 'lb'] as const;
 const settingsSchema: RowSchema<Settings> = v.object({
   id: v.literal(SETTINGS_ID),
   appearance: v.picklist(APPEARANCES),
-  currency: v.pipe(v.string(), v.regex(/^[A-Z]{3}$/)),
+  currency: currencySchema,
   units: v.picklist(UNIT_SYSTEMS),
   customUnits: v.object({
     itemWeight: v.picklist(WEIGHT_UNITS),

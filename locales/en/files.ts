@@ -13,7 +13,11 @@ export const files = {
     encrypted: 'Encrypted',
     appFile: 'Puffling file',
   },
-  sizes: { kilobytes: '{{size}} KB', megabytes: '{{size}} MB', gigabytes: '{{size}} GB' },
+  sizes: {
+    kilobytes: '{{size}}\u00a0KB',
+    megabytes: '{{size}}\u00a0MB',
+    gigabytes: '{{size}}\u00a0GB',
+  },
   attachmentCount_one: '{{count, number}} attachment',
   attachmentCount_other: '{{count, number}} attachments',
   preview: {

@@ -24,20 +24,19 @@ export function useFilePreview(directory: ListedDirectoryName, file: FileInfo) {
 
   useEffect(() => {
     if (hasPreview) return;
-    let isCurrent = true;
+    const controller = new AbortController();
+    const { signal } = controller;
     void enqueuePreview(async () => {
-      if (!isCurrent) return;
-      const preview = await previewFile(store, { directory, fileName: file.fileName });
+      if (signal.aborted) return;
+      const preview = await previewFile(store, { directory, fileName: file.fileName }, { signal });
       if (preview.kind !== 'refused') previewsByFile.set(file, preview);
-      if (isCurrent) setState({ preview });
+      if (!signal.aborted) setState({ preview });
     });
-    return () => {
-      isCurrent = false;
-    };
+    return () => controller.abort();
   }, [store, directory, file, hasPreview]);
 
   async function tryKey(key: Uint8Array): Promise<boolean> {
-    const preview = await previewFile(store, { directory, fileName: file.fileName }, key);
+    const preview = await previewFile(store, { directory, fileName: file.fileName }, { key });
     if (preview.kind === 'encrypted') return false;
     setState({ preview, key });
     return true;

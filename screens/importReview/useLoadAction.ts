@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useAppStore } from '@/contexts/StoreContext';
 import { useProgressDialog } from '@/hooks/useProgressDialog';
 import { useSingleFlight } from '@/hooks/useSingleFlight';
+import type { ReportProgress } from '@/lib/async/progress';
 import type { ListContents } from '@/lib/files/listContents';
 import { appendImportedItems } from '@/stores/actions/appendImportedItems';
 import { loadListContents } from '@/stores/actions/loadListContents';
@@ -25,19 +26,24 @@ export function useLoadAction(
   // Once stored, every item is a duplicate. The screen must not say so while it closes.
   const [frozenDestination, setFrozenDestination] = useState<Destination>();
 
-  async function storeItems(): Promise<string | undefined> {
+  async function storeItems(reportProgress: ReportProgress): Promise<string | undefined> {
     const { list, name, itemsToLoad: items } = destination;
-    if (list) return (await appendImportedItems(store, list.id, { ...contents, items })) && list.id;
+    if (list) {
+      const changeSet = await appendImportedItems(
+        store,
+        list.id,
+        { ...contents, items },
+        reportProgress,
+      );
+      return changeSet && list.id;
+    }
     const lists = [{ ...contents, list: { ...contents.list, name } }];
-    return (await loadListContents(store, { lists }))?.lists[0]?.id;
+    return (await loadListContents(store, { lists }, reportProgress))?.lists[0]?.id;
   }
 
   const load = useSingleFlight(async () => {
     setFrozenDestination(destination);
-    const listId = await runWithProgress(t('importReview.loading'), async (reportProgress) => {
-      await reportProgress(1);
-      return storeItems();
-    });
+    const listId = await runWithProgress(t('importReview.loading'), storeItems);
     if (!listId) return setFrozenDestination(undefined);
     if (file.directory === 'inbox') await deleteStoredFile(store, file.directory, file.fileName);
     router.replace(`/lists/${listId}`);

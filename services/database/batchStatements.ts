@@ -1,3 +1,4 @@
+import { createProgressCounter, ignoreProgress } from '@/lib/async/progress';
 import { splitIntoBatches } from '@/lib/collections/splitIntoBatches';
 
 import type { SqlExecutor, SqlValue } from './sqlDriver';
@@ -15,11 +16,14 @@ export async function runWithRows<Row>(
   rows: readonly Row[],
   toValues: (row: Row) => SqlValue[],
   createSql: (valuesClause: string) => string,
+  reportProgress = ignoreProgress,
 ): Promise<void> {
+  const countRows = createProgressCounter(reportProgress, rows.length);
   for (const batch of splitIntoBatches(rows, ROWS_PER_STATEMENT)) {
     const valueRows = batch.map(toValues);
     const rowPlaceholders = createPlaceholders(valueRows[0]?.length ?? 0);
     const valuesClause = `VALUES ${valueRows.map(() => rowPlaceholders).join(',')}`;
     await executor.run(createSql(valuesClause), valueRows.flat());
+    await countRows(batch.length);
   }
 }

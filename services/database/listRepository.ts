@@ -1,3 +1,4 @@
+import type { ReportProgress } from '@/lib/async/progress';
 import type { Commit } from '@/lib/changes/prepareCommit';
 import type { Bundle } from '@/lib/model/bundle';
 import type { Item } from '@/lib/model/item';
@@ -37,8 +38,8 @@ export class NewerDatabaseError extends Error {
 export interface ListRepository {
   /** Opens and migrates the store. It changes nothing in a newer or unreadable one, and rejects. */
   open(): Promise<void>;
-  /** Stores all of `commit` or, on failure, none of it. */
-  commit(commit: Commit): Promise<void>;
+  /** Stores all of `commit` or, on failure or if `reportProgress` rejects, none of it. */
+  commit(commit: Commit, reportProgress?: ReportProgress): Promise<void>;
 
   loadOverview(): Promise<Overview>;
   /** The items of a list in manual order: one page, or all of them. */

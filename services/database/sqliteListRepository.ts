@@ -1,3 +1,4 @@
+import type { ReportProgress } from '@/lib/async/progress';
 import type { Commit } from '@/lib/changes/prepareCommit';
 import { splitIntoBatches } from '@/lib/collections/splitIntoBatches';
 import type { Item } from '@/lib/model/item';
@@ -21,8 +22,10 @@ export class SqliteListRepository implements ListRepository {
     await this.driver.runScript('PRAGMA journal_mode = WAL; PRAGMA foreign_keys = ON');
   }
 
-  commit(commit: Commit): Promise<void> {
-    return this.driver.runTransaction((transaction) => writeCommit(transaction, commit));
+  commit(commit: Commit, reportProgress?: ReportProgress): Promise<void> {
+    return this.driver.runTransaction((transaction) =>
+      writeCommit(transaction, commit, reportProgress),
+    );
   }
 
   async loadOverview(): Promise<Overview> {

@@ -1,3 +1,4 @@
+import type { ReportProgress } from '@/lib/async/progress';
 import type { RowChange } from '@/lib/changes/changeSet';
 import type { Commit } from '@/lib/changes/prepareCommit';
 
@@ -7,12 +8,16 @@ import type { SqlExecutor } from './sqlDriver';
 
 const JSON_TABLE_NAMES = ['bundles', 'lists', 'sections', 'media', 'settings'] as const;
 
-export async function writeCommit(transaction: SqlExecutor, commit: Commit): Promise<void> {
+export async function writeCommit(
+  transaction: SqlExecutor,
+  commit: Commit,
+  reportProgress?: ReportProgress,
+): Promise<void> {
   const { changeSet } = commit;
   for (const tableName of JSON_TABLE_NAMES) {
     await writeJsonRows(transaction, tableName, changeSet[tableName]);
   }
-  await writeItems(transaction, commit);
+  await writeItems(transaction, commit, reportProgress);
   await writeTrashEntries(transaction, commit);
   await writeTotals(transaction, commit);
 }
@@ -48,7 +53,11 @@ async function writeJsonRows(
   );
 }
 
-async function writeItems(transaction: SqlExecutor, { changeSet, searchTextsByItemId }: Commit) {
+async function writeItems(
+  transaction: SqlExecutor,
+  { changeSet, searchTextsByItemId }: Commit,
+  reportProgress?: ReportProgress,
+) {
   const items = getWrittenRows(changeSet.items);
   await deleteRows(transaction, 'items', changeSet.items);
   await runWithRows(
@@ -56,6 +65,7 @@ async function writeItems(transaction: SqlExecutor, { changeSet, searchTextsByIt
     items.filter(({ id }) => searchTextsByItemId.has(id)),
     (item) => toItemValues(item, searchTextsByItemId.get(item.id) ?? ''),
     (values) => `REPLACE INTO items (${WRITTEN_ITEM_COLUMNS.join(',')}) ${values}`,
+    reportProgress,
   );
   await runWithRows(
     transaction,

@@ -31,15 +31,15 @@ export async function loadFile(
   try {
     const file = await openStoredFile(store, address, key);
     if (!file) throw new FileRefusedError('notAppFile');
-    const lists = await file.readLists(scaleProgress(reportProgress, 0, 0.6));
-    await copyAttachments(store, file, copiesByMediaId, scaleProgress(reportProgress, 0.6, 0.95));
-    await reportProgress(1);
-    loadedLists = await loadListContents(store, {
+    const lists = await file.readLists(scaleProgress(reportProgress, 0, 0.3));
+    await copyAttachments(store, file, copiesByMediaId, scaleProgress(reportProgress, 0.3, 0.5));
+    const contents = {
       bundles: file.summary.bundles,
       currency: file.summary.currency,
-      lists: lists.map((contents) => replaceMediaIds(contents, copiesByMediaId)),
+      lists: lists.map((listContents) => replaceMediaIds(listContents, copiesByMediaId)),
       media: [...copiesByMediaId.values()],
-    });
+    };
+    loadedLists = await loadListContents(store, contents, scaleProgress(reportProgress, 0.5, 1));
   } catch (error) {
     showFileError(store, t('files.errors.readFailed'), error);
   }

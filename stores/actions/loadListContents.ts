@@ -1,3 +1,4 @@
+import type { ReportProgress } from '@/lib/async/progress';
 import { insertListContents, type ContentsToLoad } from '@/lib/files/insertListContents';
 import type { Bundle } from '@/lib/model/bundle';
 import type { List } from '@/lib/model/list';
@@ -10,13 +11,15 @@ export interface LoadedLists {
   lists: List[];
 }
 
-/** Stores `contents` as new lists in one transaction. Resolves to undefined if that failed. */
+/** Stores `contents` as new lists in one transaction. Resolves to undefined on failure or Cancel. */
 export async function loadListContents(
   store: AppStore,
   contents: ContentsToLoad,
+  reportProgress?: ReportProgress,
 ): Promise<LoadedLists | undefined> {
   const changeSet = await runOperation(store, {
     computeChanges: (context) => insertListContents(context, contents),
+    reportProgress,
   });
   if (!changeSet) return undefined;
   return {

@@ -24,16 +24,23 @@ export type FilePreview =
   | { kind: 'encrypted' }
   | { kind: 'refused'; message: string };
 
-/** Never rejects. A file that is encrypted with another key than `key` stays `encrypted`. */
+interface PreviewOptions {
+  /** A file that is encrypted with another key stays `encrypted`. */
+  key?: Uint8Array;
+  /** Stops the reading of a text file, whose preview is then `refused`. */
+  signal?: AbortSignal;
+}
+
+/** Never rejects. */
 export async function previewFile(
   store: AppStore,
   address: FileAddress,
-  key?: Uint8Array,
+  { key, signal }: PreviewOptions,
 ): Promise<FilePreview> {
   try {
     const file = await openStoredFile(store, address, key);
     if (file) return { kind: 'appFile', summary: file.summary };
-    return await previewTextFile(store, address);
+    return await previewTextFile(store, address, signal);
   } catch (error) {
     const reason = error instanceof FileRefusedError ? error.reason : undefined;
     if (reason === 'keyRequired' || reason === 'wrongKey') return { kind: 'encrypted' };
@@ -46,13 +53,15 @@ export async function previewFile(
 async function previewTextFile(
   store: AppStore,
   { directory, fileName }: FileAddress,
+  signal: AbortSignal | undefined,
 ): Promise<FilePreview> {
   const { createId, fileStore } = store.services;
   // One byte over the limit is enough for the reader to refuse a file of any size.
   const bytes = await fileStore.readChunk(directory, fileName, 0, MAX_TEXT_FILE_BYTE_COUNT + 1);
-  const context = { formatContext: getFormatContext(store), createId };
+  const context = { formatContext: getFormatContext(store), createId, signal };
   const result = await readTextFile(bytes, fileName, {}, context);
-  if (result.status === 'cancelled') throw new Error('A read without a signal was cancelled');
+  if (result.status === 'cancelled')
+    return { kind: 'refused', message: t('files.errors.readFailed') };
   if (result.status === 'refused') return { kind: 'refused', message: result.message };
   return { kind: 'text', summary: summarizeTextFile(result) };
 }

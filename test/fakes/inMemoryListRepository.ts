@@ -1,3 +1,4 @@
+import type { ReportProgress } from '@/lib/async/progress';
 import { applyRowChanges } from '@/lib/changes/changeSet';
 import type { Commit } from '@/lib/changes/prepareCommit';
 import type { Bundle } from '@/lib/model/bundle';
@@ -37,7 +38,11 @@ export class InMemoryListRepository implements ListRepository {
     if (this.openError) throw this.openError;
   }
 
-  async commit({ searchTextsByItemId, totalsDeltasByListId, committedAt, ...commit }: Commit) {
+  async commit(
+    { searchTextsByItemId, totalsDeltasByListId, committedAt, ...commit }: Commit,
+    reportProgress?: ReportProgress,
+  ) {
+    if (reportProgress) await reportProgress(1);
     if (this.commitError) throw this.commitError;
     const changeSet = copyAsJson(commit.changeSet);
     const lists = applyRowChanges(this.lists, changeSet.lists);

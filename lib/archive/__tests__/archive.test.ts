@@ -1,5 +1,6 @@
 import { randomBytes } from 'node:crypto';
 
+import { createSampleData } from '@/dev/sampleData/createSampleData';
 import { openAppFile } from '@/lib/appFile/openAppFile';
 import { ignoreProgress } from '@/lib/async/progress';
 import { concatBytes, decodeUtf8 } from '@/lib/files/bytes';
@@ -101,6 +102,21 @@ test('a backup keeps the settings and the sections of the Lists tab', async () =
     settings: backup.settings,
     listsTabSections: backup.listsTabSections,
   });
+});
+
+test('a backup of the sample data returns every list and item unchanged', async () => {
+  const changeSet = createSampleData(TEST_NOW);
+  const data = {
+    lists: changeSet.lists?.flatMap(({ after }) => after ?? []),
+    sections: changeSet.sections?.flatMap(({ after }) => after ?? []),
+    items: changeSet.items?.flatMap(({ after }) => after ?? []),
+  };
+
+  const archive = await open(await createArchive(data, { backup: buildBackup() }));
+
+  const lists = await archive.readLists(ignoreProgress);
+  expect(lists.map((contents) => contents.list)).toEqual(data.lists);
+  expect(lists.flatMap(({ items }) => items)).toEqual(data.items);
 });
 
 test('a backup keeps the trash', async () => {

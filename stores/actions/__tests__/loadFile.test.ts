@@ -7,6 +7,7 @@ import { t } from '@/locales/i18n';
 import { buildBundle, buildItem, buildList, buildMedia, type TestData } from '@/test/builders';
 import { createTestStore } from '@/test/createTestStore';
 import { createFakeServices } from '@/test/fakes/createFakeServices';
+import { createSqliteRepository } from '@/test/fakes/createSqliteRepository';
 import { createSharedFile } from '@/test/files';
 
 import { loadFile } from '../loadFile';
@@ -109,6 +110,26 @@ test('Cancel after the attachments are written leaves no list and no media file'
 
   expect(store.getState().lists.size).toBe(0);
   expect(await fileStore.listFiles('media')).toEqual([]);
+});
+
+test('Cancel between two batches of items rolls the SQLite transaction back', async () => {
+  const list = buildList();
+  const items = Array.from({ length: 1200 }, () => buildItem(list));
+  const { repository } = await createSqliteRepository();
+  const store = await createTestStore({}, { ...createFakeServices(), repository });
+  await store.services.fileStore.writeFile(
+    'inbox',
+    'shared',
+    await createSharedFile({ lists: [list], items }),
+  );
+  const reportProgress = async (fraction: number) => {
+    if (fraction > 0.8) throw new CancelledError();
+  };
+
+  await loadFile(store, { directory: 'inbox', fileName: 'shared' }, { reportProgress });
+
+  expect((await repository.loadOverview()).lists).toEqual([]);
+  expect(store.getState().notice).toBeUndefined();
 });
 
 test('a failed commit leaves no media file', async () => {
