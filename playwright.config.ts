@@ -7,6 +7,7 @@ const PREVIEW_PORT = Number(process.env.PREVIEW_PORT ?? 4173);
 const SCREENSHOT_VIEWPORTS = {
   small: { width: 320, height: 568 },
   phone: { width: 390, height: 844 },
+  largeText: { width: 390, height: 844 },
   tablet: { width: 1194, height: 834 },
 };
 

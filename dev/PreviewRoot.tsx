@@ -1,3 +1,4 @@
+import { applyTextScale } from './applyTextScale';
 import './preview.css';
 
 import { use } from 'react';
@@ -21,6 +22,7 @@ async function preparePreview() {
 }
 
 suppressClickAfterDrag();
+if (parameters.has('textScale')) applyTextScale(Number(parameters.get('textScale')));
 const previewServices = preparePreview();
 
 export default function PreviewRoot() {

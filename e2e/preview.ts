@@ -1,11 +1,12 @@
-import type { Locator, Page } from '@playwright/test';
+import { test, type Locator, type Page } from '@playwright/test';
 
 const START_TIME = '2027-01-10T09:41';
 const LONG_PRESS_DURATION_MS = 700;
 
 /** Opens `url` with the clock at a fixed start time, and waits for the first screen. */
 export async function openPreview(page: Page, url = '/') {
-  await page.goto(`${url}${url.includes('?') ? '&' : '?'}now=${START_TIME}`);
+  const textScale = test.info().project.name === 'screenshots-largeText' ? '&textScale=2' : '';
+  await page.goto(`${url}${url.includes('?') ? '&' : '?'}now=${START_TIME}${textScale}`);
   await page.getByRole('heading').first().waitFor();
 }
 

@@ -9,7 +9,7 @@ export const OVERDUE_GROUP_KEY = 'overdue';
 
 export interface AgendaGroup {
   /** `OVERDUE_GROUP_KEY`, or a day. */
-  key: string;
+  id: string;
   items: DatedItem[];
 }
 
@@ -43,7 +43,7 @@ export function buildAgenda(
     itemsByKey.set(key, groupItems);
   }
   return [...itemsByKey]
-    .map(([key, groupItems]) => ({ key, items: groupItems }))
+    .map(([id, groupItems]) => ({ id, items: groupItems }))
     .filter((group) => group.items.length > 0);
 }
 

@@ -1,5 +1,4 @@
-import { FlashList } from '@shopify/flash-list';
-
+import { SlidingList } from '@/components/SlidingList';
 import type { ListsTabRow } from '@/lib/lists/listsTabRows';
 
 import { BundleCard } from './BundleCard';
@@ -25,7 +24,7 @@ export function CardList({ rows, selectedListId }: CardListProps) {
   }
 
   return (
-    <FlashList
+    <SlidingList
       {...cardListProps}
       data={rows}
       getItemType={({ kind }) => kind}

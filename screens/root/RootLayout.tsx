@@ -18,6 +18,7 @@ import { startApp } from '@/stores/actions/startApp';
 import { createAppStore } from '@/stores/appStore';
 
 import { BackgroundTasks } from './BackgroundTasks';
+import { Celebration } from './Celebration';
 import { RecoveryScreen } from './RecoveryScreen';
 import { RootStack } from './RootStack';
 
@@ -67,6 +68,7 @@ function RootContent() {
       <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
       {status === 'ready' ? <RootStack /> : <RecoveryScreen isNewer={status === 'newerDatabase'} />}
       {status === 'ready' && <BackgroundTasks />}
+      <Celebration />
     </>
   );
 }

@@ -1,8 +1,8 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { GroupHeader } from '@/components/GroupHeader';
+import { SlidingList } from '@/components/SlidingList';
 import { useFormatContext } from '@/contexts/FormatContext';
 import { useAppState } from '@/contexts/StoreContext';
 import { sizes, spacing } from '@/lib/design/metrics';
@@ -19,12 +19,12 @@ export function AgendaList({ groups }: { groups: readonly AgendaGroup[] }) {
   const rows = useMemo(
     () =>
       groups.flatMap((group) =>
-        collapsedKeys.includes(group.key) ? group : [group, ...group.items],
+        collapsedKeys.includes(group.id) ? group : [group, ...group.items],
       ),
     [groups, collapsedKeys],
   );
 
-  function renderHeader({ key, items }: AgendaGroup) {
+  function renderHeader({ id: key, items }: AgendaGroup) {
     const isOverdue = key === OVERDUE_GROUP_KEY;
     const isCollapsed = collapsedKeys.includes(key);
     const otherKeys = collapsedKeys.filter((collapsedKey) => collapsedKey !== key);
@@ -47,9 +47,8 @@ export function AgendaList({ groups }: { groups: readonly AgendaGroup[] }) {
   }
 
   return (
-    <FlashList<AgendaGroup | DatedItem>
+    <SlidingList<AgendaGroup | DatedItem>
       data={rows}
-      keyExtractor={(row) => ('items' in row ? row.key : row.id)}
       getItemType={(row) => ('items' in row ? 'header' : 'item')}
       renderItem={({ item: row }) => ('items' in row ? renderHeader(row) : renderItem(row))}
       maintainVisibleContentPosition={{ disabled: true }}

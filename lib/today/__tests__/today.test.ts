@@ -10,7 +10,7 @@ describe('the agenda at 09:41 on 2027-01-10', () => {
 
   function getGroupKeys(values: Partial<Item>, itemList = list) {
     const items = [buildItem(itemList, values)].filter((item) => belongsOnAgenda(item, TEST_NOW));
-    return buildAgenda(items, indexById([itemList]), TEST_NOW).map(({ key }) => key);
+    return buildAgenda(items, indexById([itemList]), TEST_NOW).map(({ id }) => id);
   }
 
   test.each<[Partial<Item>, string[]]>([
