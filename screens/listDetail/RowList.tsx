@@ -1,7 +1,7 @@
-import { FlashList } from '@shopify/flash-list';
 import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { SlidingList } from '@/components/SlidingList';
 import { ListSummaryCard } from '@/components/summary/ListSummaryCard';
 import { useDerivedValues } from '@/hooks/useDerivedValues';
 import { sizes } from '@/lib/design/metrics';
@@ -52,14 +52,13 @@ export function RowList({ list, rows, query, showsCounts, reveal, onAddBelow }: 
   };
 
   return (
-    <FlashList
+    <SlidingList
       ref={listRef}
       data={rows}
       renderItem={renderRow}
       ListHeaderComponent={
         <ListSummaryCard hidesChart={query !== ''} list={list} derived={derived} />
       }
-      keyExtractor={getRowId}
       getItemType={getRowKind}
       onLoad={onListLoad}
       maintainVisibleContentPosition={CONTENT_POSITION_OPTIONS}
@@ -68,10 +67,6 @@ export function RowList({ list, rows, query, showsCounts, reveal, onAddBelow }: 
       contentContainerStyle={styles.content}
     />
   );
-}
-
-function getRowId({ id }: Row): string {
-  return id;
 }
 
 function getRowKind({ kind }: Row): string {

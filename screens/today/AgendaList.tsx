@@ -24,18 +24,18 @@ export function AgendaList({ groups }: { groups: readonly AgendaGroup[] }) {
     [groups, collapsedKeys],
   );
 
-  function renderHeader({ id: key, items }: AgendaGroup) {
-    const isOverdue = key === OVERDUE_GROUP_KEY;
-    const isCollapsed = collapsedKeys.includes(key);
-    const otherKeys = collapsedKeys.filter((collapsedKey) => collapsedKey !== key);
+  function renderHeader({ id, items }: AgendaGroup) {
+    const isOverdue = id === OVERDUE_GROUP_KEY;
+    const isCollapsed = collapsedKeys.includes(id);
+    const otherKeys = collapsedKeys.filter((collapsedKey) => collapsedKey !== id);
     return (
       <View style={styles.header}>
         <GroupHeader
-          title={isOverdue ? context.t('listTypes.row.overdue') : formatAgendaDay(key, context)}
+          title={isOverdue ? context.t('listTypes.row.overdue') : formatAgendaDay(id, context)}
           titleColor={isOverdue ? 'link' : undefined}
           count={items.length}
           isCollapsed={isCollapsed}
-          onToggle={() => setCollapsedKeys(isCollapsed ? otherKeys : [...otherKeys, key])}
+          onToggle={() => setCollapsedKeys(isCollapsed ? otherKeys : [...otherKeys, id])}
         />
       </View>
     );
