@@ -13,8 +13,7 @@ import {
 } from '@/lib/import/parseXml';
 import type { Item, ItemState } from '@/lib/model/item';
 
-/** The `type` of a top-level outline that stands for a section. */
-export const SECTION_OUTLINE_TYPE = 'section';
+import { SECTION_OUTLINE_TYPE } from './sectionOutline';
 
 /** The attributes that need no labelled line in the item's content. */
 const MAPPED_ATTRIBUTES = new Set(['type', '_note', '_complete', 'complete', '_status']);

@@ -5,7 +5,7 @@ import type { FormatContext } from '@/lib/i18n/formatContext';
 import { joinLines } from '@/lib/import/cleanText';
 import type { Item } from '@/lib/model/item';
 
-import { SECTION_OUTLINE_TYPE } from './readOpml';
+import { SECTION_OUTLINE_TYPE } from './sectionOutline';
 
 type Attributes = Record<string, string | undefined>;
 
