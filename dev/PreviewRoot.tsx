@@ -6,6 +6,7 @@ import { use } from 'react';
 import { AppRoot } from '@/screens/root/AppRoot';
 
 import { createPreviewServices } from './createPreviewServices';
+import { storeGeneratedLists } from './generatedData/storeGeneratedLists';
 import { loadLongRoute } from './sampleData/loadLongRoute';
 import { loadSampleData } from './sampleData/loadSampleData';
 import { acquireDatabaseLock, SecondTabNotice } from './singleTab';
@@ -18,6 +19,8 @@ async function preparePreview() {
   const services = await createPreviewServices(parameters);
   if (parameters.has('sampleData')) await loadSampleData(services);
   if (parameters.has('longRoute')) await loadLongRoute(services);
+  const generatedItemCount = Number(parameters.get('generatedItems'));
+  if (generatedItemCount > 0) await storeGeneratedLists(services, generatedItemCount);
   return services;
 }
 

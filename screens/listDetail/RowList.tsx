@@ -54,6 +54,7 @@ export function RowList({ list, rows, query, showsCounts, reveal, onAddBelow }: 
   return (
     <SlidingList
       ref={listRef}
+      aria-busy={!showsCounts}
       data={rows}
       renderItem={renderRow}
       ListHeaderComponent={
