@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { createContext, use } from 'react';
 
 import type { HelpTopicId } from '@/lib/help/helpTopics';
 import type { Item } from '@/lib/model/item';
@@ -6,7 +7,7 @@ import type { Item } from '@/lib/model/item';
 type ItemReference = Pick<Item, 'id' | 'listId'>;
 
 /** The destinations that several features lead to. */
-const navigator = {
+export const stackNavigator = {
   /** A screen opened from a link has no history, so Back leads to the Lists tab. */
   goBack() {
     if (router.canGoBack()) router.back();
@@ -33,6 +34,11 @@ const navigator = {
   },
 };
 
-export function useNavigator() {
-  return navigator;
+export type Navigator = typeof stackNavigator;
+
+/** The split layout of a tablet replaces some of the destinations. */
+export const NavigatorContext = createContext(stackNavigator);
+
+export function useNavigator(): Navigator {
+  return use(NavigatorContext);
 }

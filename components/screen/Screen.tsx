@@ -1,9 +1,10 @@
 import { useIsFocused } from 'expo-router';
-import type { ReactNode } from 'react';
+import { use, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { PaneContext } from '@/contexts/PaneContext';
 import { useTheme } from '@/contexts/ThemeContext';
 import { sizes, spacing } from '@/lib/design/metrics';
 
@@ -23,6 +24,7 @@ export function Screen({ isTab, floatingButton, bottomBar, children }: ScreenPro
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
+  const { hasSnackbar, tabBarHeight } = use(PaneContext);
   const bottomInset = isTab ? 0 : insets.bottom;
 
   return (
@@ -38,10 +40,14 @@ export function Screen({ isTab, floatingButton, bottomBar, children }: ScreenPro
       ]}
     >
       <View style={[styles.screen, styles.column]}>{children}</View>
-      <KeyboardStickyView enabled={!isTab} offset={{ opened: bottomInset }} style={styles.footer}>
+      <KeyboardStickyView
+        enabled={!isTab}
+        offset={{ opened: bottomInset + tabBarHeight }}
+        style={styles.footer}
+      >
         <View style={styles.floatingAnchor}>
           <View style={[styles.floatingRow, styles.column]}>
-            <View style={styles.snackbarSlot}>{isFocused && <Snackbar />}</View>
+            <View style={styles.snackbarSlot}>{isFocused && hasSnackbar && <Snackbar />}</View>
             {floatingButton}
           </View>
         </View>

@@ -14,11 +14,20 @@ interface ScreenHeaderProps {
   leading?: ReactNode;
   /** Replaces the back button with a close button, as in an editor. */
   onClose?(): void;
+  /** False for a screen that the sidebar selects. */
+  hasBackButton?: boolean;
   /** Buttons at the end of the header. */
   children?: ReactNode;
 }
 
-export function ScreenHeader({ title, subtitle, leading, onClose, children }: ScreenHeaderProps) {
+export function ScreenHeader({
+  title,
+  subtitle,
+  leading,
+  onClose,
+  hasBackButton = true,
+  children,
+}: ScreenHeaderProps) {
   const { t } = useTranslation();
   const { goBack } = useNavigator();
   return (
@@ -26,7 +35,9 @@ export function ScreenHeader({ title, subtitle, leading, onClose, children }: Sc
       {onClose ? (
         <IconButton isRaised icon="close" label={t('common.close')} onPress={onClose} />
       ) : (
-        <IconButton isRaised icon="chevron-left" label={t('common.back')} onPress={goBack} />
+        hasBackButton && (
+          <IconButton isRaised icon="chevron-left" label={t('common.back')} onPress={goBack} />
+        )
       )}
       {leading}
       <View style={styles.titles}>

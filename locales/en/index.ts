@@ -21,6 +21,7 @@ import { places } from './places';
 import { quickLook } from './quickLook';
 import { sections } from './sections';
 import { settings } from './settings';
+import { tablet } from './tablet';
 import { today } from './today';
 import { trash } from './trash';
 import { watch } from './watch';
@@ -50,6 +51,7 @@ export const en = {
   quickLook,
   sections,
   settings,
+  tablet,
   today,
   trash,
   watch,

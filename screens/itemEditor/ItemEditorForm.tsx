@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -8,7 +8,6 @@ import { FormScrollView } from '@/components/form/FormScrollView';
 import { HelpLink } from '@/components/HelpLink';
 import { ItemUnavailableState } from '@/components/screen/ItemUnavailableState';
 import { LoadingState } from '@/components/screen/LoadingState';
-import { ScreenHeader } from '@/components/screen/ScreenHeader';
 import { useAppStore } from '@/contexts/StoreContext';
 import { useDraft, type Draft } from '@/hooks/useDraft';
 import { useItem, useItemLoading, useList } from '@/hooks/useListData';
@@ -28,6 +27,14 @@ import { SubitemGroup } from './subitems/SubitemGroup';
 import { useDependentDefault } from './useDependentDefault';
 import { useItemForm } from './useItemForm';
 
+export interface EditorHeaderProps {
+  title?: string;
+  /** Asks first if the form has unsaved changes. */
+  onClose(): void;
+  /** The Save button. */
+  children?: ReactNode;
+}
+
 interface ItemEditorFormProps {
   listId: string;
   /** Without it, the form creates an item at `position`. */
@@ -35,13 +42,20 @@ interface ItemEditorFormProps {
   position?: ItemPosition;
   /** Called once, after the item was saved or the changes were discarded. */
   onClose(): void;
+  renderHeader(props: EditorHeaderProps): ReactNode;
 }
 
 /**
  * The whole editor, with its header. It knows nothing of routes, so it also fits a window.
  * Give it a new `key` to edit another item.
  */
-export function ItemEditorForm({ listId, itemId, position = {}, onClose }: ItemEditorFormProps) {
+export function ItemEditorForm({
+  listId,
+  itemId,
+  position = {},
+  onClose,
+  renderHeader,
+}: ItemEditorFormProps) {
   const list = useList(listId);
   const loading = useItemLoading(listId);
   const item = useItem(listId, itemId ?? '');
@@ -50,13 +64,22 @@ export function ItemEditorForm({ listId, itemId, position = {}, onClose }: ItemE
   if (!list || loading.status !== 'complete' || (itemId && !item)) {
     return (
       <>
-        <ScreenHeader onClose={onClose} />
+        {renderHeader({ onClose })}
         <ItemUnavailableState isListMissing={!list} loading={loading} onLeave={onClose} />
       </>
     );
   }
   if (draft.isLoading) return <LoadingState />;
-  return <LoadedForm list={list} item={item} position={position} draft={draft} onClose={onClose} />;
+  return (
+    <LoadedForm
+      list={list}
+      item={item}
+      position={position}
+      draft={draft}
+      onClose={onClose}
+      renderHeader={renderHeader}
+    />
+  );
 }
 
 interface LoadedFormProps {
@@ -65,9 +88,10 @@ interface LoadedFormProps {
   position: ItemPosition;
   draft: Draft<ItemDraft>;
   onClose(): void;
+  renderHeader(props: EditorHeaderProps): ReactNode;
 }
 
-function LoadedForm({ list, item, position, draft, onClose }: LoadedFormProps) {
+function LoadedForm({ list, item, position, draft, onClose, renderHeader }: LoadedFormProps) {
   const { t } = useTranslation();
   const store = useAppStore();
   const [target] = useState<EditorTarget>(() => {
@@ -89,12 +113,11 @@ function LoadedForm({ list, item, position, draft, onClose }: LoadedFormProps) {
 
   return (
     <FormProvider {...form}>
-      <ScreenHeader
-        title={t(target.isNew ? 'itemEditor.newTitle' : 'itemEditor.editTitle', { noun })}
-        onClose={close}
-      >
-        <Button isRound label={t('common.save')} onPress={save} />
-      </ScreenHeader>
+      {renderHeader({
+        title: t(target.isNew ? 'itemEditor.newTitle' : 'itemEditor.editTitle', { noun }),
+        onClose: close,
+        children: <Button isRound label={t('common.save')} onPress={save} />,
+      })}
       <FormScrollView>
         {isDraftRestored && <DraftBanner onDiscard={discardRestoredDraft} />}
         <MainTextGroup layout={layout} autoFocus={target.isNew} />

@@ -1,6 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 
 import { Screen } from '@/components/screen/Screen';
+import { ScreenHeader } from '@/components/screen/ScreenHeader';
 import { useNavigator } from '@/hooks/useNavigator';
 
 import { ItemEditorForm } from './ItemEditorForm';
@@ -22,6 +23,7 @@ export function ItemEditorScreen() {
         itemId={itemId}
         position={{ sectionId, afterItemId }}
         onClose={goBack}
+        renderHeader={(headerProps) => <ScreenHeader {...headerProps} />}
       />
     </Screen>
   );

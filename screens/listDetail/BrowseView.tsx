@@ -1,4 +1,4 @@
-import { useCallback, useRef, useState, type ReactNode } from 'react';
+import { use, useCallback, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type TextInput } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AddButton } from '@/components/AddButton';
 import { Screen } from '@/components/screen/Screen';
+import { PaneContext } from '@/contexts/PaneContext';
 import { useNavigator } from '@/hooks/useNavigator';
 import { spacing } from '@/lib/design/metrics';
 import { listTypes } from '@/lib/listTypes/listTypes';
@@ -97,8 +98,9 @@ export function BrowseView({ list, listRows, search, reveal, onStartSelecting }:
 /** Ends above the keyboard, so that the last rows can be scrolled into view while typing. */
 function KeyboardClearance({ children }: { children: ReactNode }) {
   const { bottom: bottomInset } = useSafeAreaInsets();
+  const { tabBarHeight } = use(PaneContext);
   const keyboardHeight = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
-  const marginBottom = Math.max(keyboardHeight - bottomInset, 0);
+  const marginBottom = Math.max(keyboardHeight - bottomInset - tabBarHeight, 0);
   return <View style={[styles.content, { marginBottom }]}>{children}</View>;
 }
 

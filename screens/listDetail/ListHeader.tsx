@@ -7,6 +7,7 @@ import { IconTile } from '@/components/IconTile';
 import { ScreenHeader } from '@/components/screen/ScreenHeader';
 import { useFormatContext } from '@/contexts/FormatContext';
 import { useOverlays } from '@/contexts/OverlayContext';
+import { useIsSplitLayout } from '@/hooks/useIsSplitLayout';
 import { useListTotals } from '@/hooks/useListData';
 import { listTypes } from '@/lib/listTypes/listTypes';
 import type { List } from '@/lib/model/list';
@@ -29,11 +30,13 @@ export function ListHeader({ list, canSelect, onStartSelecting }: ListHeaderProp
   const { showActionSheet } = useOverlays();
   const { width, fontScale } = useWindowDimensions();
   const showsIcon = width / fontScale >= MIN_ICON_WINDOW_WIDTH;
+  const isSplit = useIsSplitLayout();
   const menuActions = useListMenuActions(list, canSelect ? onStartSelecting : undefined);
 
   return (
     <ScreenHeader
       title={list.name}
+      hasBackButton={!isSplit}
       subtitle={<SummaryText list={list} />}
       leading={showsIcon && <IconTile icon={list.icon} tint={list.tint} size={ICON_TILE_SIZE} />}
     >

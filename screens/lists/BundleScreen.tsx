@@ -13,10 +13,12 @@ import { ScreenHeader } from '@/components/screen/ScreenHeader';
 import { useOverlays, type MenuAction } from '@/contexts/OverlayContext';
 import { useAppState } from '@/contexts/StoreContext';
 import { useBundleActions } from '@/hooks/useBundleActions';
+import { useIsSplitLayout } from '@/hooks/useIsSplitLayout';
 import { useNavigator } from '@/hooks/useNavigator';
 import { BUNDLE_ICON, BUNDLE_TINT } from '@/lib/bundles/bundleAppearance';
 import { buildListsTabRows } from '@/lib/lists/listsTabRows';
 import type { Bundle } from '@/lib/model/bundle';
+import { NoListOpenScreen } from '@/screens/tablet/NoListOpenScreen';
 
 import { BundleListPicker } from './BundleListPicker';
 import { CardList } from './CardList';
@@ -28,10 +30,19 @@ import { useReorderMode } from './useReorderMode';
 export function BundleScreen() {
   const { bundleId } = useLocalSearchParams<{ bundleId: string }>();
   const bundle = useAppState((state) => state.bundles.get(bundleId));
-  return bundle ? <BundleContent bundle={bundle} /> : <NotFoundScreen subject="bundle" />;
+  const isSplit = useIsSplitLayout();
+  if (!bundle) return <NotFoundScreen subject="bundle" />;
+  // In the split layout the sidebar shows the bundle.
+  return isSplit ? <NoListOpenScreen /> : <BundleContent bundle={bundle} />;
 }
 
-function BundleContent({ bundle }: { bundle: Bundle }) {
+interface BundleContentProps {
+  bundle: Bundle;
+  /** Marks the list that is open beside the sidebar. */
+  selectedListId?: string;
+}
+
+export function BundleContent({ bundle, selectedListId }: BundleContentProps) {
   const { t } = useTranslation();
   const { showActionSheet, showOverlay } = useOverlays();
   const { goBack } = useNavigator();
@@ -58,7 +69,7 @@ function BundleContent({ bundle }: { bundle: Bundle }) {
 
   function renderBody() {
     if (isReordering) return <ReorderList bundleId={bundleId} />;
-    if (rows.length > 0) return <CardList rows={rows} />;
+    if (rows.length > 0) return <CardList rows={rows} selectedListId={selectedListId} />;
     return (
       <EmptyState
         scene="emptyBundle"

@@ -1,6 +1,6 @@
-import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
@@ -16,10 +16,17 @@ export const TABS = [
   { routeName: 'help', labelKey: 'common.tabs.help', icon: 'lifebuoy' },
 ] as const;
 
-export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+export type TabName = (typeof TABS)[number]['routeName'];
+
+interface TabBarProps {
+  selectedTabName: string | undefined;
+  onSelect(tabName: TabName): void;
+}
+
+export function TabBar({ selectedTabName, onSelect }: TabBarProps) {
   const { t } = useTranslation();
   const { colors, tints } = useTheme();
-  const selectedRouteName = state.routes[state.index]?.name;
+  const insets = useSafeAreaInsets();
 
   return (
     <View
@@ -31,7 +38,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
     >
       <View role="tablist" style={styles.tabs}>
         {TABS.map(({ routeName, labelKey, icon }) => {
-          const isSelected = routeName === selectedRouteName;
+          const isSelected = routeName === selectedTabName;
           const tint = isSelected ? 'red' : undefined;
           return (
             <Touchable
@@ -39,7 +46,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
               role="tab"
               aria-label={t(labelKey)}
               aria-selected={isSelected}
-              onPress={() => navigation.navigate(routeName)}
+              onPress={() => onSelect(routeName)}
               style={styles.tab}
             >
               <View
