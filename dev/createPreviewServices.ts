@@ -11,6 +11,7 @@ import { browserDocumentPicker, browserIncomingFiles, browserSharing } from './b
 import { openBrowserFileStore } from './browserFileStore';
 import { createBrowserNetwork } from './browserNetwork';
 import { browserPrinter } from './browserPrinter';
+import { createPreviewMediaServices } from './media/createPreviewMediaServices';
 import { previewDatePicker } from './previewDatePicker';
 import { createPreviewGeoServices } from './previewGeoServices';
 import { previewLinkOpener } from './previewLinkOpener';
@@ -45,6 +46,7 @@ export async function createPreviewServices(parameters: URLSearchParams): Promis
     network: createBrowserNetwork(parameters.has('offline')),
     printer: browserPrinter,
     sharing: browserSharing,
+    ...createPreviewMediaServices(parameters),
     ...createPreviewGeoServices(parameters, getNow),
     watchLink: createStreamWatchLink(createTabConnector(parameters.get('watch'))),
   };

@@ -4,6 +4,7 @@ import { readDeviceAsset } from './assets/readDeviceAsset';
 import { deviceClipboard } from './clipboard/deviceClipboard';
 import { deviceColorSchemeSource } from './colorScheme/deviceColorSchemeSource';
 import { deviceCompass } from './compass/deviceCompass';
+import { createDeviceMediaServices } from './createDeviceMediaServices';
 import { deviceCryptography } from './cryptography/deviceCryptography';
 import { connectToExpoSqlite, DATABASE_NAME } from './database/expoSqliteConnection';
 import { createSqlDriver } from './database/sqlDriver';
@@ -49,6 +50,7 @@ export function createDeviceServices(): Services {
     compass: deviceCompass,
     map: createDeviceMapService(),
     places: createBundledPlaceSearch(readDeviceAsset),
+    ...createDeviceMediaServices(),
     printer: devicePrinter,
     sharing: deviceSharing,
     watchLink: createStreamWatchLink(createBluetoothConnector()),

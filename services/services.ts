@@ -13,6 +13,7 @@ import type { LinkOpener } from './links/linkOpener';
 import type { LocaleSource } from './locale/localeSource';
 import type { Gps } from './location/gps';
 import type { MapService } from './map/mapService';
+import type { MediaServices } from './mediaServices';
 import type { Notifier } from './notifications/notifier';
 import type { Network } from './network/network';
 import type { PlaceSearch } from './places/placeSearch';
@@ -21,7 +22,7 @@ import type { Sharing } from './sharing/sharing';
 import type { WatchLink } from './watch/watchLink';
 
 /** Everything that the app needs from outside JavaScript. An entry point supplies it. */
-export interface Services {
+export interface Services extends MediaServices {
   repository: ListRepository;
   getNow(): Date;
   createId(): string;

@@ -13,6 +13,7 @@ import { selectShownSubitems } from '@/lib/listTypes/selectShownSubitems';
 import type { Item } from '@/lib/model/item';
 import { findHiddenMatch } from '@/lib/search/findHiddenMatch';
 
+import { RowThumbnail } from '../attachments/RowThumbnail';
 import { HighlightedText } from '../HighlightedText';
 import { Icon } from '../Icon';
 import type { RowActionProps } from '../SwipeableRow';
@@ -21,11 +22,13 @@ import { DueDateCheckBox } from './DueDateCheckBox';
 import { isMarkerVisible, ItemMarker } from './ItemMarker';
 import { RowContent } from './RowContent';
 import { RowControl } from './RowControl';
-import { RowLeadingGraphic } from './RowLeadingGraphic';
+import { GRAPHIC_SIZE, RowLeadingGraphic } from './RowLeadingGraphic';
 import { MARKER_INSET, MARKER_TARGET_SIZE, TEXT_INDENT } from './rowMetrics';
 import { RowSubitems } from './RowSubitems';
 import { TimelineRail } from './TimelineRail';
 import { useRowExpansion } from './useRowExpansion';
+
+const TRAILING_THUMBNAIL_SIZE = 64;
 
 export interface ItemRowProps extends RowOptions {
   item: Item;
@@ -76,6 +79,14 @@ export const ItemRow = memo(function ItemRow({
       ...[...(row.pairs ?? []), ...shownSubitems].map(({ text }) => text),
     ]);
   const openItem = () => onPress?.(item);
+  const thumbnail = item.mediaIds.length > 0 ? row.thumbnail : undefined;
+  const leadingGraphic = row.leading && (
+    <RowLeadingGraphic
+      leading={row.leading}
+      pinNumber={derived?.pinNumber ?? number}
+      isCompact={row.isCompact}
+    />
+  );
 
   return (
     <View style={[styles.row, { backgroundColor: colors[background] }]}>
@@ -96,14 +107,15 @@ export const ItemRow = memo(function ItemRow({
             ],
           ]}
         >
-          {row.leading && (
-            <RowLeadingGraphic
-              leading={row.leading}
-              pinNumber={derived?.pinNumber ?? number}
-              isCompact={row.isCompact}
-            />
+          {thumbnail === 'leading' ? (
+            <RowThumbnail mediaIds={item.mediaIds} size={GRAPHIC_SIZE} fallback={leadingGraphic} />
+          ) : (
+            leadingGraphic
           )}
           <RowContent row={row} query={query} hiddenMatch={hiddenMatch} />
+          {thumbnail === 'trailing' && (
+            <RowThumbnail mediaIds={item.mediaIds} size={TRAILING_THUMBNAIL_SIZE} />
+          )}
         </RowControl>
         {row.phone && !isReadOnly ? <CallButton title={row.title} phone={row.phone} /> : null}
         {row.dueDate && (

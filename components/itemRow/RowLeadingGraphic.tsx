@@ -11,7 +11,7 @@ import { AppText } from '../AppText';
 import { Icon } from '../Icon';
 import { IconTile } from '../IconTile';
 
-const GRAPHIC_SIZE = 40;
+export const GRAPHIC_SIZE = 40;
 const PIN_SIZE = 28;
 
 interface RowLeadingGraphicProps {

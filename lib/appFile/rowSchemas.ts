@@ -14,6 +14,7 @@ import {
   type Item,
 } from '@/lib/model/item';
 import { CELL_LAYOUTS, LIST_TYPE_IDS, MARKERS, SORT_MODES, type List } from '@/lib/model/list';
+import { WAVEFORM_BAR_COUNT } from '@/lib/media/waveform';
 import { MEDIA_KINDS, type Media, type MediaKind } from '@/lib/model/media';
 import type { Section } from '@/lib/model/section';
 
@@ -154,6 +155,12 @@ export const mediaSchema: RowSchema<Media> = v.pipe(
     displayName: v.string(),
     byteCount: countSchema,
     durationMs: v.optional(v.pipe(v.number(), v.minValue(0), v.maxValue(1e9))),
+    waveform: v.optional(
+      v.pipe(
+        v.array(v.pipe(v.number(), v.minValue(0), v.maxValue(1))),
+        v.maxLength(WAVEFORM_BAR_COUNT),
+      ),
+    ),
     createdAt: instantSchema,
   } satisfies EntriesOf<Media>),
   v.transform((media) => {

@@ -12,5 +12,7 @@ export interface Media {
   displayName: string;
   byteCount: number;
   durationMs?: number;
+  /** The loudness of a recording over its duration, from 0 to 1. */
+  waveform?: readonly number[];
   createdAt: Instant;
 }

@@ -5,6 +5,7 @@ export const files = {
   areas: {
     documents: 'Documents',
     shared: 'Shared Files',
+    media: 'Media',
     sharedWithCount: 'Shared Files · {{count, number}}',
   },
   kinds: {

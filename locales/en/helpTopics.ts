@@ -81,10 +81,11 @@ export const helpTopics = {
     summary: 'Photos, PDFs and voice notes',
     body: `
       <p>Edit any item and tap <b>Photo</b>, <b>Camera</b>, <b>PDF</b> or <b>Audio</b>. Tap an attachment in Quick Look to zoom, read or play it.</p>
-      <p>Puffling removes the place where a photo was taken when you attach it, so sharing a list doesn’t give it away.</p>
+      <p>An attachment can be up to 20 MB, and a recording up to 30 minutes. If a call comes in or you leave the app, the recording stops and is kept.</p>
+      <p>Puffling removes the place where a photo was taken when you attach it, so sharing a list doesn’t give it away. Very large photos are made smaller. The originals in your photo library stay as they are.</p>
       <p>Attachments travel in Puffling files and backups, but not in CSV files.</p>
       <h2>Freeing up space</h2>
-      <p><b>Media</b>, on the Files tab, shows each file’s size and which items use it. Files that nothing needs any more are removed only when you say so.</p>`,
+      <p><b>Media</b>, on the Files tab, shows each file’s size and which items use it. Files that nothing needs any more are removed only when you tap <b>Remove unused</b>.</p>`,
   },
   places: {
     title: 'Places and maps',

@@ -1,3 +1,4 @@
+import { attachments } from './attachments';
 import { common } from './common';
 import { drafts } from './drafts';
 import { fields } from './fields';
@@ -17,6 +18,7 @@ import { listPreview } from './listPreview';
 import { lists } from './lists';
 import { listTypes } from './listTypes';
 import { map } from './map';
+import { media } from './media';
 import { places } from './places';
 import { quickLook } from './quickLook';
 import { sections } from './sections';
@@ -28,6 +30,7 @@ import { watch } from './watch';
 import { watchApp } from './watchApp';
 
 export const en = {
+  attachments,
   common,
   drafts,
   fields,
@@ -47,6 +50,7 @@ export const en = {
   lists,
   listTypes,
   map,
+  media,
   places,
   quickLook,
   sections,

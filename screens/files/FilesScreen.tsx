@@ -12,6 +12,7 @@ import { useAppStore } from '@/contexts/StoreContext';
 import { useFileImport } from '@/hooks/useFileImport';
 import { useFileListing } from '@/hooks/useFileListing';
 import { spacing } from '@/lib/design/metrics';
+import { MediaArea } from '@/screens/media/MediaArea';
 import { refreshFileListing } from '@/stores/fileListings';
 
 import { DocumentsArea } from './DocumentsArea';
@@ -21,6 +22,7 @@ import { SharedFilesArea } from './SharedFilesArea';
 const AREAS = [
   { id: 'documents', Area: DocumentsArea },
   { id: 'shared', Area: SharedFilesArea },
+  { id: 'media', Area: MediaArea },
 ] as const;
 
 export function FilesScreen() {

@@ -20,6 +20,7 @@ import type { Item } from '@/lib/model/item';
 import type { List } from '@/lib/model/list';
 import { getItemSource } from '@/stores/actions/itemEditor';
 
+import { AttachmentGroup } from './attachments/AttachmentGroup';
 import { ExtraFieldGroup, TypeFieldGroup } from './FieldGroups';
 import { LevelGroup } from './LevelGroup';
 import { MainTextGroup } from './MainTextGroup';
@@ -125,6 +126,7 @@ function LoadedForm({ list, item, position, draft, onClose, renderHeader }: Load
         <TypeFieldGroup list={list} fields={layout.typeFields} target={target} />
         {subitemStyle && <SubitemGroup subitemStyle={subitemStyle} />}
         <ExtraFieldGroup list={list} fields={layout.extraFields} />
+        <AttachmentGroup listId={list.id} itemId={item?.id} />
         <HelpLink topicId={list.type} />
       </FormScrollView>
     </FormProvider>

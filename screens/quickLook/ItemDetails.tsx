@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
+import { AttachmentGallery } from '@/components/attachments/AttachmentGallery';
 import { FieldViewer, ValueRow } from '@/components/fields/FieldViewer';
 import { FormGroup } from '@/components/form/FormGroup';
 import { useFormatContext } from '@/contexts/FormatContext';
@@ -71,6 +72,7 @@ export function ItemDetails({ list, item }: { list: List; item: Item }) {
       {subitemStyle && item.subitems.length > 0 && (
         <SubitemChecklist item={item} subitemStyle={subitemStyle} />
       )}
+      {item.mediaIds.length > 0 && <AttachmentGallery mediaIds={item.mediaIds} />}
       <FormGroup>
         {sectionTitle ? <ValueRow label={t('quickLook.section')} text={sectionTitle} /> : null}
         {hasLevels && <ValueRow label={t('itemEditor.level')} text={String(item.level)} />}

@@ -7,6 +7,7 @@ import { createFakeDatePicker } from './fakeDatePicker';
 import { createFakeFileServices } from './fakeFileServices';
 import { createFakeGeoServices } from './fakeGeoServices';
 import { FakeLinkOpener } from './fakeLinkOpener';
+import { createFakeMediaServices } from './fakeMediaServices';
 import { createFakeNetwork } from './fakeNetwork';
 import { FakeWatchLink } from './fakeWatchLink';
 import { createFakeNotifier } from './fakeNotifier';
@@ -18,6 +19,7 @@ export type FakeServices = ReturnType<typeof createFakeServices>;
 export function createFakeServices() {
   let idCount = 0;
   let now = TEST_NOW;
+  const fileServices = createFakeFileServices();
   return {
     repository: new InMemoryListRepository(),
     getNow: () => new Date(now),
@@ -33,7 +35,8 @@ export function createFakeServices() {
     network: createFakeNetwork(),
     printer: createFakePrinter(),
     ...createFakeGeoServices(),
-    ...createFakeFileServices(),
+    ...fileServices,
+    ...createFakeMediaServices(fileServices.fileStore),
     watchLink: new FakeWatchLink(),
   } satisfies Services & Record<string, unknown>;
 }

@@ -1,0 +1,35 @@
+import type { StartPlayback } from '@/services/audioPlayer/audioPlayer';
+import type { AudioRecorder } from '@/services/audioRecorder/audioRecorder';
+
+import { getHumLevel, synthesizeHum } from './synthesizeHum';
+
+/** Records a synthesized hum, so the preview needs no microphone. */
+export function createSyntheticRecorder(isDenied: boolean): AudioRecorder {
+  return {
+    async start() {
+      if (isDenied) return 'denied';
+      const startTimeMs = Date.now();
+      const getDurationMs = () => Date.now() - startTimeMs;
+      return {
+        getStatus: () => ({
+          durationMs: getDurationMs(),
+          level: getHumLevel(getDurationMs()),
+          isRecording: true,
+        }),
+        stop: async () => ({
+          uri: URL.createObjectURL(synthesizeHum(getDurationMs())),
+          extension: '.wav',
+        }),
+      };
+    },
+  };
+}
+
+export const startBrowserPlayback: StartPlayback = async (uri, startMs, { onProgress, onEnd }) => {
+  const audio = new Audio(uri);
+  audio.currentTime = startMs / 1000;
+  audio.addEventListener('timeupdate', () => onProgress(audio.currentTime * 1000));
+  audio.addEventListener('ended', () => onEnd('finished'));
+  await audio.play();
+  return () => audio.pause();
+};

@@ -1,0 +1,28 @@
+import { lazy } from 'react';
+import { Platform } from 'react-native';
+
+import { createAudioPlayer } from './audioPlayer/audioPlayer';
+import { deviceImageEncoder } from './imageEncoder/deviceImageEncoder';
+import { deviceImagePicker } from './imagePicker/deviceImagePicker';
+import type { MediaServices } from './mediaServices';
+import { openInPdfApp } from './pdfViewer/openInPdfApp';
+
+/** The dynamic imports keep expo-audio, the web view and the image viewer off the start-up path. */
+export function createDeviceMediaServices(): MediaServices {
+  return {
+    audioPlayer: createAudioPlayer(async (...parameters) =>
+      (await import('./audioPlayer/devicePlayback')).startDevicePlayback(...parameters),
+    ),
+    audioRecorder: {
+      start: async () => (await import('./audioRecorder/deviceRecording')).startDeviceRecording(),
+    },
+    imageEncoder: deviceImageEncoder,
+    imagePicker: deviceImagePicker,
+    imageViewer: { View: lazy(() => import('./imageViewer/DeviceImageView')) },
+    // Android's web view cannot show a PDF.
+    pdfViewer:
+      Platform.OS === 'ios'
+        ? { View: lazy(() => import('./pdfViewer/WebPdfView')) }
+        : { openInApp: openInPdfApp },
+  };
+}

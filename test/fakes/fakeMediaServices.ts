@@ -1,0 +1,77 @@
+import { createAudioPlayer, type PlaybackListener } from '@/services/audioPlayer/audioPlayer';
+import type { RecorderStatus } from '@/services/audioRecorder/audioRecorder';
+import type { PickedImage } from '@/services/imagePicker/imagePicker';
+import type { ImageViewProps } from '@/services/imageViewer/imageViewer';
+
+import type { InMemoryFileStore } from './inMemoryFileStore';
+
+/** The content of every image that the fake encoder writes. */
+export const ENCODED_IMAGE_TEXT = 'pixels only';
+
+export function createFakeMediaServices(fileStore: InMemoryFileStore) {
+  const openedPdfUris: string[] = [];
+  return {
+    audioPlayer: createFakeAudioPlayer(),
+    audioRecorder: createFakeAudioRecorder(fileStore),
+    imagePicker: createFakeImagePicker(fileStore),
+    imageEncoder: {
+      async encodeWithoutMetadata(uri: string) {
+        if (fileStore.readUri(uri).length === 0) throw new Error(`File ${uri} is not an image`);
+        return fileStore.addExternalFile('encoded', ENCODED_IMAGE_TEXT).uri;
+      },
+    },
+    imageViewer: {
+      View: ({ renderHeader, initialIndex }: ImageViewProps) => renderHeader(initialIndex),
+    },
+    pdfViewer: { openedPdfUris, openInApp: async (uri: string) => void openedPdfUris.push(uri) },
+  };
+}
+
+function createFakeImagePicker(fileStore: InMemoryFileStore) {
+  const nextPick: PickedImage[] = [];
+  const picker = {
+    isCameraDenied: false,
+    /** Adds an image to the next pick. Without one, the picker is cancelled. */
+    offerImage(content = 'pixels and GPS position', mimeType = 'image/jpeg') {
+      nextPick.push({ uri: fileStore.addExternalFile('image', content).uri, mimeType });
+    },
+    pickFromLibrary: async () => nextPick.splice(0),
+    takePhoto: async (): Promise<PickedImage[] | 'denied'> =>
+      picker.isCameraDenied ? 'denied' : nextPick.splice(0),
+    recoverImages: async () => nextPick.splice(0),
+  };
+  return picker;
+}
+
+function createFakeAudioRecorder(fileStore: InMemoryFileStore) {
+  /** What the running session reports. A test changes it to advance or interrupt the recording. */
+  const status: RecorderStatus = { durationMs: 0, level: 0.5, isRecording: false };
+  const recorder = {
+    status,
+    isDenied: false,
+    async start() {
+      if (recorder.isDenied) return 'denied' as const;
+      status.isRecording = true;
+      return {
+        getStatus: () => ({ ...status }),
+        async stop() {
+          status.isRecording = false;
+          return { uri: fileStore.addExternalFile('recording', 'sound').uri, extension: '.m4a' };
+        },
+      };
+    },
+  };
+  return recorder;
+}
+
+function createFakeAudioPlayer() {
+  const playbacks = new Set<{ uri: string; startMs: number; listener: PlaybackListener }>();
+  return {
+    ...createAudioPlayer(async (uri, startMs, listener) => {
+      const playback = { uri, startMs, listener };
+      playbacks.add(playback);
+      return () => void playbacks.delete(playback);
+    }),
+    getActivePlaybacks: () => [...playbacks],
+  };
+}
