@@ -11,6 +11,9 @@ const PreviewRoot = lazy(() =>
     ? import('./watch/WatchPreviewRoot')
     : import('./PreviewRoot'),
 );
-const DeviceRoot = lazy(() => import('@/screens/root/DeviceRoot'));
 
-registerRootComponent(Platform.OS === 'web' ? PreviewRoot : DeviceRoot);
+// The import is inside the branch so that the web export drops it: react-native-image-viewing has
+// no files for the web and would fail the bundle.
+registerRootComponent(
+  Platform.OS === 'web' ? PreviewRoot : lazy(() => import('@/screens/root/DeviceRoot')),
+);
