@@ -1,8 +1,5 @@
 import { deviceClipboard } from '@/services/clipboard/deviceClipboard';
 import { deviceColorSchemeSource } from '@/services/colorScheme/deviceColorSchemeSource';
-import { connectToExpoSqlite, DATABASE_NAME } from '@/services/database/expoSqliteConnection';
-import { createSqlDriver } from '@/services/database/sqlDriver';
-import { SqliteListRepository } from '@/services/database/sqliteListRepository';
 import { deviceLocaleSource } from '@/services/locale/deviceLocaleSource';
 import type { Services } from '@/services/services';
 import { createStreamWatchLink } from '@/services/watch/streamWatchLink';
@@ -12,7 +9,9 @@ import { openBrowserFileStore } from './browserFileStore';
 import { createBrowserNetwork } from './browserNetwork';
 import { browserPrinter } from './browserPrinter';
 import { createPreviewMediaServices } from './media/createPreviewMediaServices';
+import { createPreviewDatabase } from './previewDatabase';
 import { previewDatePicker } from './previewDatePicker';
+import { createPreviewDrive } from './previewDrive';
 import { createPreviewGeoServices } from './previewGeoServices';
 import { previewLinkOpener } from './previewLinkOpener';
 import { createPreviewNotifier } from './previewNotifier';
@@ -22,9 +21,8 @@ import { webCryptography } from './webCryptography';
 /** The services of the browser preview. `parameters` are those of the page's URL. */
 export async function createPreviewServices(parameters: URLSearchParams): Promise<Services> {
   const getNow = createClock(parameters.get('now'));
-  const driver = createSqlDriver(() => connectToExpoSqlite(DATABASE_NAME));
   return {
-    repository: new SqliteListRepository(driver),
+    ...createPreviewDatabase(parameters.get('database')),
     getNow,
     createId: () => crypto.randomUUID(),
     colorScheme: {
@@ -42,6 +40,7 @@ export async function createPreviewServices(parameters: URLSearchParams): Promis
     cryptography: webCryptography,
     documentPicker: browserDocumentPicker,
     fileStore: await openBrowserFileStore(getNow),
+    drive: createPreviewDrive(parameters.get('drive')),
     incomingFiles: browserIncomingFiles,
     network: createBrowserNetwork(parameters.has('offline')),
     printer: browserPrinter,

@@ -6,11 +6,13 @@ import { deviceColorSchemeSource } from './colorScheme/deviceColorSchemeSource';
 import { deviceCompass } from './compass/deviceCompass';
 import { createDeviceMediaServices } from './createDeviceMediaServices';
 import { deviceCryptography } from './cryptography/deviceCryptography';
+import { createDeviceDatabaseFiles } from './database/deviceDatabaseFiles';
 import { connectToExpoSqlite, DATABASE_NAME } from './database/expoSqliteConnection';
 import { createSqlDriver } from './database/sqlDriver';
 import { SqliteListRepository } from './database/sqliteListRepository';
 import { deviceDatePicker } from './datePicker/deviceDatePicker';
 import { deviceDocumentPicker } from './documentPicker/deviceDocumentPicker';
+import { deviceDrive } from './drive/deviceDrive';
 import { deviceFileStore } from './fileStore/deviceFileStore';
 import { deviceHaptics } from './haptics/deviceHaptics';
 import { deviceIncomingFiles } from './incomingFiles/deviceIncomingFiles';
@@ -32,6 +34,7 @@ export function createDeviceServices(): Services {
   const driver = createSqlDriver(() => connectToExpoSqlite(DATABASE_NAME));
   return {
     repository: new SqliteListRepository(driver),
+    databaseFiles: createDeviceDatabaseFiles(driver, DATABASE_NAME),
     getNow: () => new Date(),
     createId: randomUUID,
     colorScheme: deviceColorSchemeSource,
@@ -43,6 +46,7 @@ export function createDeviceServices(): Services {
     clipboard: deviceClipboard,
     cryptography: deviceCryptography,
     documentPicker: deviceDocumentPicker,
+    drive: deviceDrive,
     fileStore: deviceFileStore,
     incomingFiles: deviceIncomingFiles,
     network: createDeviceNetwork(),

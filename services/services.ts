@@ -3,9 +3,11 @@ import type { Cryptography } from '@/lib/files/cryptography';
 import type { Clipboard } from './clipboard/clipboard';
 import type { ColorSchemeSource } from './colorScheme/colorSchemeSource';
 import type { Compass } from './compass/compass';
+import type { DatabaseFiles } from './database/databaseFiles';
 import type { ListRepository } from './database/listRepository';
 import type { DatePicker } from './datePicker/datePicker';
 import type { DocumentPicker } from './documentPicker/documentPicker';
+import type { Drive } from './drive/drive';
 import type { FileStore } from './fileStore/fileStore';
 import type { Haptics } from './haptics/haptics';
 import type { IncomingFiles } from './incomingFiles/incomingFiles';
@@ -24,6 +26,7 @@ import type { WatchLink } from './watch/watchLink';
 /** Everything that the app needs from outside JavaScript. An entry point supplies it. */
 export interface Services extends MediaServices {
   repository: ListRepository;
+  databaseFiles: DatabaseFiles;
   getNow(): Date;
   createId(): string;
   colorScheme: ColorSchemeSource;
@@ -35,6 +38,7 @@ export interface Services extends MediaServices {
   clipboard: Clipboard;
   cryptography: Cryptography;
   documentPicker: DocumentPicker;
+  drive: Drive;
   fileStore: FileStore;
   incomingFiles: IncomingFiles;
   network: Network;

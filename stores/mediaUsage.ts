@@ -7,6 +7,7 @@ import {
 } from '@/lib/media/mediaInventory';
 
 import type { AppStore } from './appStore';
+import { listBackups } from './backups/backupFiles';
 
 /** The prefix of the keys of attachments that arrived while their editor was closed. */
 export const PENDING_ATTACHMENTS_KEY_PREFIX = 'pendingAttachments:';
@@ -27,6 +28,7 @@ async function loadMediaReferences(store: AppStore): Promise<MediaReferences> {
     mediaIdsBySource: new Map<ReferenceSource, Set<string>>([
       ['draft', new Set(await loadDraftMediaIds(store))],
       ['trash', new Set(await loadTrashMediaIds(store))],
+      ['backup', new Set(await loadBackupMediaIds(store))],
     ]),
     items: await store.services.repository.loadItemsWithMedia(),
   };
@@ -44,6 +46,10 @@ async function loadDraftMediaIds(store: AppStore): Promise<string[]> {
 
 async function loadTrashMediaIds({ services }: AppStore): Promise<string[]> {
   return (await services.repository.loadTrashSummaries()).flatMap(({ mediaIds }) => mediaIds);
+}
+
+async function loadBackupMediaIds(store: AppStore): Promise<string[]> {
+  return (await listBackups(store)).flatMap(({ overview }) => overview?.mediaIds ?? []);
 }
 
 /** Call it only from a queued task, so that no commit moves a reference between two sources. */

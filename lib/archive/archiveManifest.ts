@@ -58,6 +58,7 @@ const blocksSchema = v.array(blockSchema);
 const backupSchema = v.object({
   settings: settingsSchema,
   listsTabSections: createRowsSchema(sectionSchema),
+  linkedMedia: v.optional(createRowsSchema(mediaSchema), []),
   trashEntries: v.array(
     v.object({
       summary: trashSummarySchema,

@@ -10,19 +10,23 @@ import { MAX_UNPACKED_ARCHIVE_BYTE_COUNT } from '@/lib/files/limits';
 import type { ListContents } from '@/lib/files/listContents';
 import type { OpenedFile } from '@/lib/files/openedFile';
 import type { Item } from '@/lib/model/item';
-import type { Section } from '@/lib/model/section';
-import type { Settings } from '@/lib/model/settings';
 import type { TrashEntry } from '@/lib/model/trashEntry';
 import type { Instant } from '@/lib/model/values';
 
 import { openBlockReader, type Block, type BlockReader } from './archiveBlocks';
-import { getAllBlocks, getItemBlocks, manifestSchema, type Manifest } from './archiveManifest';
+import {
+  getAllBlocks,
+  getItemBlocks,
+  manifestSchema,
+  type BackupManifest,
+  type Manifest,
+} from './archiveManifest';
 
 export interface OpenedArchive extends OpenedFile {
   createdAt: Instant;
-  backup?: { settings: Settings; listsTabSections: readonly Section[] };
+  backup?: Pick<BackupManifest, 'settings' | 'listsTabSections' | 'linkedMedia'>;
   readTrashEntries(reportProgress: ReportProgress): Promise<TrashEntry[]>;
-  /** Checks the checksum of every block, one at a time. */
+  /** Checks the checksum of every block and the schema of every item, one block at a time. */
   verify(reportProgress: ReportProgress): Promise<void>;
 }
 
@@ -58,7 +62,11 @@ export async function openArchive(
     },
     async verify(reportProgress) {
       const countBytes = createProgressCounter(reportProgress, source.byteCount);
-      for (const block of getAllBlocks(manifest)) {
+      for (const block of getItemBlocks(manifest)) {
+        await reader.readJson(block, v.array(itemSchema));
+        await countBytes(block.byteCount);
+      }
+      for (const block of attachments.flatMap(({ blocks }) => blocks)) {
         await reader.readVerifiedBytes(block);
         await countBytes(block.byteCount);
       }
@@ -110,6 +118,7 @@ function createItemReader(
 async function readLists(reader: BlockReader, manifest: Manifest, reportProgress: ReportProgress) {
   const readItems = createItemReader(reader, manifest.lists, reportProgress);
   const mediaIds = new Set(manifest.attachments.map(({ media }) => media.id));
+  for (const { id } of manifest.backup?.linkedMedia ?? []) mediaIds.add(id);
   const lists: ListContents[] = [];
   for (const { list, sections, itemBlocks } of manifest.lists) {
     const items = await readItems(itemBlocks);

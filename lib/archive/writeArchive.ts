@@ -3,6 +3,7 @@ import { splitIntoBatches } from '@/lib/collections/splitIntoBatches';
 import type { Cryptography } from '@/lib/files/cryptography';
 import type { ExportedAttachment, ExportSource } from '@/lib/files/exportSource';
 import { omitHiddenItemValues, omitHiddenListValues } from '@/lib/files/omitHiddenValues';
+import type { Media } from '@/lib/model/media';
 import type { Section } from '@/lib/model/section';
 import type { Settings } from '@/lib/model/settings';
 import type { TrashEntry } from '@/lib/model/trashEntry';
@@ -19,6 +20,8 @@ const WORK_PER_ITEM = 5000;
 export interface BackupSource {
   settings: Settings;
   listsTabSections: readonly Section[];
+  /** Attachments whose bytes stay in the media directory and are not in the archive. */
+  linkedMedia: readonly Media[];
   trashEntryIds: readonly string[];
   loadTrashEntry(entryId: string): Promise<TrashEntry | undefined>;
 }
@@ -100,7 +103,7 @@ async function writeAttachments(
 
 async function writeBackupRows(
   writer: BlockWriter,
-  { settings, listsTabSections, trashEntryIds, loadTrashEntry }: BackupSource,
+  { settings, listsTabSections, linkedMedia, trashEntryIds, loadTrashEntry }: BackupSource,
   countWork: CountWork,
 ): Promise<BackupManifest> {
   const trashEntries: BackupManifest['trashEntries'] = [];
@@ -122,5 +125,10 @@ async function writeBackupRows(
       itemBlocks,
     });
   }
-  return { settings, listsTabSections: [...listsTabSections], trashEntries };
+  return {
+    settings,
+    listsTabSections: [...listsTabSections],
+    linkedMedia: [...linkedMedia],
+    trashEntries,
+  };
 }

@@ -1,4 +1,6 @@
 import { attachments } from './attachments';
+import { backups } from './backups';
+import { cloud } from './cloud';
 import { common } from './common';
 import { drafts } from './drafts';
 import { fields } from './fields';
@@ -31,6 +33,8 @@ import { watchApp } from './watchApp';
 
 export const en = {
   attachments,
+  backups,
+  cloud,
   common,
   drafts,
   fields,

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { HelpLink } from '@/components/HelpLink';
 import { EmptyState } from '@/components/screen/EmptyState';
 
 import { DocumentRow } from './DocumentRow';
@@ -17,7 +18,9 @@ export function DocumentsArea() {
           scene="documents"
           title={t('files.documents.emptyTitle')}
           message={t('files.documents.emptyMessage')}
-        />
+        >
+          <HelpLink topicId="files" />
+        </EmptyState>
       }
     />
   );

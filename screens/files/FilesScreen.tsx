@@ -12,6 +12,8 @@ import { useAppStore } from '@/contexts/StoreContext';
 import { useFileImport } from '@/hooks/useFileImport';
 import { useFileListing } from '@/hooks/useFileListing';
 import { spacing } from '@/lib/design/metrics';
+import { FilesShortcuts } from '@/screens/backups/FilesShortcuts';
+import { useBackupStatus } from '@/screens/backups/useBackupStatus';
 import { MediaArea } from '@/screens/media/MediaArea';
 import { refreshFileListing } from '@/stores/fileListings';
 
@@ -29,6 +31,7 @@ export function FilesScreen() {
   const { t } = useTranslation();
   const store = useAppStore();
   const importFile = useFileImport();
+  const backupStatus = useBackupStatus();
   const inbox = useFileListing('inbox');
   const waitingCount = inbox === 'unreadable' ? 0 : inbox?.length;
   const area = useSelectedArea(waitingCount);
@@ -42,7 +45,7 @@ export function FilesScreen() {
 
   return (
     <Screen isTab>
-      <TabHeader title={t('common.tabs.files')}>
+      <TabHeader title={t('common.tabs.files')} subtitle={backupStatus}>
         <IconButton
           icon="tray-arrow-down"
           label={t('files.importFile')}
@@ -50,6 +53,7 @@ export function FilesScreen() {
           onPress={importFile}
         />
       </TabHeader>
+      <FilesShortcuts />
       <View style={styles.chips}>
         <ChipGroup
           label={t('files.areaGroup')}

@@ -7,6 +7,7 @@ import { useFormatContext } from '@/contexts/FormatContext';
 import { useOverlays } from '@/contexts/OverlayContext';
 import { useAppStore } from '@/contexts/StoreContext';
 import { spacing } from '@/lib/design/metrics';
+import { useRestore } from '@/screens/backups/useRestore';
 import type { FileInfo } from '@/services/fileStore/fileStore';
 import { discardSharedFile } from '@/stores/actions/inbox';
 
@@ -23,6 +24,7 @@ export function SharedFileCard({ file }: { file: FileInfo }) {
   const { showOverlay } = useOverlays();
   const { preview, key, tryKey } = useFilePreview('inbox', file);
   const { load, review } = useFileLoader('inbox', file.fileName);
+  const { previewBackup } = useRestore();
   const heading = describeFile(file, preview, useFormatContext());
 
   const actionsByKind = {
@@ -34,7 +36,12 @@ export function SharedFileCard({ file }: { file: FileInfo }) {
     },
     refused: undefined,
   };
-  const mainAction = preview && actionsByKind[preview.kind];
+  const restoreAction = {
+    label: t('backups.restore.action'),
+    run: () => void previewBackup({ directory: 'inbox', fileName: file.fileName }),
+  };
+  const isBackup = preview?.kind === 'appFile' && preview.summary.isBackup;
+  const mainAction = isBackup ? restoreAction : preview && actionsByKind[preview.kind];
   const nameAction = (action: string) =>
     t('files.actions.forFile', { action, name: heading.title });
 

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
+import { HelpLink } from '@/components/HelpLink';
 import { EmptyState } from '@/components/screen/EmptyState';
 import { useFileImport } from '@/hooks/useFileImport';
 
@@ -22,6 +23,7 @@ export function SharedFilesArea() {
           message={t('files.shared.emptyMessage')}
         >
           <Button label={t('files.shared.chooseFile')} variant="secondary" onPress={importFile} />
+          <HelpLink topicId="files" />
         </EmptyState>
       }
     />

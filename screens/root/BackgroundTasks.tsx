@@ -1,3 +1,5 @@
+import { useDailyBackup } from '@/screens/backups/useDailyBackup';
+import { useAutomaticCloudSave } from '@/screens/cloud/useAutomaticCloudSave';
 import { useIncomingFiles } from '@/screens/files/useIncomingFiles';
 import { usePhotoRecovery } from '@/screens/media/usePhotoRecovery';
 import { useReminderScheduling } from '@/screens/today/useReminderScheduling';
@@ -5,6 +7,8 @@ import { useTrashExpiry } from '@/screens/trash/useTrashExpiry';
 
 /** Hosts the work that goes on whichever screen is open. Its renders do not reach the screens. */
 export function BackgroundTasks() {
+  useAutomaticCloudSave();
+  useDailyBackup();
   useIncomingFiles();
   usePhotoRecovery();
   useReminderScheduling();

@@ -4,6 +4,7 @@ import { FormScrollView } from '@/components/form/FormScrollView';
 import { Screen } from '@/components/screen/Screen';
 import { TabHeader } from '@/components/screen/TabHeader';
 import { AboutGroup } from '@/screens/about/AboutGroup';
+import { BackupSettingsGroup } from '@/screens/backups/BackupSettingsGroup';
 import { WatchSettingsGroup } from '@/screens/watch/WatchSettingsGroup';
 
 import { AppearanceGroup } from './AppearanceGroup';
@@ -21,6 +22,7 @@ export function SettingsScreen() {
         <CurrencyGroup />
         <UnitsGroup />
         <MapsGroup />
+        <BackupSettingsGroup />
         <WatchSettingsGroup />
         <AboutGroup />
       </FormScrollView>

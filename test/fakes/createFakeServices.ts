@@ -3,6 +3,7 @@ import type { Services } from '@/services/services';
 import { TEST_LOCALE, TEST_NOW } from '../builders';
 import { createFakeClipboard } from './fakeClipboard';
 import { createFakeColorSchemeSource } from './fakeColorSchemeSource';
+import { createFakeDatabaseFiles } from './fakeDatabaseFiles';
 import { createFakeDatePicker } from './fakeDatePicker';
 import { createFakeFileServices } from './fakeFileServices';
 import { createFakeGeoServices } from './fakeGeoServices';
@@ -20,8 +21,10 @@ export function createFakeServices() {
   let idCount = 0;
   let now = TEST_NOW;
   const fileServices = createFakeFileServices();
+  const repository = new InMemoryListRepository();
   return {
-    repository: new InMemoryListRepository(),
+    repository,
+    databaseFiles: createFakeDatabaseFiles(repository),
     getNow: () => new Date(now),
     setNow: (date: Date) => void (now = date),
     createId: () => `id-${String(++idCount).padStart(6, '0')}`,

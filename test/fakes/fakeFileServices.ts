@@ -2,6 +2,7 @@ import type { PickedFile } from '@/services/documentPicker/documentPicker';
 import type { IncomingFile, IncomingFileListener } from '@/services/incomingFiles/incomingFiles';
 import type { OutgoingFile } from '@/services/sharing/sharing';
 
+import { FakeDrive } from './fakeDrive';
 import { InMemoryFileStore } from './inMemoryFileStore';
 import { nodeCryptography } from './nodeCryptography';
 
@@ -13,6 +14,7 @@ export function createFakeFileServices() {
 
   return {
     fileStore,
+    drive: new FakeDrive(fileStore),
     cryptography: nodeCryptography,
     sharing: {
       /** Each file that went to the share sheet. */

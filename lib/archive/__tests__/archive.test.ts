@@ -33,6 +33,7 @@ function buildBackup(trashEntries: TrashEntry[] = []): BackupSource {
   return {
     settings: buildSettings({ appearance: 'dark' }),
     listsTabSections: [buildSection(LISTS_TAB_OWNER_ID)],
+    linkedMedia: [],
     trashEntryIds: trashEntries.map(({ id }) => id),
     loadTrashEntry: async (entryId) => trashEntries.find(({ id }) => id === entryId),
   };

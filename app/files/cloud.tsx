@@ -1,0 +1,1 @@
+export { CloudSaveScreen as default } from '@/screens/cloud/CloudSaveScreen';

@@ -1,0 +1,56 @@
+import { useTranslation } from 'react-i18next';
+
+import { ButtonRow } from '@/components/form/ButtonRow';
+import { FormGroup } from '@/components/form/FormGroup';
+import { useOverlays } from '@/contexts/OverlayContext';
+import { useAppStore } from '@/contexts/StoreContext';
+import { useSingleFlight } from '@/hooks/useSingleFlight';
+import { startAfresh } from '@/stores/backups/replaceDatabase';
+
+import { BackupRow } from './BackupRow';
+import { useBackups } from './useBackups';
+import { useRestore } from './useRestore';
+
+/** The ways to replace an unreadable database. */
+export function RecoveryOptions() {
+  const { t } = useTranslation();
+  const store = useAppStore();
+  const { showDialog } = useOverlays();
+  const { backups } = useBackups();
+  const { pickBackup } = useRestore();
+
+  const confirmFreshStart = useSingleFlight(async () => {
+    const isConfirmed = await showDialog({
+      title: t('backups.recovery.startAfreshTitle'),
+      message: t('backups.recovery.startAfreshMessage'),
+      buttons: [{ label: t('backups.recovery.startAfresh'), value: true, isDestructive: true }],
+    });
+    if (isConfirmed) await startAfresh(store);
+  });
+
+  function getFootnote() {
+    if (backups === 'unreadable') return t('backups.unreadable');
+    return backups?.length === 0 ? t('backups.recovery.noBackups') : undefined;
+  }
+
+  return (
+    <>
+      <FormGroup title={t('backups.recovery.backupsTitle')} footnote={getFootnote()}>
+        {backups !== 'unreadable' &&
+          backups?.map((backup) => <BackupRow key={backup.fileName} backup={backup} />)}
+        <ButtonRow
+          icon="file-restore-outline"
+          label={t('backups.restore.fromFile')}
+          onPress={pickBackup}
+        />
+      </FormGroup>
+      <FormGroup>
+        <ButtonRow
+          variant="destructive"
+          label={t('backups.recovery.startAfresh')}
+          onPress={confirmFreshStart}
+        />
+      </FormGroup>
+    </>
+  );
+}

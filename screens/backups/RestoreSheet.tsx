@@ -1,0 +1,65 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { Banner } from '@/components/Banner';
+import { Button } from '@/components/Button';
+import { useAppState } from '@/contexts/StoreContext';
+import type { OpenedBackup } from '@/lib/backups/backupRows';
+import { BEFORE_RESTORE_DAY_COUNT } from '@/lib/backups/retention';
+import { spacing } from '@/lib/design/metrics';
+import { FileLists } from '@/screens/files/FilePreviewBody';
+import { getBackupOverview } from '@/stores/backups/backupFiles';
+
+import { describeOverview } from './describeOverview';
+
+interface RestoreSheetProps {
+  archive: OpenedBackup;
+  onRestore(): void;
+  onDelete?(): void;
+  onClose(): void;
+}
+
+export function RestoreSheet({ archive, onRestore, onDelete, onClose }: RestoreSheetProps) {
+  const { t } = useTranslation();
+  const isRecovery = useAppState((state) => state.status !== 'ready');
+  const overview = getBackupOverview(archive);
+  const count = overview.mediaIds.length;
+  const details = [
+    describeOverview(overview, t),
+    count > 0 && t('files.attachmentCount', { count }),
+  ];
+  const closeAndRun = (action: () => void) => () => {
+    onClose();
+    action();
+  };
+
+  return (
+    <View style={styles.content}>
+      <AppText variant="secondary" color="secondaryText">
+        {details.filter(Boolean).join(' · ')}
+      </AppText>
+      <FileLists lists={archive.summary.lists} />
+      <Banner
+        icon="information-outline"
+        message={
+          isRecovery
+            ? t('backups.restore.recoveryWarning')
+            : t('backups.restore.warning', { dayCount: BEFORE_RESTORE_DAY_COUNT })
+        }
+      />
+      <Button label={t('backups.restore.confirm')} onPress={closeAndRun(onRestore)} />
+      {onDelete && (
+        <Button
+          label={t('backups.deleteAction')}
+          variant="secondary"
+          onPress={closeAndRun(onDelete)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.md, marginTop: -spacing.xs, paddingHorizontal: spacing.gutter },
+});

@@ -1,0 +1,37 @@
+import { t } from '@/locales/i18n';
+
+import { showFileError } from '../actions/fileErrors';
+import { startApp } from '../actions/startApp';
+import type { AppStore } from '../appStore';
+
+/**
+ * Renames the unreadable database, runs `fillDatabase` on a new one and starts the app. On failure
+ * the unreadable one gets its name back. A readable or newer database is refused.
+ */
+export async function replaceUnreadableDatabase(
+  store: AppStore,
+  fillDatabase?: () => Promise<void>,
+): Promise<void> {
+  const { databaseFiles, getNow, repository } = store.services;
+  const { status } = store.getState();
+  if (status !== 'unreadableDatabase') throw new Error(`Status ${status} allows no replacement`);
+
+  const keptName = `unreadable-${getNow().getTime()}.db`;
+  await databaseFiles.moveAside(keptName);
+  try {
+    await repository.open();
+    await fillDatabase?.();
+  } catch (error) {
+    await databaseFiles.moveBack(keptName);
+    throw error;
+  }
+  await startApp(store);
+}
+
+export async function startAfresh(store: AppStore): Promise<void> {
+  try {
+    await replaceUnreadableDatabase(store);
+  } catch (error) {
+    showFileError(store, t('backups.recovery.startAfreshFailed'), error);
+  }
+}
