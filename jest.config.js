@@ -9,6 +9,8 @@ const TRANSFORMED_PACKAGE_PREFIXES = [
   'standard-navigation',
   '@gorhom/bottom-sheet',
   '@native-html',
+  'stringify-entities',
+  'character-entities',
   '@exodus/bytes',
 ];
 

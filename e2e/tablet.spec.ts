@@ -48,6 +48,18 @@ test('touching the window at the back brings it to the front', async ({ page }) 
   await expect(firstWindow).toHaveCSS('z-index', '1');
 });
 
+test('Place Search opens above a window and fills in its form', async ({ page }) => {
+  await openNewItemWindow(page);
+  await page.getByRole('button', { name: 'Lookup' }).click();
+  await page.getByRole('searchbox').last().fill('portland maine');
+
+  await page.getByRole('button', { name: /^Portland, Place, Maine/ }).click();
+
+  await expect(getWindows(page).getByRole('textbox', { name: 'Address', exact: true })).toHaveValue(
+    /^Portland/,
+  );
+});
+
 test('text in the add field survives resizing to the phone layout', async ({ page }) => {
   await openPreview(page, '/?sampleData');
   await page.getByRole('button', { name: /^Groceries/ }).click();

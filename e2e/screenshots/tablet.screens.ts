@@ -11,8 +11,10 @@ const VIEWPORTS = {
 const SCREEN_URLS = {
   'no-lists': '/',
   'no-list-open': '/?sampleData',
-  list: '/lists/sample-toDo?sampleData',
+  list: '/lists/sample-shopping?sampleData',
   'quick-look': '/lists/sample-business/items/sample-business-1?sampleData',
+  bundle: '/bundles/sample-bundle?sampleData',
+  map: '/lists/sample-waypoints/map?sampleData',
   'new-list': '/lists/new?sampleData',
   today: '/today?sampleData',
   files: '/files?sampleData',
@@ -40,6 +42,9 @@ test('editor windows', async ({ page }) => {
   await pressButton(page, 'New item');
   await page.keyboard.type('Harbor Books');
   await captureScreen(page, 'tablet-window');
+
+  await pressButton(page, 'Move window');
+  await captureScreen(page, 'tablet-window-move');
 
   await openPreview(page, SCREEN_URLS['quick-look']);
   await pressButton(page, 'Edit');

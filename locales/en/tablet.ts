@@ -2,7 +2,7 @@ export const tablet = {
   sidebar: 'Sidebar',
   noListOpen: {
     title: 'No list open',
-    message: 'Choose a list in the sidebar, and it opens here.',
+    message: 'Choose one in the sidebar.',
     firstListTitle: 'Room for your first list',
     firstListMessage: 'Your lists stay in the sidebar, and the one you choose opens here.',
   },

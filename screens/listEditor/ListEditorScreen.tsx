@@ -12,9 +12,18 @@ import { LIST_TYPE_IDS, type List } from '@/lib/model/list';
 
 import { ListForm } from './ListForm';
 
+type NewListParams = { type?: string; bundleId?: string; sectionId?: string };
+
+/** A tablet's sidebar can change the parameters while the editor is open. */
 export function NewListScreen() {
+  const params = useLocalSearchParams<NewListParams>();
+  return (
+    <NewListEditor key={[params.type, params.bundleId, params.sectionId].join()} params={params} />
+  );
+}
+
+function NewListEditor({ params }: { params: NewListParams }) {
   const { createId, getNow } = useServices();
-  const params = useLocalSearchParams<{ type?: string; bundleId?: string; sectionId?: string }>();
   const [list] = useState(() =>
     createList({
       id: createId(),

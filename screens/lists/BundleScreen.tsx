@@ -46,6 +46,7 @@ export function BundleContent({ bundle, selectedListId }: BundleContentProps) {
   const { t } = useTranslation();
   const { showActionSheet, showOverlay } = useOverlays();
   const { goBack } = useNavigator();
+  const isSidebar = useIsSplitLayout();
   const bundleId = bundle.id;
   const bundleActions = useBundleActions(bundle, goBack);
   const { newListAction, typedListAction } = useCreateActions({ bundleId });
@@ -88,22 +89,22 @@ export function BundleContent({ bundle, selectedListId }: BundleContentProps) {
     );
   }
 
+  const addButton = !isReordering && (
+    <AddButton
+      label={t('lists.bundle.add')}
+      isInHeader={isSidebar}
+      onPress={() => showActionSheet(t('lists.bundle.add'), addActions)}
+    />
+  );
+
   return (
-    <Screen
-      floatingButton={
-        !isReordering && (
-          <AddButton
-            label={t('lists.bundle.add')}
-            onPress={() => showActionSheet(t('lists.bundle.add'), addActions)}
-          />
-        )
-      }
-    >
+    <Screen floatingButton={!isSidebar && addButton}>
       <ScreenHeader
         title={bundle.name}
         subtitle={t('lists.bundle.summary', { count: rows.length })}
-        leading={<IconTile icon={BUNDLE_ICON} tint={BUNDLE_TINT} size={36} />}
+        leading={!isSidebar && <IconTile icon={BUNDLE_ICON} tint={BUNDLE_TINT} size={36} />}
       >
+        {isSidebar && addButton}
         {isReordering ? (
           <Button isRound label={t('common.done')} onPress={stopReordering} />
         ) : (

@@ -6,13 +6,14 @@ import { useOverlays } from '@/contexts/OverlayContext';
 import { useCreateActions } from './useCreateActions';
 
 /** The "+" of the Lists tab. */
-export function CreateButton() {
+export function CreateButton({ isInHeader }: { isInHeader?: boolean }) {
   const { t } = useTranslation();
   const { showActionSheet } = useOverlays();
   const { newListAction, typedListAction, newBundleAction } = useCreateActions();
   return (
     <AddButton
       label={t('lists.create.label')}
+      isInHeader={isInHeader}
       onPress={() =>
         showActionSheet(t('lists.create.title'), [newListAction, typedListAction, newBundleAction])
       }

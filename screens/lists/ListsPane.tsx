@@ -1,5 +1,5 @@
 import { useIsFocused } from 'expo-router';
-import { useMemo, useState } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useDebounce } from 'use-debounce';
@@ -29,10 +29,11 @@ interface ListsPaneProps {
   reorderMode: ReorderMode;
   /** Marks the list that is open beside the pane. */
   selectedListId?: string;
+  headerButton?: ReactNode;
 }
 
 /** The header, search and cards of the Lists tab. */
-export function ListsPane({ reorderMode, selectedListId }: ListsPaneProps) {
+export function ListsPane({ reorderMode, selectedListId, headerButton }: ListsPaneProps) {
   const { t } = useTranslation();
   const { showActionSheet } = useOverlays();
   const { newSectionAction } = useCreateActions();
@@ -66,6 +67,7 @@ export function ListsPane({ reorderMode, selectedListId }: ListsPaneProps) {
   return (
     <>
       <TabHeader title={t('common.tabs.lists')} subtitle={isEmpty ? undefined : counts.join(' · ')}>
+        {headerButton}
         <IconButton
           isRaised
           icon="dots-horizontal"

@@ -13,9 +13,15 @@ export function ListsScreen() {
 
 export function ListsContent({ selectedListId }: { selectedListId?: string }) {
   const reorderMode = useReorderMode();
+  const isSidebar = useIsSplitLayout();
+  const createButton = !reorderMode.isReordering && <CreateButton isInHeader={isSidebar} />;
   return (
-    <Screen isTab floatingButton={!reorderMode.isReordering && <CreateButton />}>
-      <ListsPane reorderMode={reorderMode} selectedListId={selectedListId} />
+    <Screen isTab floatingButton={!isSidebar && createButton}>
+      <ListsPane
+        reorderMode={reorderMode}
+        selectedListId={selectedListId}
+        headerButton={isSidebar && createButton}
+      />
     </Screen>
   );
 }

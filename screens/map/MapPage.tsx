@@ -12,6 +12,7 @@ import { useTheme } from '@/contexts/ThemeContext';
 import { useItemLoading, useList } from '@/hooks/useListData';
 import { useNavigator } from '@/hooks/useNavigator';
 import type { List } from '@/lib/model/list';
+import type { Size } from '@/lib/tablet/splitLayout';
 
 import { MapArea } from './MapArea';
 import { useWaypoints, type MapEditorLink } from './useWaypoints';
@@ -46,7 +47,10 @@ function LoadedMapPage({ list, editor, onClose }: Omit<MapPageProps, 'listId'> &
   const { colors } = useTheme();
   const { createItem } = useNavigator();
   const isFocused = useIsFocused();
-  const { width, height } = useWindowDimensions();
+  // Beside a tablet's sidebar or an editor window, the page is narrower than the app.
+  const windowSize = useWindowDimensions();
+  const [pageSize, setPageSize] = useState<Size>();
+  const { width, height } = pageSize ?? windowSize;
   const { waypoints, pins, moveWaypointTo } = useWaypoints(list.id, editor);
   const [selectedId, setSelectedId] = useState(editor?.item.id ?? pins[0]?.id);
   const selected = waypoints.find(({ item }) => item.id === selectedId) ?? waypoints[0];
@@ -64,7 +68,10 @@ function LoadedMapPage({ list, editor, onClose }: Omit<MapPageProps, 'listId'> &
   }
 
   return (
-    <View style={[styles.page, isSideBySide && styles.row, { backgroundColor: colors.background }]}>
+    <View
+      onLayout={({ nativeEvent }) => setPageSize(nativeEvent.layout)}
+      style={[styles.page, isSideBySide && styles.row, { backgroundColor: colors.background }]}
+    >
       <MapArea
         title={list.name}
         pins={pins}

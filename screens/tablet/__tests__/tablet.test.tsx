@@ -1,7 +1,7 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
-import { router } from 'expo-router';
 import { BackHandler, Dimensions } from 'react-native';
 
+import { stackNavigator } from '@/hooks/useNavigator';
 import type { Size } from '@/lib/tablet/splitLayout';
 import { buildBundle, buildItems, buildList } from '@/test/builders';
 import { chooseRowAction } from '@/test/itemRows';
@@ -79,6 +79,25 @@ describe('the sidebar', () => {
     expect(await screen.findByText('Tent')).toBeOnTheScreen();
   });
 
+  test('a search result opens Quick Look beside it', async () => {
+    const { user, pressButton } = await openTablet('/');
+    await user.paste(screen.getByLabelText('Search everything'), 'stove');
+
+    await pressButton('Stove');
+    await pressButton('Back');
+
+    expect(await screen.findByText('Tent')).toBeOnTheScreen();
+    expect(getSidebar().getByDisplayValue('stove')).toBeOnTheScreen();
+  });
+
+  test('a list opened from another tab appears beside it', async () => {
+    await openTablet('/today');
+
+    act(() => stackNavigator.openList(packing.id));
+
+    expect(await getSidebar().findByRole('button', { name: /^Packing/ })).toBeSelected();
+  });
+
   test('a new list opens beside it after Save', async () => {
     const { pressButton } = await openTablet('/lists/new');
     fireEvent.changeText(await screen.findByLabelText('List name'), 'Books');
@@ -148,7 +167,7 @@ describe('editor windows', () => {
 
     await pressButton(/^Help/);
     expect(queryWindows()).toHaveLength(0);
-    act(() => router.back());
+    await pressButton('Back');
 
     expect(queryWindows()).toHaveLength(1);
   });
