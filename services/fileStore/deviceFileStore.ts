@@ -12,6 +12,8 @@ import {
 /** Android reports ENOSPC. iOS reports Cocoa error 640, with a message in the user's language. */
 const DISK_FULL_PATTERN = /ENOSPC|no space left|enough space|Code=640/i;
 const MIN_FREE_BYTE_COUNT = 1_000_000;
+/** `Paths.join` does not percent-encode these, and on Android `URI.create` throws on them. */
+const UNESCAPED_CHARACTER_PATTERN = /[[\]|]/g;
 
 function getDirectory(directoryName: DirectoryName): Directory {
   return new Directory(directoryName === 'temporary' ? Paths.cache : Paths.document, directoryName);
@@ -19,7 +21,8 @@ function getDirectory(directoryName: DirectoryName): Directory {
 
 function getFile(directoryName: DirectoryName, fileName: string): File {
   assertPlainFileName(fileName);
-  return new File(getDirectory(directoryName), fileName);
+  const uri = Paths.join(getDirectory(directoryName), fileName);
+  return new File(uri.replace(UNESCAPED_CHARACTER_PATTERN, encodeURIComponent));
 }
 
 function prepareFile(directoryName: DirectoryName, fileName: string): File {

@@ -63,3 +63,9 @@ test.each(['../puffling.db', '..', ''])('the file name "%s" is refused', async (
     'not a plain file name',
   );
 });
+
+test('square brackets in a file name are percent-encoded in its URI', () => {
+  expect(deviceFileStore.getUri('documents', 'Trip [2027].csv')).toMatch(
+    /\/documents\/Trip%20%5B2027%5D\.csv$/,
+  );
+});
