@@ -19,8 +19,8 @@ export function GpsProblemBanner({ status, style }: GpsProblemBannerProps) {
   const store = useAppStore();
 
   function openSettings() {
-    store.services.gps
-      .openSettings()
+    store.services.links
+      .openAppSettings()
       .catch((error: unknown) => showError(store, t('gps.settingsFailed'), error));
   }
 

@@ -52,7 +52,6 @@ function createLocationSource(state: string | null): LocationSource {
       const timeout = setTimeout(() => onPosition(POSITION), FIX_DELAY_MS);
       return () => clearTimeout(timeout);
     },
-    openSettings: async () => window.alert('On a phone, this opens Puffling’s system settings.'),
   };
 }
 

@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { Linking } from 'react-native';
 
 import { useOverlays } from '@/contexts/OverlayContext';
 import { useServices } from '@/contexts/ServicesContext';
@@ -12,7 +11,7 @@ import { formatLinkFailure, selectWatch } from '@/stores/actions/watch';
 /** Returns a handler that asks for the Bluetooth permission and offers the bonded devices. */
 export function useWatchPicker(): () => void {
   const { t } = useTranslation();
-  const { watchLink } = useServices();
+  const { links, watchLink } = useServices();
   const { showActionSheet, showDialog } = useOverlays();
   const sync = useWatchSync();
 
@@ -48,7 +47,7 @@ export function useWatchPicker(): () => void {
           : [],
       cancelLabel: t('common.close'),
     });
-    if (opensSettings) await Linking.openSettings();
+    if (opensSettings) await links.openAppSettings();
   }
 
   return useSingleFlight(() =>

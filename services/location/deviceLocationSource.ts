@@ -1,4 +1,3 @@
-import { openSettings } from 'expo-linking';
 import {
   Accuracy,
   hasServicesEnabledAsync,
@@ -34,6 +33,4 @@ export const deviceLocationSource: LocationSource = {
     );
     return () => subscription.remove();
   },
-
-  openSettings,
 };

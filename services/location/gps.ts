@@ -8,7 +8,7 @@ export const FIX_TIMEOUT_MS = 5000;
 /** A position this accurate ends the wait early. */
 const SUFFICIENT_ACCURACY_METERS = 15;
 
-export interface Gps extends Pick<LocationSource, 'requestAccess' | 'openSettings'> {
+export interface Gps extends Pick<LocationSource, 'requestAccess'> {
   /**
    * Runs the receiver for at most `FIX_TIMEOUT_MS` and resolves to its most accurate position.
    * Resolves to undefined if there was none or `signal` aborted. Rejects if it cannot start.
@@ -22,7 +22,6 @@ export function createGps(source: LocationSource, getNow: () => Date): Gps {
   const lastFixStore = createStore<Fix | undefined>(() => undefined);
   return {
     requestAccess: source.requestAccess,
-    openSettings: source.openSettings,
     lastFixStore,
     async acquireFix(signal) {
       const position = signal.aborted ? undefined : await watchForBestPosition(source, signal);

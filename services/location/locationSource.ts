@@ -6,6 +6,4 @@ export interface LocationSource {
   requestAccess(): Promise<boolean>;
   /** Starts the receiver, and resolves to the function that stops it. */
   watchPosition(onPosition: (position: Position) => void): Promise<() => void>;
-  /** Opens the app's page in the system settings. */
-  openSettings(): Promise<void>;
 }

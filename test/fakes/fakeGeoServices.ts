@@ -19,7 +19,6 @@ export function createFakeLocationSource() {
       listeners.add(listener);
       return (): void => void listeners.delete(listener);
     },
-    openSettings: async () => undefined,
   };
   return source;
 }
