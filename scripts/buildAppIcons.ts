@@ -23,13 +23,14 @@ function drawDisc(color: string): string {
 /** Android tints this shape with one colour, so the dark parts are opaque and the light ones not. */
 const silhouette = `
   <filter id="silhouette" color-interpolation-filters="sRGB">
-    <feColorMatrix values="0 0 0 0 0  0 0 0 0 0  0 0 0 0 0  0 0 -2.5 2 0"/>
+    <feColorMatrix values="0 0 0 0 1  0 0 0 0 1  0 0 0 0 1  0 0 -2.5 2 0"/>
   </filter>
   <g filter="url(#silhouette)">${mascot}</g>`;
 
 const PORTRAIT_VIEW_BOX = '26 -10 180 180';
 // Android shows only the middle two thirds of an adaptive icon.
 const ADAPTIVE_VIEW_BOX = '-26 -62 284 284';
+const NOTIFICATION_VIEW_BOX = '-8 4 220 220';
 const SPLASH_VIEW_BOX = '-16 -6 240 240';
 
 const IMAGES = [
@@ -37,6 +38,7 @@ const IMAGES = [
   ['icon-dark', PORTRAIT_VIEW_BOX, drawBackground(dark.teal) + mascot],
   ['icon-foreground', ADAPTIVE_VIEW_BOX, mascot],
   ['icon-monochrome', ADAPTIVE_VIEW_BOX, silhouette],
+  ['icon-notification', NOTIFICATION_VIEW_BOX, silhouette],
   ['splash', SPLASH_VIEW_BOX, drawDisc(light.yellow) + mascot],
   ['splash-dark', SPLASH_VIEW_BOX, drawDisc(dark.yellow) + mascot],
 ];

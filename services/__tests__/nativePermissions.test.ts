@@ -6,12 +6,12 @@ interface ManifestElement {
 }
 
 interface GeneratedConfiguration {
-  ios: { infoPlist: Record<string, unknown> };
+  ios: { infoPlist: Record<string, unknown>; entitlements: Record<string, unknown> };
   android: {
     manifest: {
       manifest: {
         'uses-permission': ManifestElement[];
-        application: { service?: ManifestElement[] }[];
+        application: { service?: ManifestElement[]; 'meta-data'?: ManifestElement[] }[];
       };
     };
   };
@@ -59,6 +59,7 @@ test.each([
   'FOREGROUND_SERVICE_MEDIA_PLAYBACK',
   'FOREGROUND_SERVICE_MICROPHONE',
   'ACTIVITY_RECOGNITION',
+  'READ_EXTERNAL_STORAGE',
 ])('Android does not request %s', (permission) => {
   expect(androidPermissions).not.toContain(permission);
 });
@@ -70,4 +71,24 @@ test.each(['ACCESS_FINE_LOCATION', 'RECORD_AUDIO'])('Android requests %s', (perm
 test('the Android manifest declares no foreground service', () => {
   const services = manifest.application.flatMap(({ service = [] }) => service);
   expect(services.filter(({ $ }) => $['android:foregroundServiceType'])).toEqual([]);
+});
+
+test('iOS has no push entitlement', () => {
+  expect(ios.entitlements).not.toHaveProperty('aps-environment');
+});
+
+test.each(['android.permission.BLUETOOTH_SCAN', 'com.google.android.c2dm.permission.RECEIVE'])(
+  'the Android manifest removes %s, which a library declares',
+  (permission) => {
+    expect(manifest['uses-permission']).toContainEqual({
+      $: { 'android:name': permission, 'tools:node': 'remove' },
+    });
+  },
+);
+
+test('Android notifications have their own icon', () => {
+  const entries = manifest.application.flatMap((application) => application['meta-data'] ?? []);
+  expect(entries.map(({ $ }) => $['android:name'])).toContain(
+    'expo.modules.notifications.default_notification_icon',
+  );
 });
