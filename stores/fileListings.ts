@@ -1,22 +1,16 @@
 import isEqual from 'fast-deep-equal';
-import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { FileInfo } from '@/services/fileStore/fileStore';
 
 import type { AppStore } from './appStore';
+import { createFeatureStoreGetter } from './featureStore';
 
 export type ListedDirectoryName = 'inbox' | 'documents';
 
 /** The files of each directory, newest first. A directory that has not been read has no entry. */
 export type FileListings = Partial<Record<ListedDirectoryName, readonly FileInfo[] | 'unreadable'>>;
 
-const listingsByAppStore = new WeakMap<AppStore, StoreApi<FileListings>>();
-
-export function getFileListingStore(store: AppStore): StoreApi<FileListings> {
-  const listingStore = listingsByAppStore.get(store) ?? createStore<FileListings>(() => ({}));
-  listingsByAppStore.set(store, listingStore);
-  return listingStore;
-}
+export const getFileListingStore = createFeatureStoreGetter<FileListings>({});
 
 export async function refreshFileListing(store: AppStore, directory: ListedDirectoryName) {
   const listingStore = getFileListingStore(store);

@@ -16,8 +16,8 @@ export const backups = {
   dailyDetail: 'Keeps the last {{backupCount}} on this device.',
   failed: 'Today’s backup couldn’t be made. See Backups on the Files tab.',
   failedDetail: 'Your lists and your earlier backups are unchanged.',
-  lastCopy: 'A copy last left this device {{moment}}',
-  noCopy: 'No copy has left this device yet',
+  lastCopy: 'Last copy saved elsewhere {{moment}}',
+  noCopy: 'No copy saved elsewhere yet',
   everything: {
     action: 'Back up everything',
     title: 'Full backup',
@@ -38,8 +38,7 @@ export const backups = {
     'These undo mistakes, but are lost with the device. A day without changes needs no backup.',
   unreadable: 'The backups on this device couldn’t be read.',
   emptyTitle: 'No backups yet',
-  emptyMessage:
-    'Once you have something on a list, Puffling backs it up every day that you use it.',
+  emptyMessage: 'Puffling backs up your lists every day, once there is something on them.',
   beforeRestore: 'Before restore',
   damaged: 'Can’t be read',
   deleteAction: 'Delete backup',

@@ -11,7 +11,7 @@ export const cloud = {
   messages: {
     offline: 'You’re offline, so saving has to wait.',
     saving: 'Saving to your drive…',
-    failed: 'Your folder couldn’t be reached.',
+    failed: 'Saving to your folder failed.',
     needsDirectory: 'Choose a folder in your drive.',
     scheduled: 'Saving in a moment.',
     needsTap: 'Not in your drive yet.',

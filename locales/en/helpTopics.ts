@@ -117,12 +117,12 @@ export const helpTopics = {
     title: 'Backups and cloud',
     summary: 'Keep your lists safe, or move to a new phone',
     body: `
-      <p>Puffling makes a backup on each day that you use it and keeps the last seven. They live on this device, so they protect you from mistakes but not from losing it.</p>
+      <p>Puffling makes a backup on each day that you use it, unless nothing has changed, and keeps the last seven. They live on this device, so they protect you from mistakes but not from losing it.</p>
       <h2>A copy somewhere else</h2>
-      <p>Under <b>Backups</b> on the Files tab, tap <b>Back up everything</b> and save the file to your drive or computer. To move to a new phone, open that file there and restore it.</p>
-      <p>Restoring shows you what is inside first, and keeps your current lists as a backup.</p>
+      <p>Under <b>Backups</b> on the Files tab, tap <b>Back up everything</b> and save the file to your drive or computer. To move to a new phone, open that file there and tap <b>Restore</b>.</p>
+      <p>Restoring shows you what is inside first, and keeps your current lists as a backup for 30 days. To go back to an earlier day, tap its backup under <b>On this device</b>.</p>
       <h2>Cloud save</h2>
-      <p>Turn on <b>Cloud save</b> in Settings to keep copies of changed lists in your own drive. Android saves them to a folder that you choose. On iPhone and iPad, the Files tab shows what is waiting, and you save it with a tap. These are copies: they don’t sync between devices.</p>`,
+      <p>Turn on <b>Cloud save</b> in Settings to keep copies of changed lists in your own drive. Android saves them to a folder that you choose. On iPhone and iPad, the Files tab shows what is waiting, and you save it with a tap, then tell Puffling that you did. Offline, lists wait. These are copies: they don’t sync between devices.</p>`,
   },
   watch: {
     title: 'Watch',

@@ -52,7 +52,7 @@ export function RestoreSheet({ archive, onRestore, onDelete, onClose }: RestoreS
       {onDelete && (
         <Button
           label={t('backups.deleteAction')}
-          variant="secondary"
+          variant="destructive"
           onPress={closeAndRun(onDelete)}
         />
       )}

@@ -33,9 +33,19 @@ export async function listBackups(store: AppStore): Promise<DeviceBackup[]> {
   for (const { fileName, byteCount } of await store.services.fileStore.listFiles('backups')) {
     const name = parseBackupName(fileName);
     if (!name) continue;
-    backups.push({ ...name, fileName, byteCount, overview: await readOverview(store, fileName) });
+    const overview =
+      findKnownOverview(store, fileName, byteCount) ?? (await readOverview(store, fileName));
+    backups.push({ ...name, fileName, byteCount, overview });
   }
   return backups.sort((first, second) => second.createdAt.localeCompare(first.createdAt));
+}
+
+/** A backup is never rewritten, so its manifest is parsed once per launch. */
+function findKnownOverview(store: AppStore, fileName: string, byteCount: number) {
+  const { backups } = getBackupStore(store).getState();
+  if (backups === 'unreadable') return undefined;
+  return backups?.find((backup) => backup.fileName === fileName && backup.byteCount === byteCount)
+    ?.overview;
 }
 
 async function readOverview(store: AppStore, fileName: string) {

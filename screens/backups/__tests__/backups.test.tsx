@@ -99,7 +99,7 @@ test('without a directory, one tap and a confirmation save the pending lists', a
   await user.press(await findButton('Save to your drive'));
   await user.press(await findButton('Yes, I saved it'));
 
-  expect(await screen.findByText('A copy last left this device today, 9:41 AM')).toBeVisible();
+  expect(await screen.findByText('Last copy saved elsewhere today, 9:41 AM')).toBeVisible();
   expect(screen.queryByText('1 list to save')).toBeNull();
 });
 
