@@ -7,6 +7,7 @@ import { AppRoot } from '@/screens/root/AppRoot';
 
 import { createPreviewServices } from './createPreviewServices';
 import { storeGeneratedLists } from './generatedData/storeGeneratedLists';
+import { injectFault } from './injectFault';
 import { loadLongRoute } from './sampleData/loadLongRoute';
 import { loadSampleData } from './sampleData/loadSampleData';
 import { acquireDatabaseLock, SecondTabNotice } from './singleTab';
@@ -17,10 +18,11 @@ const parameters = new URLSearchParams(window.location.search);
 async function preparePreview() {
   if (!(await acquireDatabaseLock())) return undefined;
   const services = await createPreviewServices(parameters);
-  if (parameters.has('sampleData')) await loadSampleData(services);
+  if (parameters.has('sampleData')) await loadSampleData(services, parameters.get('sampleData'));
   if (parameters.has('longRoute')) await loadLongRoute(services);
   const generatedItemCount = Number(parameters.get('generatedItems'));
   if (generatedItemCount > 0) await storeGeneratedLists(services, generatedItemCount);
+  injectFault(services, parameters.get('fault'));
   return services;
 }
 

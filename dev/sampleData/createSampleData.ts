@@ -6,6 +6,7 @@ import type { Instant } from '@/lib/model/values';
 import { ORDER_GAP } from '@/lib/ordering/order';
 
 import { createEverydayLists } from './everydayLists';
+import { createLongTextLists } from './longTextLists';
 import { createMoneyLists } from './moneyLists';
 import { createOutdoorLists } from './outdoorLists';
 import { createDateGetter, type SampleList } from './sampleValues';
@@ -45,6 +46,14 @@ export function createSampleData(now: Date): ChangeSet {
     },
     ...samples.map((sample, index) => insertSampleList(sample, getOrder(index), createdAt)),
   ]);
+}
+
+export function createLongTextData(now: Date): ChangeSet {
+  return mergeChangeSets(
+    createLongTextLists(createDateGetter(now)).map((sample, index) =>
+      insertSampleList(sample, getOrder(index), now.toISOString()),
+    ),
+  );
 }
 
 function insertSampleList(

@@ -70,7 +70,7 @@ function describeCommonPills(
   if (date && repeat) {
     pills.push({
       text: t(`listTypes.row.repeat.${repeat.frequency}`),
-      tint: 'blue',
+      tint: 'yellow',
       icon: 'repeat',
     });
   }

@@ -9,7 +9,7 @@ import type { DateKind } from '@/lib/model/item';
 import type { LocalDate } from '@/lib/model/values';
 
 export const DATE_KIND_TINTS: Record<DateKind, TintName> = {
-  due: 'teal',
+  due: 'red',
   reservation: 'blue',
   appointment: 'purple',
   about: 'yellow',

@@ -1,7 +1,7 @@
 import { toLocalDay } from '@/lib/dates/localDate';
 import type { FieldKindId } from '@/lib/fields/fieldDefinition';
 import type { FormatContext } from '@/lib/i18n/formatContext';
-import { getTypeFields } from '@/lib/listTypes/listTypes';
+import { getTypeFields, listTypes } from '@/lib/listTypes/listTypes';
 import { createItem, type Item } from '@/lib/model/item';
 import type { List } from '@/lib/model/list';
 import type { FieldValue } from '@/lib/model/values';
@@ -36,6 +36,7 @@ export function createPreviewItems(list: List, { t, now }: FormatContext): Item[
       listId: list.id,
       order: itemIndex,
       createdAt: now.toISOString(),
+      level: listTypes[list.type].hasLevels && itemIndex > 0 ? 2 : 1,
       state: isCompleted ? 'completed' : 'normal',
       title: t(`listPreview.${list.type}.${sampleKey}Title`),
       content: t(`listPreview.${list.type}.${sampleKey}Content`),

@@ -8,7 +8,7 @@ import { DATE_KIND_TINTS, formatTimeOfDate } from '@/lib/listTypes/rowDates';
 import type { PillDescription } from '@/lib/listTypes/rowDescription';
 import type { List } from '@/lib/model/list';
 
-import { isOverdue, type DatedItem } from './agendaItems';
+import type { DatedItem } from './agendaItems';
 import { formatAgendaDay } from './formatAgendaDay';
 
 /** A row of Today. Its header gives the day, so only an earlier day is repeated in the row. */
@@ -29,14 +29,14 @@ export function describeAgendaRow(
         date < toLocalDay(now) ? formatAgendaDay(date, context) : undefined,
         formatTimeOfDate(date, context),
       ),
-      tint: isOverdue(item, now) ? 'red' : DATE_KIND_TINTS[dateKind],
+      tint: DATE_KIND_TINTS[dateKind],
       icon: item.reminderLeadMinutes === undefined ? 'calendar-blank-outline' : 'bell-outline',
     },
   ];
   if (repeat) {
     pills.push({
       text: t(`listTypes.row.repeat.${repeat.frequency}`),
-      tint: 'blue',
+      tint: 'yellow',
       icon: 'repeat',
     });
   }

@@ -2,6 +2,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ItemRow } from '@/components/itemRow/ItemRow';
+import { OutlineRow } from '@/components/itemRow/OutlineRow';
 import { SwipeableRow } from '@/components/SwipeableRow';
 import { useItemActions } from '@/hooks/useItemActions';
 import { useItem } from '@/hooks/useListData';
@@ -12,8 +13,6 @@ import type { DerivedRowValues } from '@/lib/listTypes/rowDescription';
 import type { Item } from '@/lib/model/item';
 import type { List } from '@/lib/model/list';
 import type { EntryRow } from '@/lib/rows/row';
-
-import { OutlineRow } from './OutlineRow';
 
 /** The entry's values are separate props, so a rebuilt but equal entry does not render the row. */
 interface EntryRowViewProps extends EntryRow {

@@ -1,17 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/AppText';
-import { Icon } from '@/components/Icon';
-import { ItemMarker } from '@/components/itemRow/ItemMarker';
-import { RowContent } from '@/components/itemRow/RowContent';
-import { MARKER_INSET } from '@/components/itemRow/rowMetrics';
-import { Pill } from '@/components/Pill';
-import type { RowActionProps } from '@/components/SwipeableRow';
-import { Touchable } from '@/components/Touchable';
 import { useFormatContext } from '@/contexts/FormatContext';
 import { useAppStore } from '@/contexts/StoreContext';
 import { useTheme } from '@/contexts/ThemeContext';
 import { sizes, spacing } from '@/lib/design/metrics';
+import type { ColorRole } from '@/lib/design/theme';
 import { describeItemRow } from '@/lib/listTypes/describeItemRow';
 import { describeRowForScreenReader } from '@/lib/listTypes/describeRowForScreenReader';
 import type { Item } from '@/lib/model/item';
@@ -21,19 +14,40 @@ import { findHiddenMatch } from '@/lib/search/findHiddenMatch';
 import { toggleItem } from '@/stores/actions/itemState';
 import { setRowCollapsed } from '@/stores/actions/outline';
 
+import { AppText } from '../AppText';
+import { Icon } from '../Icon';
+import { Pill } from '../Pill';
+import type { RowActionProps } from '../SwipeableRow';
+import { ItemMarker } from './ItemMarker';
+import { RowContent } from './RowContent';
+import { RowControl } from './RowControl';
+import { MARKER_INSET } from './rowMetrics';
+
 const INDENT_WIDTH = 24;
 const GUIDE_WIDTH = 2;
 
 interface OutlineRowProps {
   list: List;
   item: Item;
-  entry: EntryRow;
-  query: string;
-  onPress(): void;
-  actionProps: RowActionProps;
+  entry: Omit<EntryRow, 'kind' | 'id' | 'ordinal'>;
+  query?: string;
+  onPress?(): void;
+  actionProps?: RowActionProps;
+  /** For an item that is not saved: the row has no controls. */
+  isReadOnly?: boolean;
+  background?: ColorRole;
 }
 
-export function OutlineRow({ list, item, entry, query, onPress, actionProps }: OutlineRowProps) {
+export function OutlineRow({
+  list,
+  item,
+  entry,
+  query,
+  onPress,
+  actionProps,
+  isReadOnly,
+  background = 'background',
+}: OutlineRowProps) {
   const context = useFormatContext(list);
   const { colors } = useTheme();
   const store = useAppStore();
@@ -46,14 +60,15 @@ export function OutlineRow({ list, item, entry, query, onPress, actionProps }: O
     : context.t('listDetail.outline.rowLevel', { level });
 
   return (
-    <View style={[styles.row, { backgroundColor: colors.background }]}>
+    <View style={[styles.row, { backgroundColor: colors[background] }]}>
       {Array.from({ length: level - 1 }, (_, index) => (
         <View key={index} style={styles.indent}>
           <View style={[styles.guide, { backgroundColor: colors.hairline }]} />
         </View>
       ))}
       {isNumbered ? (
-        <Touchable
+        <RowControl
+          isReadOnly={isReadOnly}
           role="checkbox"
           aria-checked={item.state === 'completed'}
           aria-label={context.t(`listTypes.row.states.${item.state}`, { label: row.title })}
@@ -67,11 +82,12 @@ export function OutlineRow({ list, item, entry, query, onPress, actionProps }: O
           >
             {outlineNumber}
           </AppText>
-        </Touchable>
+        </RowControl>
       ) : (
-        <ItemMarker list={list} item={item} />
+        <ItemMarker list={list} item={item} isReadOnly={isReadOnly} />
       )}
-      <Touchable
+      <RowControl
+        isReadOnly={isReadOnly}
         {...actionProps}
         aria-label={`${positionText}, ${describeRowForScreenReader(row, context)}`}
         onPress={onPress}
@@ -83,9 +99,10 @@ export function OutlineRow({ list, item, entry, query, onPress, actionProps }: O
           query={query}
           hiddenMatch={hiddenMatch}
         />
-      </Touchable>
+      </RowControl>
       {descendantCount > 0 && (
-        <Touchable
+        <RowControl
+          isReadOnly={isReadOnly}
           aria-label={context.t(`listTypes.row.${isCollapsed ? 'expand' : 'collapse'}`, {
             title: row.title,
           })}
@@ -95,7 +112,7 @@ export function OutlineRow({ list, item, entry, query, onPress, actionProps }: O
         >
           {isCollapsed && <Pill tint="teal" text={descendantCount.toLocaleString()} />}
           <Icon name={isCollapsed ? 'chevron-right' : 'chevron-down'} size={22} />
-        </Touchable>
+        </RowControl>
       )}
     </View>
   );
