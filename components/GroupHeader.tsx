@@ -1,7 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import Animated, { useReducedMotion } from 'react-native-reanimated';
 
+import { useIsLargeText } from '@/contexts/LargeTextContext';
 import { sizes, spacing } from '@/lib/design/metrics';
 import type { ColorRole } from '@/lib/design/theme';
 
@@ -9,6 +11,8 @@ import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Pill } from './Pill';
 import { Touchable } from './Touchable';
+
+const ROTATION_DURATION_MS = 180;
 
 interface GroupHeaderProps {
   title: string;
@@ -35,7 +39,13 @@ export function GroupHeader({
   trailing,
 }: GroupHeaderProps) {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const countText = count === undefined ? undefined : t('common.itemCount', { count });
+  const amount = amountText ? (
+    <AppText variant="secondaryStrong" color="secondaryText">
+      {amountText}
+    </AppText>
+  ) : null;
   return (
     <View style={styles.row}>
       <Touchable
@@ -45,20 +55,35 @@ export function GroupHeader({
         onLongPress={onLongPress}
         style={[styles.row, styles.header]}
       >
-        <AppText variant="groupLabel" color={titleColor} numberOfLines={2} style={styles.title}>
-          {title}
-        </AppText>
+        <View style={styles.title}>
+          <AppText variant="groupLabel" color={titleColor} numberOfLines={2}>
+            {title}
+          </AppText>
+          {isLargeText && amount}
+        </View>
         {count !== undefined && <Pill text={count.toLocaleString()} tint="teal" />}
         <View style={styles.spacer} />
-        {amountText ? (
-          <AppText variant="secondaryStrong" color="secondaryText">
-            {amountText}
-          </AppText>
-        ) : null}
-        <Icon name={isCollapsed ? 'chevron-right' : 'chevron-down'} size={22} />
+        {!isLargeText && amount}
+        <DisclosureIcon key={title} isCollapsed={isCollapsed} />
       </Touchable>
       {trailing}
     </View>
+  );
+}
+
+/** Give it a key, so that a header recycled for another group does not animate. */
+function DisclosureIcon({ isCollapsed }: { isCollapsed: boolean }) {
+  const isMotionReduced = useReducedMotion();
+  return (
+    <Animated.View
+      style={{
+        transform: [{ rotate: isCollapsed ? '-90deg' : '0deg' }],
+        transitionProperty: 'transform',
+        transitionDuration: isMotionReduced ? 0 : ROTATION_DURATION_MS,
+      }}
+    >
+      <Icon name="chevron-down" size={22} />
+    </Animated.View>
   );
 }
 

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { useIsLargeText } from '@/contexts/LargeTextContext';
 import { useTheme } from '@/contexts/ThemeContext';
 import type { IconName } from '@/lib/design/iconName';
 import { radii, spacing } from '@/lib/design/metrics';
@@ -16,10 +17,11 @@ interface PillProps {
 
 export function Pill({ text, tint, icon }: PillProps) {
   const { tints } = useTheme();
+  const lineCount = useIsLargeText() ? 3 : 1;
   return (
     <View style={[styles.pill, { backgroundColor: tints[tint].fill }]}>
       {icon && <Icon name={icon} tint={tint} size={14} />}
-      <AppText variant="captionStrong" tint={tint} numberOfLines={1} style={styles.text}>
+      <AppText variant="captionStrong" tint={tint} numberOfLines={lineCount} style={styles.text}>
         {text}
       </AppText>
     </View>

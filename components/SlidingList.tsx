@@ -12,6 +12,16 @@ const SLIDE_ANIMATION = {
   useNativeDriver: true,
 };
 
+/** Long enough for FlashList to measure a resized row and move those below it. */
+const RESIZE_LAYOUT_TIMEOUT_MS = 250;
+
+let resizeDeadlineMs = 0;
+
+/** Call before a row changes its height. Otherwise such a move is a correction and does not slide. */
+export function slideRowsAfterResize(): void {
+  resizeDeadlineMs = performance.now() + RESIZE_LAYOUT_TIMEOUT_MS;
+}
+
 const RowsContext = createContext<readonly { id: string }[]>([]);
 
 interface SlidingListProps<Row> extends FlashListProps<Row> {
@@ -55,7 +65,7 @@ function SlidingCell({ index, style, ...props }: SlidingCellProps) {
     previous.current = { rowId, index, top };
     if (before.rowId !== rowId) {
       offset.setValue(0);
-    } else if (before.index !== index) {
+    } else if (before.index !== index || performance.now() < resizeDeadlineMs) {
       offset.setValue(before.top - top);
       Animated.timing(offset, SLIDE_ANIMATION).start();
     }

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
 import { Touchable } from '@/components/Touchable';
+import { useIsLargeText } from '@/contexts/LargeTextContext';
 import type { IconName } from '@/lib/design/iconName';
 
 import { rowStyles } from './rowStyles';
@@ -32,6 +33,7 @@ export function ButtonRow({
   icon,
   variant = 'navigation',
 }: ButtonRowProps) {
+  const isLargeText = useIsLargeText();
   const isNavigation = variant === 'navigation';
   const color = LABEL_COLORS[variant];
   return (
@@ -46,13 +48,14 @@ export function ButtonRow({
         <AppText variant={isNavigation ? 'body' : 'bodyStrong'} color={color}>
           {label}
         </AppText>
+        {value && isLargeText ? <AppText color="secondaryText">{value}</AppText> : null}
         {detail ? (
           <AppText variant="caption" color="secondaryText">
             {detail}
           </AppText>
         ) : null}
       </View>
-      {value ? (
+      {value && !isLargeText ? (
         <AppText color="secondaryText" numberOfLines={2} style={styles.value}>
           {value}
         </AppText>

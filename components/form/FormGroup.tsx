@@ -3,8 +3,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
-import { useTheme } from '@/contexts/ThemeContext';
 import { spacing } from '@/lib/design/metrics';
+
+import { Hairline } from './Hairline';
 
 interface FormGroupProps {
   title?: string;
@@ -14,7 +15,6 @@ interface FormGroupProps {
 
 /** A card of table rows, with a hairline between its direct children. */
 export function FormGroup({ title, footnote, children }: FormGroupProps) {
-  const { colors } = useTheme();
   const rows = Children.toArray(children).filter(isValidElement);
   if (rows.length === 0) return null;
 
@@ -28,7 +28,7 @@ export function FormGroup({ title, footnote, children }: FormGroupProps) {
       <Card style={styles.card}>
         {rows.map((row, index) => (
           <Fragment key={row.key}>
-            {index > 0 && <View style={[styles.hairline, { backgroundColor: colors.hairline }]} />}
+            {index > 0 && <Hairline />}
             {row}
           </Fragment>
         ))}
@@ -46,5 +46,4 @@ const styles = StyleSheet.create({
   group: { gap: spacing.sm },
   title: { marginTop: spacing.md },
   card: { overflow: 'hidden' },
-  hairline: { height: StyleSheet.hairlineWidth },
 });

@@ -2,13 +2,12 @@ import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
+import { useIsLargeText } from '@/contexts/LargeTextContext';
 import { spacing } from '@/lib/design/metrics';
 
 import { FieldErrorText } from './FieldErrorText';
 import { rowStyles } from './rowStyles';
 
-/** Above this font scale, a label's words would not fit its column. */
-const MAX_COLUMN_FONT_SCALE = 1.3;
 const LABEL_COLUMN_WIDTH = 100;
 
 interface FormRowProps {
@@ -21,7 +20,7 @@ interface FormRowProps {
 /** A table row with a label column, then its input or value. */
 export function FormRow({ label, error, children }: FormRowProps) {
   const { fontScale } = useWindowDimensions();
-  const isStacked = fontScale > MAX_COLUMN_FONT_SCALE;
+  const isStacked = useIsLargeText();
   const labelStyle = isStacked
     ? styles.stackedLabel
     : [styles.columnLabel, { width: LABEL_COLUMN_WIDTH * fontScale }];
@@ -47,6 +46,6 @@ export function FormRow({ label, error, children }: FormRowProps) {
 const styles = StyleSheet.create({
   columnLabel: { paddingVertical: spacing.sm },
   stackedRow: { flexWrap: 'wrap' },
-  stackedLabel: { width: '100%', paddingTop: spacing.md },
+  stackedLabel: { width: '100%', paddingTop: spacing.md, marginBottom: -spacing.sm },
   error: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
 });

@@ -53,12 +53,7 @@ export function DueDateCheckBox({ item, title, dueDate, isReadOnly }: DueDateChe
 }
 
 const styles = StyleSheet.create({
-  target: {
-    maxWidth: '45%',
-    minHeight: sizes.touchTarget,
-    justifyContent: 'center',
-    paddingLeft: spacing.sm,
-  },
+  target: { minHeight: sizes.touchTarget, justifyContent: 'center' },
   pill: {
     flexDirection: 'row',
     alignItems: 'center',

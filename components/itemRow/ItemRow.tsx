@@ -2,6 +2,7 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useFormatContext } from '@/contexts/FormatContext';
+import { useIsLargeText } from '@/contexts/LargeTextContext';
 import { useTheme } from '@/contexts/ThemeContext';
 import { radii, sizes, spacing } from '@/lib/design/metrics';
 import type { ColorRole } from '@/lib/design/theme';
@@ -57,6 +58,7 @@ export const ItemRow = memo(function ItemRow({
 }: ItemRowProps) {
   const context = useFormatContext(list);
   const { colors, shadows } = useTheme();
+  const isLargeText = useIsLargeText();
   const { isExpanded, toggleExpansion } = useRowExpansion(item.id);
 
   const row = describeItemRow(item, { list, derived, isGrouped }, context);
@@ -86,6 +88,9 @@ export const ItemRow = memo(function ItemRow({
       pinNumber={derived?.pinNumber ?? number}
       isCompact={row.isCompact}
     />
+  );
+  const dueDateCheckBox = row.dueDate && (
+    <DueDateCheckBox item={item} title={row.title} dueDate={row.dueDate} isReadOnly={isReadOnly} />
   );
 
   return (
@@ -118,14 +123,7 @@ export const ItemRow = memo(function ItemRow({
           )}
         </RowControl>
         {row.phone && !isReadOnly ? <CallButton title={row.title} phone={row.phone} /> : null}
-        {row.dueDate && (
-          <DueDateCheckBox
-            item={item}
-            title={row.title}
-            dueDate={row.dueDate}
-            isReadOnly={isReadOnly}
-          />
-        )}
+        {dueDateCheckBox && !isLargeText && <View style={styles.dueDate}>{dueDateCheckBox}</View>}
         {(isExpandable || Boolean(row.expandedText)) && (
           <RowControl
             isReadOnly={isReadOnly}
@@ -140,6 +138,9 @@ export const ItemRow = memo(function ItemRow({
           </RowControl>
         )}
       </View>
+      {dueDateCheckBox && isLargeText && (
+        <View style={styles.stackedDueDate}>{dueDateCheckBox}</View>
+      )}
       {expandedText ? (
         <HighlightedText
           text={expandedText}
@@ -191,6 +192,8 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     marginRight: -MARKER_INSET,
   },
+  dueDate: { maxWidth: '45%', paddingLeft: spacing.sm },
+  stackedDueDate: { alignItems: 'flex-start', paddingLeft: TEXT_INDENT, paddingBottom: spacing.sm },
   expandedText: { paddingBottom: spacing.lg },
   indented: { paddingLeft: TEXT_INDENT },
   divider: { height: 1 },

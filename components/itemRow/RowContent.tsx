@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { useIsLargeText } from '@/contexts/LargeTextContext';
 import { spacing } from '@/lib/design/metrics';
 import type { TextVariant } from '@/lib/design/typography';
 import { fontFamilies } from '@/lib/design/typography';
@@ -21,6 +22,33 @@ interface RowContentProps {
 /** The texts, pills and amount of a row. It has no controls, so it can be inside the row's button. */
 export function RowContent({ row, titleVariant, query, hiddenMatch }: RowContentProps) {
   const secondaryProps = { query, variant: 'secondary', color: 'secondaryText' } as const;
+  const isLargeText = useIsLargeText();
+  const trailingStyle = isLargeText ? styles.stackedTrailing : styles.trailing;
+  const trailing = (
+    <>
+      {row.badge && (
+        <View style={trailingStyle}>
+          <Pill text={row.badge.text} tint={row.badge.tint} icon={row.badge.icon} />
+        </View>
+      )}
+      {row.amount && (
+        <View style={trailingStyle}>
+          <AppText
+            variant={row.isDimmed ? 'secondary' : 'amount'}
+            color={row.isDimmed ? 'secondaryText' : 'text'}
+            tint={row.isDimmed ? undefined : row.amount.tint}
+          >
+            {row.amount.text}
+          </AppText>
+          {row.amount.detail ? (
+            <AppText variant="caption" color="secondaryText">
+              {row.amount.detail}
+            </AppText>
+          ) : null}
+        </View>
+      )}
+    </>
+  );
   return (
     <>
       <View style={styles.texts}>
@@ -38,7 +66,7 @@ export function RowContent({ row, titleVariant, query, hiddenMatch }: RowContent
           variant={titleVariant}
           query={query}
           color={row.isDimmed ? 'secondaryText' : 'text'}
-          numberOfLines={row.isCompact ? 1 : 3}
+          numberOfLines={row.isCompact && !isLargeText ? 1 : 3}
           style={[
             row.hasStrongTitle && styles.strongTitle,
             row.isStruckThrough && styles.struckThrough,
@@ -48,7 +76,7 @@ export function RowContent({ row, titleVariant, query, hiddenMatch }: RowContent
           <HighlightedText
             {...secondaryProps}
             text={row.detail}
-            numberOfLines={row.detailLineCount ?? 1}
+            numberOfLines={row.detailLineCount ?? (isLargeText ? 2 : 1)}
           />
         ) : null}
         {row.pairs?.map(({ label, text }, index) => (
@@ -81,6 +109,7 @@ export function RowContent({ row, titleVariant, query, hiddenMatch }: RowContent
             />
           </View>
         ) : null}
+        {isLargeText && trailing}
         {row.pills.length > 0 && (
           <View style={styles.pills}>
             {row.pills.map(({ text, tint, icon }, index) => (
@@ -89,27 +118,7 @@ export function RowContent({ row, titleVariant, query, hiddenMatch }: RowContent
           </View>
         )}
       </View>
-      {row.badge && (
-        <View style={styles.trailing}>
-          <Pill text={row.badge.text} tint={row.badge.tint} icon={row.badge.icon} />
-        </View>
-      )}
-      {row.amount && (
-        <View style={styles.trailing}>
-          <AppText
-            variant={row.isDimmed ? 'secondary' : 'amount'}
-            color={row.isDimmed ? 'secondaryText' : 'text'}
-            tint={row.isDimmed ? undefined : row.amount.tint}
-          >
-            {row.amount.text}
-          </AppText>
-          {row.amount.detail ? (
-            <AppText variant="caption" color="secondaryText">
-              {row.amount.detail}
-            </AppText>
-          ) : null}
-        </View>
-      )}
+      {!isLargeText && trailing}
     </>
   );
 }
@@ -123,5 +132,6 @@ const styles = StyleSheet.create({
   value: { flex: 1 },
   match: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   pills: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs, marginTop: 3 },
+  stackedTrailing: { alignItems: 'flex-start' },
   trailing: { maxWidth: '50%', alignItems: 'flex-end' },
 });

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { useIsLargeText } from '@/contexts/LargeTextContext';
 import { useTheme } from '@/contexts/ThemeContext';
 import { radii, spacing } from '@/lib/design/metrics';
 import type { RowTimeline } from '@/lib/listTypes/rowDescription';
@@ -12,11 +13,12 @@ const TILE_SIZE = 32;
 /** The time, the activity's icon and the line to the next row. The row's label speaks them. */
 export function TimelineRail({ timeline }: { timeline: RowTimeline }) {
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
   // "8:00 AM" takes two lines, so that the column is as narrow as with a 24-hour clock.
   const [clockText, periodText] = timeline.timeText?.split(' ') ?? [];
   return (
-    <View aria-hidden style={styles.rail}>
-      <View style={styles.time}>
+    <View aria-hidden style={[styles.rail, isLargeText && styles.stackedRail]}>
+      <View style={[styles.time, isLargeText && styles.stackedTime]}>
         {timeline.dayText ? (
           <AppText variant="caption" color="secondaryText">
             {timeline.dayText}
@@ -33,7 +35,7 @@ export function TimelineRail({ timeline }: { timeline: RowTimeline }) {
           </AppText>
         ) : null}
       </View>
-      <View style={styles.track}>
+      <View style={[styles.track, isLargeText && styles.stackedTrack]}>
         <IconTile icon={timeline.icon} tint={timeline.tint} size={TILE_SIZE} />
         {timeline.continuesBelow && (
           <View style={[styles.line, { backgroundColor: colors.hairline }]} />
@@ -52,6 +54,9 @@ const styles = StyleSheet.create({
     marginRight: 10,
   },
   time: { width: 48, minHeight: TILE_SIZE, justifyContent: 'center' },
+  stackedRail: { flexDirection: 'column', alignItems: 'center', gap: spacing.xs },
+  stackedTime: { width: 76, alignItems: 'center' },
   track: { alignSelf: 'stretch', alignItems: 'center', gap: spacing.xs },
+  stackedTrack: { flexGrow: 1 },
   line: { flex: 1, width: 2, borderRadius: radii.round },
 });

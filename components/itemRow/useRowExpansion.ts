@@ -1,5 +1,7 @@
 import { create } from 'zustand';
 
+import { slideRowsAfterResize } from '../SlidingList';
+
 // Outside the row, because a recycled row would lose or pass on its own state.
 const useExpandedItemIds = create<Record<string, boolean | undefined>>(() => ({}));
 
@@ -7,6 +9,9 @@ export function useRowExpansion(itemId: string) {
   const isExpanded = useExpandedItemIds((state) => state[itemId] === true);
   return {
     isExpanded,
-    toggleExpansion: () => useExpandedItemIds.setState({ [itemId]: !isExpanded }),
+    toggleExpansion() {
+      slideRowsAfterResize();
+      useExpandedItemIds.setState({ [itemId]: !isExpanded });
+    },
   };
 }

@@ -1,9 +1,15 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { MascotScene, type SceneName } from '@/components/mascot/MascotScene';
 import { sizes, spacing } from '@/lib/design/metrics';
+
+/** In a lower window, in points at normal text size, a full-size scene pushes the buttons out. */
+const MIN_REGULAR_WINDOW_HEIGHT = 700;
+const COMPACT_SCENE_WIDTH = 140;
+const MAX_TITLE_WIDTH = 260;
+const MAX_MESSAGE_WIDTH = 300;
 
 interface EmptyStateProps {
   scene: SceneName;
@@ -15,14 +21,23 @@ interface EmptyStateProps {
 
 /** Fills its parent with an empty, error or not-found state. */
 export function EmptyState({ scene, title, message, children }: EmptyStateProps) {
+  const { height, fontScale } = useWindowDimensions();
+  const isCompact = height / fontScale < MIN_REGULAR_WINDOW_HEIGHT;
   return (
     <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-      <MascotScene name={scene} />
-      <AppText variant="heading" role="heading" style={[styles.text, styles.title]}>
+      <MascotScene name={scene} width={isCompact ? COMPACT_SCENE_WIDTH : undefined} />
+      <AppText
+        variant="heading"
+        role="heading"
+        style={[styles.text, styles.title, { maxWidth: MAX_TITLE_WIDTH * fontScale }]}
+      >
         {title}
       </AppText>
       {message ? (
-        <AppText color="secondaryText" style={[styles.text, styles.message]}>
+        <AppText
+          color="secondaryText"
+          style={[styles.text, styles.message, { maxWidth: MAX_MESSAGE_WIDTH * fontScale }]}
+        >
           {message}
         </AppText>
       ) : null}
@@ -41,6 +56,6 @@ const styles = StyleSheet.create({
     paddingBottom: sizes.addButtonClearance,
   },
   text: { textAlign: 'center' },
-  title: { maxWidth: 260, marginTop: spacing.sm },
-  message: { maxWidth: 300, marginBottom: spacing.sm },
+  title: { marginTop: spacing.sm },
+  message: { marginBottom: spacing.sm },
 });

@@ -1,16 +1,19 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { IconButton } from '@/components/IconButton';
 import { useNavigator } from '@/hooks/useNavigator';
 import { spacing } from '@/lib/design/metrics';
 
+/** In a narrower window, in points at normal text size, the title needs the space of `leading`. */
+const MIN_LEADING_WINDOW_WIDTH = 350;
+
 interface ScreenHeaderProps {
   title?: string;
   subtitle?: ReactNode;
-  /** Shown between the back button and the title. */
+  /** Shown between the back button and the title, if there is room. */
   leading?: ReactNode;
   /** Replaces the back button with a close button, as in an editor. */
   onClose?(): void;
@@ -30,6 +33,7 @@ export function ScreenHeader({
 }: ScreenHeaderProps) {
   const { t } = useTranslation();
   const { goBack } = useNavigator();
+  const { width, fontScale } = useWindowDimensions();
   return (
     <View style={styles.header}>
       {onClose ? (
@@ -39,7 +43,7 @@ export function ScreenHeader({
           <IconButton isRaised icon="chevron-left" label={t('common.back')} onPress={goBack} />
         )
       )}
-      {leading}
+      {width / fontScale >= MIN_LEADING_WINDOW_WIDTH && leading}
       <View style={styles.titles}>
         {title ? (
           <AppText variant="heading" role="heading" numberOfLines={2} maxFontSizeMultiplier={1.5}>

@@ -51,6 +51,18 @@ test('a new item with all fields, its pickers and its draft', async ({ page }) =
   await captureScreen(page, 'editor-state-discard');
 });
 
+test('the reminder and the repeat of a task', async ({ page }) => {
+  await openPreview(page, '/lists/sample-todo/items/sample-todo-3?sampleData&notifications=denied');
+  await captureScreen(page, 'quick-look-state-repeating');
+  await pressButton(page, 'Edit');
+  await pressButton(page, /^Reminder/);
+  await captureScreen(page, 'editor-state-reminder-sheet');
+  await page.getByRole('radio', { name: 'At the time' }).click();
+  await captureScreen(page, 'editor-state-notifications-off');
+  await pressButton(page, /^Repeat/);
+  await captureScreen(page, 'editor-state-repeat-sheet');
+});
+
 test('a refused outline level', async ({ page }) => {
   await openFirstItem(page, 'outline');
   await pressButton(page, 'Edit');

@@ -23,6 +23,12 @@ test('the shopping add field with a preview and suggestions', async ({ page }) =
   await captureScreen(page, 'types-shopping-entry');
 });
 
+test('the to-do add field with a date chip', async ({ page }) => {
+  await openPreview(page, '/lists/sample-todo?sampleData');
+  await page.getByRole('textbox').fill('Call the vet tomorrow at 3pm');
+  await captureScreen(page, 'types-todo-entry');
+});
+
 test('a search that matches a field which the row does not show', async ({ page }) => {
   await openPreview(page, '/lists/sample-packWeight?sampleData');
   await page.getByRole('button', { name: 'Search' }).click();

@@ -13,7 +13,6 @@ export const quickLook = {
     website: 'Website',
   },
   subitemProgress: '{{title}} · {{doneCount, number}} of {{totalCount, number}}',
-  total: 'Total',
   section: 'Section',
   created: 'Created',
   completed: 'Completed',

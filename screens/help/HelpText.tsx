@@ -1,12 +1,12 @@
 import RenderHtml from '@native-html/render';
 import { useMemo } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { useTheme } from '@/contexts/ThemeContext';
 import { sizes, spacing } from '@/lib/design/metrics';
 import { fontFamilies, textStyles } from '@/lib/design/typography';
 
 const FONT_NAMES = Object.values(fontFamilies);
-const LIST_STYLE = { marginTop: 0, marginBottom: spacing.xs, paddingLeft: spacing.gutter };
 
 // Each weight is its own font file, so a bold weight on top of it would select a system font.
 const TAG_STYLES = {
@@ -18,8 +18,6 @@ const TAG_STYLES = {
   },
   b: { fontFamily: fontFamilies.bold, fontWeight: 'normal' },
   p: { marginTop: 0, marginBottom: spacing.md },
-  ul: LIST_STYLE,
-  ol: LIST_STYLE,
   li: { marginBottom: spacing.sm, paddingLeft: spacing.xs },
 } as const;
 
@@ -30,12 +28,19 @@ export function HelpText({ html }: { html: string }) {
     () => ({ ...textStyles.body, lineHeight: 24, color: colors.text }),
     [colors],
   );
+  const { fontScale } = useWindowDimensions();
+  const tagStyles = useMemo(() => {
+    // The padding is the width of the markers, which grow with the text.
+    const paddingLeft = spacing.gutter * fontScale;
+    const listStyle = { marginTop: 0, marginBottom: spacing.xs, paddingLeft };
+    return { ...TAG_STYLES, ul: listStyle, ol: listStyle };
+  }, [fontScale]);
   return (
     <RenderHtml
       source={source}
       contentWidth={sizes.readableWidth}
       baseStyle={baseStyle}
-      tagsStyles={TAG_STYLES}
+      tagsStyles={tagStyles}
       systemFonts={FONT_NAMES}
     />
   );

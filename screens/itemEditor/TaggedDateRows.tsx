@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { ChipStrip } from '@/components/fields/ChipStrip';
+import { Hairline } from '@/components/form/Hairline';
 import type { FieldDefinition } from '@/lib/fields/fieldDefinition';
 import type { ItemFormValues } from '@/lib/itemForm/itemFormValues';
 import { listTypes } from '@/lib/listTypes/listTypes';
@@ -32,8 +33,14 @@ export function TaggedDateRows({ list, field }: { list: List; field: FieldDefini
             value={dateKind ?? undefined}
             onChange={onChange}
           />
-          {dateKind && <ReminderRow date={date} />}
-          {dateKind && <RepeatRow date={date} />}
+          {dateKind && (
+            <>
+              <Hairline />
+              <ReminderRow date={date} />
+              <Hairline />
+              <RepeatRow date={date} />
+            </>
+          )}
         </>
       )}
     </View>

@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { IconButton } from '@/components/IconButton';
@@ -15,8 +14,6 @@ import type { List } from '@/lib/model/list';
 import { useListMenuActions } from './useListMenuActions';
 
 const ICON_TILE_SIZE = 38;
-/** In a narrower window, in points at normal text size, the name needs the icon's space. */
-const MIN_ICON_WINDOW_WIDTH = 350;
 const SEPARATOR = ' · ';
 
 interface ListHeaderProps {
@@ -28,8 +25,6 @@ interface ListHeaderProps {
 export function ListHeader({ list, canSelect, onStartSelecting }: ListHeaderProps) {
   const { t } = useTranslation();
   const { showActionSheet } = useOverlays();
-  const { width, fontScale } = useWindowDimensions();
-  const showsIcon = width / fontScale >= MIN_ICON_WINDOW_WIDTH;
   const isSplit = useIsSplitLayout();
   const menuActions = useListMenuActions(list, canSelect ? onStartSelecting : undefined);
 
@@ -38,7 +33,7 @@ export function ListHeader({ list, canSelect, onStartSelecting }: ListHeaderProp
       title={list.name}
       hasBackButton={!isSplit}
       subtitle={<SummaryText list={list} />}
-      leading={showsIcon && <IconTile icon={list.icon} tint={list.tint} size={ICON_TILE_SIZE} />}
+      leading={<IconTile icon={list.icon} tint={list.tint} size={ICON_TILE_SIZE} />}
     >
       <IconButton
         isRaised

@@ -10,6 +10,7 @@ import { rowStyles } from '@/components/form/rowStyles';
 import { Icon } from '@/components/Icon';
 import { IconTile } from '@/components/IconTile';
 import { Touchable } from '@/components/Touchable';
+import { useIsLargeText } from '@/contexts/LargeTextContext';
 import { useOverlays } from '@/contexts/OverlayContext';
 import { useTheme } from '@/contexts/ThemeContext';
 import { radii, spacing } from '@/lib/design/metrics';
@@ -42,6 +43,8 @@ export function IdentityGroup({ list, isNew, onSubmit }: IdentityGroupProps) {
     rules: { validate: (text) => getNameError(text, t) },
   });
   const length = countCharacters(name.trim());
+  const isTooLong = length > MAX_NAME_LENGTH;
+  const isLargeText = useIsLargeText();
   const typeName = t(`listTypes.${list.type}.name`);
 
   const pickIcon = () =>
@@ -77,21 +80,22 @@ export function IdentityGroup({ list, isNew, onSubmit }: IdentityGroupProps) {
         </Touchable>
         <RowInput
           ref={inputRef}
+          lines="wrapped"
           variant="heading"
+          maxFontSizeMultiplier={1.5}
           aria-label={t('listEditor.name')}
           placeholder={t('listEditor.name')}
           autoFocus={isNew}
           value={name}
-          onChangeText={onChange}
+          onChangeText={(text) => onChange(text.replaceAll('\n', ' '))}
           returnKeyType="done"
           onNext={isNew ? onSubmit : undefined}
         />
-        <AppText
-          variant="caption"
-          color={length > MAX_NAME_LENGTH ? 'destructiveText' : 'secondaryText'}
-        >
-          {t('listEditor.nameCounter', { length, maxLength: MAX_NAME_LENGTH })}
-        </AppText>
+        {(isTooLong || !isLargeText) && (
+          <AppText variant="caption" color={isTooLong ? 'destructiveText' : 'secondaryText'}>
+            {t('listEditor.nameCounter', { length, maxLength: MAX_NAME_LENGTH })}
+          </AppText>
+        )}
       </FormRow>
       <Touchable aria-label={`${t('listEditor.type')}, ${typeName}`} onPress={pickType}>
         <FormRow label={t('listEditor.type')}>

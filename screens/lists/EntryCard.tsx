@@ -7,6 +7,7 @@ import { HighlightedText } from '@/components/HighlightedText';
 import { IconTile } from '@/components/IconTile';
 import { SwipeableRow } from '@/components/SwipeableRow';
 import { Touchable } from '@/components/Touchable';
+import { useIsLargeText } from '@/contexts/LargeTextContext';
 import type { MenuAction } from '@/contexts/OverlayContext';
 import { useTheme } from '@/contexts/ThemeContext';
 import { radii, spacing } from '@/lib/design/metrics';
@@ -37,6 +38,7 @@ export function EntryCard({
   onPress,
 }: EntryCardProps) {
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
   const surface = {
     backgroundColor: colors.card,
     borderColor: isSelected ? colors.focus : colors.card,
@@ -64,14 +66,14 @@ export function EntryCard({
                   </AppText>
                 ) : null}
               </AppText>
+              {amountText && isLargeText ? <AppText variant="amount">{amountText}</AppText> : null}
             </View>
-            {amountText ? (
+            {amountText && !isLargeText ? (
               <AppText variant="amount" style={styles.amount}>
                 {amountText}
               </AppText>
-            ) : (
-              trailing
-            )}
+            ) : null}
+            {amountText ? null : trailing}
           </Touchable>
         )}
       </SwipeableRow>

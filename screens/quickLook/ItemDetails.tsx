@@ -8,7 +8,7 @@ import { useFormatContext } from '@/contexts/FormatContext';
 import { useAppState } from '@/contexts/StoreContext';
 import { formatInstant } from '@/lib/dates/formatDate';
 import { spacing } from '@/lib/design/metrics';
-import { formatField, getFieldValue } from '@/lib/fields/fieldAccess';
+import { getFieldValue } from '@/lib/fields/fieldAccess';
 import { getEditorLayout } from '@/lib/itemForm/editorLayout';
 import { listTypes } from '@/lib/listTypes/listTypes';
 import { NO_CATEGORY, type Item } from '@/lib/model/item';
@@ -24,13 +24,10 @@ export function ItemDetails({ list, item }: { list: List; item: Item }) {
   const { t } = useTranslation();
   const context = useFormatContext(list);
   const sectionTitle = useAppState((state) => state.sections.get(item.sectionId ?? '')?.title);
-  const { hasLevels, subitemStyle, subtotal } = listTypes[list.type];
+  const { hasLevels, subitemStyle } = listTypes[list.type];
   const { typeFields, extraFields } = getEditorLayout(list);
-  const total = subtotal?.getValue(item);
-  const totalText = total ? subtotal?.format(total, context) : undefined;
   // The heading shows the item's own date.
   const fields = [...typeFields, ...extraFields].filter(({ property }) => property !== 'date');
-  const isTotalNew = fields.every((field) => formatField(item, field, context) !== totalText);
 
   return (
     <ScrollView contentContainerStyle={styles.content}>
@@ -50,9 +47,6 @@ export function ItemDetails({ list, item }: { list: List; item: Item }) {
             />
           );
         })}
-        {totalText && isTotalNew ? (
-          <ValueRow label={t('quickLook.total')} text={totalText} />
-        ) : null}
         {item.date && item.reminderLeadMinutes !== undefined ? (
           <ValueRow
             label={t('today.reminder.label')}

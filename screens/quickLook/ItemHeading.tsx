@@ -28,7 +28,7 @@ function getTitleVariant({ length }: string): TextVariant {
   return length <= MAX_HEADING_LENGTH ? 'heading' : 'body';
 }
 
-/** The item's state, title, date and content. */
+/** The item's state, title, amount, date and content. */
 export function ItemHeading({ list, item }: { list: List; item: Item }) {
   const { t } = useTranslation();
   const store = useAppStore();
@@ -36,6 +36,9 @@ export function ItemHeading({ list, item }: { list: List; item: Item }) {
   const label = getItemLabel(item) ?? t('common.untitled');
   const dateKind = listTypes[list.type].hasLogDates ? undefined : item.dateKind;
   const dateText = item.date && formatLocalDate(item.date, context);
+  const isLate = dateKind !== undefined && isOverdue(item, context.now);
+  const kindText = dateKind && t(isLate ? 'listTypes.row.overdue' : `fields.dateKinds.${dateKind}`);
+  const { amount } = listTypes[list.type].describeRow(item, { list }, context);
   // Without a title, the first line of the content is the heading.
   const content = item.title ? item.content : item.content?.trim().slice(label.length).trim();
 
@@ -63,18 +66,20 @@ export function ItemHeading({ list, item }: { list: List; item: Item }) {
           {label}
         </AppText>
       </View>
+      {amount && (
+        <AppText selectable variant="heading" color="secondaryText" tint={amount.tint}>
+          {amount.text}
+        </AppText>
+      )}
       {dateText || item.state === 'inactive' ? (
         <View style={styles.pills}>
           {dateText ? (
             <Pill
-              icon="calendar-outline"
+              icon={isLate ? 'calendar-alert-outline' : 'calendar-blank-outline'}
               tint={dateKind ? DATE_KIND_TINTS[dateKind] : list.tint}
-              text={dateKind ? `${t(`fields.dateKinds.${dateKind}`)} · ${dateText}` : dateText}
+              text={kindText ? `${kindText} · ${dateText}` : dateText}
             />
           ) : null}
-          {dateKind && isOverdue(item, context.now) && (
-            <Pill tint="red" text={t('listTypes.row.overdue')} />
-          )}
           {item.state === 'inactive' && <Pill tint="yellow" text={t('quickLook.inactive')} />}
         </View>
       ) : null}

@@ -8,6 +8,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 
 import { OverlayProvider } from '@/components/overlays/OverlayProvider';
 import { FormatProvider } from '@/contexts/FormatContext';
+import { LargeTextProvider } from '@/contexts/LargeTextContext';
 import { useServices } from '@/contexts/ServicesContext';
 import { StoreContext, useAppState } from '@/contexts/StoreContext';
 import { ThemeProvider, useTheme } from '@/contexts/ThemeContext';
@@ -40,9 +41,11 @@ export function RootLayout() {
             <ThemeProvider>
               <FormatProvider>
                 <WatchSyncProvider>
-                  <OverlayProvider>
-                    <RootContent />
-                  </OverlayProvider>
+                  <LargeTextProvider>
+                    <OverlayProvider>
+                      <RootContent />
+                    </OverlayProvider>
+                  </LargeTextProvider>
                 </WatchSyncProvider>
               </FormatProvider>
             </ThemeProvider>

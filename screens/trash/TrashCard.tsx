@@ -55,11 +55,14 @@ export function TrashCard({ summary, onErase }: TrashCardProps) {
               name: sourceList?.name ?? '',
             })}
           </AppText>
+          <View style={styles.pill}>
+            {' '}
+            <Pill
+              text={t('trash.remainingDays', { count: remainingDayCount })}
+              tint={remainingDayCount <= FINAL_DAY_COUNT ? 'red' : 'teal'}
+            />
+          </View>
         </View>
-        <Pill
-          text={t('trash.remainingDays', { count: remainingDayCount })}
-          tint={remainingDayCount <= FINAL_DAY_COUNT ? 'red' : 'teal'}
-        />
       </View>
       <View style={[styles.row, styles.buttons]}>
         <Button
@@ -89,6 +92,7 @@ const styles = StyleSheet.create({
   },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   fill: { flex: 1 },
+  pill: { alignItems: 'flex-start', marginTop: spacing.xs },
   buttons: { flexWrap: 'wrap' },
   button: { flexGrow: 1 },
 });

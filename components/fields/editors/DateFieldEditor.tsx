@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 
+import { Hairline } from '@/components/form/Hairline';
 import { useDatePicker } from '@/hooks/useDatePicker';
 import { formatDay, formatFullDay, formatTime } from '@/lib/dates/formatDate';
 import { getDay, getTime, isLocalDate } from '@/lib/dates/localDate';
@@ -31,13 +32,16 @@ export function DateFieldEditor({ field, context, text, error, onChange }: Field
         onClear={() => onChange('')}
       />
       {date && !field.isDayOnly ? (
-        <PickerRow
-          label={t('fields.labels.time')}
-          valueText={time && formatTime(time, context)}
-          placeholder={t('fields.placeholders.time')}
-          onPress={() => void applyPick(pickTime(date))}
-          onClear={() => onChange(getDay(date))}
-        />
+        <>
+          <Hairline />
+          <PickerRow
+            label={t('fields.labels.time')}
+            valueText={time && formatTime(time, context)}
+            placeholder={t('fields.placeholders.time')}
+            onPress={() => void applyPick(pickTime(date))}
+            onClear={() => onChange(getDay(date))}
+          />
+        </>
       ) : null}
     </View>
   );

@@ -8,6 +8,8 @@ import { spacing } from '@/lib/design/metrics';
 import { getFieldLabel } from '@/lib/fields/fieldAccess';
 import type { FieldKindId, SignChoice } from '@/lib/fields/fieldDefinition';
 import { canBeNegative, getUnitLabel } from '@/lib/fields/numberFields';
+import type { FormatContext } from '@/lib/i18n/formatContext';
+import { getCurrencyExponent } from '@/lib/money/money';
 import { hasMinusSign, setMinusSign } from '@/lib/numbers/minusSign';
 
 import { ChipStrip } from '../ChipStrip';
@@ -30,6 +32,10 @@ export function NumberFieldEditor(props: FieldEditorProps) {
   );
 }
 
+function formatZeroAmount({ currency, decimalSeparator }: FormatContext): string {
+  return (0).toFixed(getCurrencyExponent(currency)).replace('.', decimalSeparator);
+}
+
 /** `hasSignButton` stands in for the minus key, which the number pads of iOS lack. */
 function NumberRow({
   field,
@@ -46,6 +52,9 @@ function NumberRow({
   const label = getFieldLabel(field, context);
   const hasTypedUnit = /[a-z]/i.test(text);
   const unitLabel = hasTypedUnit ? undefined : getUnitLabel(field, context);
+  // A unit and a sign button leave no room for a phrase on a narrow phone.
+  const numberPlaceholder = hasSignButton ? '0' : t('fields.placeholders.number');
+  const placeholder = field.kind === 'money' ? formatZeroAmount(context) : numberPlaceholder;
   return (
     <FormRow label={label} error={error}>
       <RowInput
@@ -55,9 +64,7 @@ function NumberRow({
         keyboardType={KEYBOARD_TYPES[field.kind] ?? 'decimal-pad'}
         autoCapitalize="none"
         autoCorrect={false}
-        placeholder={t(
-          field.kind === 'money' ? 'fields.placeholders.money' : 'fields.placeholders.number',
-        )}
+        placeholder={placeholder}
         value={text}
         onChangeText={onChange}
         onBlur={onBlur}
