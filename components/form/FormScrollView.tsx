@@ -11,6 +11,7 @@ const KEYBOARD_CLEARANCE = 72;
 export function FormScrollView({ children }: { children: ReactNode }) {
   return (
     <KeyboardAwareScrollView
+      focusable
       bottomOffset={KEYBOARD_CLEARANCE}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="interactive"

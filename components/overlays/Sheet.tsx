@@ -52,6 +52,7 @@ export function Sheet({ title, onClose, children }: SheetProps) {
           style={[styles.sheet, { backgroundColor: colors.card }]}
         >
           <BottomSheetScrollView
+            focusable
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={{ paddingBottom: insets.bottom + spacing.lg }}
           >

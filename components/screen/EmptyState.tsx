@@ -24,7 +24,11 @@ export function EmptyState({ scene, title, message, children }: EmptyStateProps)
   const { height, fontScale } = useWindowDimensions();
   const isCompact = height / fontScale < MIN_REGULAR_WINDOW_HEIGHT;
   return (
-    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+    <ScrollView
+      focusable
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+    >
       <MascotScene name={scene} width={isCompact ? COMPACT_SCENE_WIDTH : undefined} />
       <AppText
         variant="heading"

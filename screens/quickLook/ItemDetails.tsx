@@ -30,7 +30,7 @@ export function ItemDetails({ list, item }: { list: List; item: Item }) {
   const fields = [...typeFields, ...extraFields].filter(({ property }) => property !== 'date');
 
   return (
-    <ScrollView contentContainerStyle={styles.content}>
+    <ScrollView focusable contentContainerStyle={styles.content}>
       <ItemHeading list={list} item={item} />
       <ActionTiles item={item} fields={fields} />
       <FormGroup>
