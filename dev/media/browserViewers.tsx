@@ -26,7 +26,7 @@ export function BrowserImageView(props: ImageViewProps) {
 
   return (
     <OverlayPage onClose={onClose}>
-      <View role="dialog" style={[StyleSheet.absoluteFill, { backgroundColor }]}>
+      <View style={[StyleSheet.absoluteFill, { backgroundColor }]}>
         {renderHeader(index)}
         <div
           ref={scrollToInitialPage}
