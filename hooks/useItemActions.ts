@@ -96,7 +96,11 @@ export function useItemActions(
       key: 'addSectionAbove',
       label: t('listDetail.actions.addSectionAbove'),
       icon: 'format-list-group-plus',
-      run: () => promptForName({ title: t('sections.new'), submit: (title) => addSectionAbove(store, item, title) }),
+      run: () =>
+        promptForName({
+          title: t('sections.new'),
+          submit: (title) => addSectionAbove(store, item, title),
+        }),
     },
     {
       key: 'duplicate',
@@ -116,7 +120,7 @@ export function useItemActions(
       label: t('listDetail.actions.moveToList'),
       icon: 'file-move-outline',
       run: () =>
-        pickList(list.id, (targetList) => {
+        pickList(list, [item], (targetList) => {
           onRemove?.();
           void moveItemsToList(store, list.id, [item.id], targetList);
         }),

@@ -3,7 +3,6 @@ import type { FieldKindId } from '@/lib/fields/fieldDefinition';
 import type { ListTypeDefinition } from '@/lib/listTypes/listTypeDefinition';
 import { DATE_KINDS, REPEAT_FREQUENCIES } from '@/lib/model/item';
 
-
 import { isCurrencyMarker } from './currencyMarkers';
 import { parseTimeText } from './dateText';
 
@@ -19,7 +18,10 @@ interface AuxiliaryTarget {
 }
 
 function normalizeKeyword(text: string): string {
-  return text.normalize('NFKC').toLowerCase().replace(/[.\uFE0F]$/, '');
+  return text
+    .normalize('NFKC')
+    .toLowerCase()
+    .replace(/[.\uFE0F]$/, '');
 }
 
 /** `wordsByValue` maps each stored value to its words, separated by "|". */
@@ -29,15 +31,14 @@ function createKeywordParser(wordsByValue: Record<string, string>): KeywordParse
       words.split('|').map((word) => [word, value] as const),
     ),
   );
-  return (text) =>
-    valuesByWord.get(text) ?? valuesByWord.get(normalizeKeyword(text));
+  return (text) => valuesByWord.get(text) ?? valuesByWord.get(normalizeKeyword(text));
 }
 
 export const parseState = createKeywordParser({
   completed:
-    'completed|complete|done|checked|closed|packed|bought|cleared|posted|reconciled|true|yes|y|x|1|✓|✔|☑|✅|ja|erledigt',
+    'completed|complete|done|checked|closed|packed|bought|cleared|posted|reconciled|true|yes|y|x|1|✓|✔|☑|✅|ja|erledigt|gebucht',
   normal:
-    'normal|open|todo|to do|not started|incomplete|unchecked|pending|uncleared|false|no|n|0|☐|nein|offen',
+    'normal|open|todo|to do|not started|incomplete|unchecked|pending|uncleared|false|no|n|0|☐|nein|offen|vorgemerkt',
   inactive: 'inactive',
 });
 

@@ -16,14 +16,14 @@ export const ADDRESS_GROUPS = ['address1', 'home', 'business', 'other'];
  */
 export const COLUMN_SYNONYMS: Readonly<Record<string, readonly string[] | undefined>> = {
   title: splitNames(
-    'title task taskname todo name fullname displayname itemname item items product productname article subject summary purpose expense description transactiondescription desc payee payeename merchant merchantname counterparty auftraggeberempfanger begunstigterzahlungspflichtiger namezahlungsbeteiligter empfanger narrative particulars beschreibung buchungstext libelle concepto omschrijving naamomschrijving activity event place waypoint gear text titel artikel',
+    'title task taskname todo name fullname displayname itemname item items product productname article subject summary purpose expense activity event waypoint gear description transactiondescription desc payee payeename merchant merchantname counterparty auftraggeberempfanger begunstigterzahlungspflichtiger namezahlungsbeteiligter zahlungsempfangerin zahlungsempfanger empfanger narrative particulars beschreibung buchungstext libelle concepto omschrijving naamomschrijving place text titel artikel',
   ),
   'account.title': splitNames('name payee description'),
- content: splitNames(
-    'content note notes memo description desc comment comments remarks details body entry text verwendungszweck notiz notizen bemerkung',
+  content: splitNames(
+    'content note notes memo description desc comment comments remarks details body entry text verwendungszweck notiz notizen bemerkung mededelingen',
   ),
   date: splitNames(
-    'date duedate due deadline transactiondate transdate bookingdate buchungstag buchungsdatum buchung datum fecha data dateoperation startdate start datetime posteddate postingdate postdate completeddate starteddate valuedate day when timestamp',
+    'date duedate due deadline transactiondate transdate bookingdate buchungstag buchungsdatum buchung datum fecha data dateoperation startdate start datetime posteddate postingdate postdate starteddate completeddate valuedate day when timestamp',
   ),
   phone: splitNames(
     'phone primaryphone mobilephone mobile cell cellphone phonenumber telephone tel telefon phone1value phone1 homephone businessphone workphone phone2value phone2 phone3value otherphone',
@@ -57,7 +57,9 @@ export const COLUMN_SYNONYMS: Readonly<Record<string, readonly string[] | undefi
   direction: splitNames(
     'transactiontype debitcredit creditdebit creditdebitindicator drcr crdr sollhaben afbij type',
   ),
-  balance: splitNames('runningbalance runningbal accountbalance kontostand saldo solde'),
+  balance: splitNames(
+    'runningbalance runningbal accountbalance kontostand saldo saldonachbuchung saldonamutatie solde',
+  ),
   currency: splitNames('currencycode ccy wahrung waehrung devise moneda'),
   referenceNumber: splitNames('checknumber checkno check checkorslip chequenumber reference ref'),
   payee: splitNames('merchant vendor store paidto'),
@@ -88,7 +90,9 @@ export const COLUMN_SYNONYMS: Readonly<Record<string, readonly string[] | undefi
   question: splitNames('q front frage'),
   answer: splitNames('a back antwort'),
 
-  state: splitNames('status done completed complete checked packed bought cleared erledigt'),
+  state: splitNames(
+    'status done completed complete checked packed bought purchased gotit cleared erledigt',
+  ),
   level: splitNames('indent depth'),
   section: splitNames('group heading'),
   category: splitNames('categories kategorie aisle'),

@@ -16,6 +16,7 @@ import {
 } from './numberText';
 
 const UNIT_CHOICES = { weight: ['g', 'kg', 'oz', 'lb'], distance: ['km', 'mi'] } as const;
+const DEGREE_UNIT_PATTERN = /^°? ?[NSEW]?$/;
 
 function getOwnSeparator(digits: string): DecimalSeparator {
   return digits.includes(',') ? ',' : '.';
@@ -29,9 +30,10 @@ function isDegreeColumn({ field }: ColumnInput): boolean {
 /** The separator that a value such as "1,234" most likely means, if no other value tells. */
 function guessSeparator(input: ColumnInput, digits: string): DecimalSeparator {
   const separator = getOwnSeparator(digits);
- if (input.isOwnExport) return separator;
+  if (input.isOwnExport) return separator;
   // Amounts and counts rarely have three decimals.
-  if (input.field.kind === 'money' || input.field.kind === 'integer') return separator === ',' ? '.' : ',';
+  if (input.field.kind === 'money' || input.field.kind === 'integer')
+    return separator === ',' ? '.' : ',';
   return input.context.decimalSeparator === ',' ? ',' : '.';
 }
 
@@ -40,7 +42,7 @@ function decideSeparator(
   partsByText: ReadonlyMap<string, NumberParts | undefined>,
 ) {
   const { column, context } = input;
- const votes = { '.': 0, ',': 0 };
+  const votes = { '.': 0, ',': 0 };
   let ambiguousCell: { text: string; digits: string } | undefined;
   for (const [text, parts] of partsByText) {
     if (!parts || !/[.,]/.test(parts.digits)) continue;
@@ -115,7 +117,7 @@ export function createNumberColumnReader(input: ColumnInput): ColumnReader {
   const kind = fieldKinds[field.kind];
   const isMeasurement = field.kind === 'weight' || field.kind === 'distance';
   const isDegrees = isDegreeColumn(input);
- const partsByText = new Map(texts.map((text) => [text, splitNumberText(text)]));
+  const partsByText = new Map(texts.map((text) => [text, splitNumberText(text)]));
   const separator = decideSeparator(input, partsByText);
   const unit = decideUnit(
     input,
@@ -128,14 +130,21 @@ export function createNumberColumnReader(input: ColumnInput): ColumnReader {
       const parts = partsByText.get(text);
       // The kind reads a compound value such as "2 lb 3 oz", and words the error for anything else.
       if (!parts) return kind.parseCsv(createExcerpt(text), field, context);
-      const digits = joinNumberParts(parts, isDegrees ? getOwnSeparator(parts.digits) : separator.answer);
+      const digits = joinNumberParts(
+        parts,
+        isDegrees ? getOwnSeparator(parts.digits) : separator.answer,
+      );
       if (!digits) return rejectValue(t('fileImport.errors.otherSeparator', { text }));
 
       if (isMeasurement) {
         return kind.parseCsv(`${digits} ${parts.unit ?? rowUnit ?? unit.answer}`, field, context);
       }
-      if (!parts.unit || (isDegrees && parts.unit === '°')) return kind.parseCsv(digits, field, context);
- if (field.kind !== 'money') return rejectValue(t('fields.errors.notNumber', { text }));
+      if (!parts.unit) return kind.parseCsv(digits, field, context);
+      if (isDegrees && DEGREE_UNIT_PATTERN.test(parts.unit)) {
+        const isNegated = /[SW]/.test(parts.unit) && !parts.isNegative;
+        return kind.parseCsv(isNegated ? `-${digits}` : digits, field, context);
+      }
+      if (field.kind !== 'money') return rejectValue(t('fields.errors.notNumber', { text }));
       const cellCurrency = resolveCurrency(parts.unit, currency);
       if (cellCurrency === currency) return kind.parseCsv(digits, field, context);
       return rejectValue(

@@ -84,7 +84,11 @@ function inferMapping(table: CsvTable, targets: readonly ColumnTarget[], context
 function findTitleColumn({ columns }: CsvTable, mapping: ColumnMapping): CsvColumn | undefined {
   const freeColumns = columns.filter((column) => !mapping.has(column) && column.samples.length > 0);
   if (mapping.size === 0) return freeColumns[0];
-  return freeColumns.find(({ samples }) => samples.some((text) => /\p{L}/u.test(text)));
+  const textColumns = freeColumns.filter(({ samples }) =>
+    samples.some((text) => /\p{L}/u.test(text)),
+  );
+  // A column with one repeated value, such as the account's name, does not tell rows apart.
+  return textColumns.find(({ samples }) => new Set(samples).size > 1) ?? textColumns[0];
 }
 
 export function planColumns(

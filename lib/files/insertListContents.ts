@@ -1,5 +1,6 @@
 import { insertRow, type ChangeSet } from '@/lib/changes/changeSet';
 import type { OperationContext } from '@/lib/changes/operationContext';
+import { applyDefaultDateKind } from '@/lib/items/adaptItem';
 import { copyListContents } from '@/lib/lists/copyListContents';
 import { createUniqueName } from '@/lib/lists/names';
 import { getItemFields } from '@/lib/listTypes/listTypes';
@@ -38,7 +39,8 @@ export function insertListContents(context: OperationContext, contents: Contents
       order: firstOrder + (copiesByBundleId.size + index) * ORDER_GAP,
       currency: list.currency ?? getCurrencyOverride(list, contents, context),
     };
-    const rows = copyListContents({ sections, items }, listCopy.id, context.createId);
+    const taggedItems = items.map((item) => applyDefaultDateKind(item, list.type));
+    const rows = copyListContents({ sections, items: taggedItems }, listCopy.id, context.createId);
     return { list: listCopy, ...rows };
   });
 

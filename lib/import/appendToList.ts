@@ -2,11 +2,13 @@ import { insertRow, updateRow, type ChangeSet } from '@/lib/changes/changeSet';
 import { getOwnedSections, type OperationContext } from '@/lib/changes/operationContext';
 import { getFieldValue } from '@/lib/fields/fieldAccess';
 import type { ListContents } from '@/lib/files/listContents';
+import { applyDefaultDateKind } from '@/lib/items/adaptItem';
 import { getOrderedItems } from '@/lib/items/itemIndex';
 import { parseCategories } from '@/lib/lists/categories';
+import { matchColumns, remapColumnValues } from '@/lib/lists/matchColumns';
 import { getTypeFields, listTypes } from '@/lib/listTypes/listTypes';
 import type { Item } from '@/lib/model/item';
-import type { DataColumn, List } from '@/lib/model/list';
+import type { List } from '@/lib/model/list';
 import type { FieldValue } from '@/lib/model/values';
 import { toSumUnits } from '@/lib/money/money';
 import { getOrderAfter, ORDER_GAP, sortByOrder } from '@/lib/ordering/order';
@@ -16,22 +18,11 @@ function alignColumns(contents: ListContents, list: List) {
   const items = contents.items;
   if (!listTypes[list.type].hasColumns) return { items, newColumns: [] };
 
-  const idsByFileId = new Map<string, string>();
-  const newColumns: DataColumn[] = [];
-  let unmatchedColumns = list.columns;
-  for (const column of contents.list.columns) {
-    const match = unmatchedColumns.find(
-      ({ name, kind }) => kind === column.kind && name.toLowerCase() === column.name.toLowerCase(),
-    );
-    unmatchedColumns = unmatchedColumns.filter((other) => other !== match);
-    if (match) idsByFileId.set(column.id, match.id);
-    else newColumns.push(column);
-  }
-  const alignFields = ({ fields }: Item) =>
-    Object.fromEntries(
-      Object.entries(fields).map(([id, value]) => [idsByFileId.get(id) ?? id, value]),
-    );
-  return { items: items.map((item) => ({ ...item, fields: alignFields(item) })), newColumns };
+  const idsByFileId = matchColumns(contents.list.columns, list.columns);
+  return {
+    items: items.map((item) => remapColumnValues(item, idsByFileId)),
+    newColumns: contents.list.columns.filter(({ id }) => !idsByFileId.has(id)),
+  };
 }
 
 function toComparable(value: FieldValue | undefined): unknown {
@@ -102,7 +93,7 @@ export function appendToList(
   const categoriesByKey = new Map(categories.map((category) => [category.toLowerCase(), category]));
   const firstOrder = getOrderAfter(storedItems);
   const newItems = sortByOrder(items).map((item, index) => ({
-    ...item,
+    ...applyDefaultDateKind(item, list.type),
     listId,
     order: firstOrder + index * ORDER_GAP,
     sectionId:

@@ -1,14 +1,13 @@
 import isEqual from 'fast-deep-equal';
 
-import { updateRow, type ChangeSet } from '@/lib/changes/changeSet';
+import { type ChangeSet } from '@/lib/changes/changeSet';
 import { copyChangedValues } from '@/lib/changes/copyChangedValues';
 import type { OperationContext } from '@/lib/changes/operationContext';
 import { insertItems, type ItemPosition } from '@/lib/items/insertItems';
 import type { Item } from '@/lib/model/item';
-import type { List } from '@/lib/model/list';
 import { changeLevel, type LevelChange } from '@/lib/outline/changeLevel';
 
-import { addCategory } from './categoryChoices';
+import { getCategoryChanges } from './categoryChoices';
 import { mergeSubitems } from './mergeSubitems';
 
 export function insertEditedItem(
@@ -21,7 +20,7 @@ export function insertEditedItem(
   const values = { ...item, createdAt: context.now.toISOString() };
   return {
     ...insertItems(context, list.id, [values], position),
-    lists: getCategoryChanges(list, item.category),
+    lists: getCategoryChanges(list, [item.category]),
   };
 }
 
@@ -46,15 +45,10 @@ export function updateEditedItem(
   if (isEqual(item, storedItem)) return { changeSet: {} };
 
   const lists =
-    item.category === storedItem.category ? [] : getCategoryChanges(list, item.category);
+    item.category === storedItem.category ? [] : getCategoryChanges(list, [item.category]);
   if (item.level === storedItem.level) {
     return { changeSet: { lists, items: [{ id, before: storedItem, after: item }] } };
   }
   const levelChange = changeLevel(context, item, item.level);
   return levelChange.refusal ? levelChange : { changeSet: { ...levelChange.changeSet, lists } };
-}
-
-function getCategoryChanges(list: List, category: string): ChangeSet['lists'] {
-  const categories = addCategory(list.categories, category);
-  return categories === list.categories ? [] : [updateRow(list, { categories })];
 }

@@ -1,7 +1,10 @@
 import type { ChangeSet } from '@/lib/changes/changeSet';
-import { NO_CATEGORY, type Item } from '@/lib/model/item';
+import { findCategory, getCategoryChanges } from '@/lib/itemForm/categoryChoices';
+import { matchColumns, remapColumnValues } from '@/lib/lists/matchColumns';
+import type { Item } from '@/lib/model/item';
 import { clampLevel, getMaxLevelAfter, getMaxRootLevel, shiftSubtree } from '@/lib/outline/levels';
 
+import { adaptItemToType } from './adaptItem';
 import { findInsertionPoint } from './insertItems';
 import {
   diffSectionItems,
@@ -43,29 +46,41 @@ export function moveSubtree(
   return { items: diffSectionItems(source, listId, items) };
 }
 
-/** Moves the items and their descendants to the end of another list. */
+/** Moves the items and their descendants to the end of another list, with their categories. */
 export function transferItems(
   source: ItemSource,
   listId: string,
   itemIds: readonly string[],
   targetListId: string,
 ): ChangeSet {
+  const sourceList = source.lists.get(listId);
   const targetList = source.lists.get(targetListId);
-  if (!targetList || targetListId === listId) return {};
+  if (!sourceList || !targetList || targetListId === listId) return {};
 
   const { sectionId, siblings, index } = findInsertionPoint(source, targetListId, {});
   const keepsLevels = hasLevels(source, targetListId);
+  const targetColumnIds = matchColumns(sourceList.columns, targetList.columns);
   const movedItems = findSubtreesById(source, listId, itemIds)
     .flatMap((subtree) => shiftSubtree(subtree, 1))
     .map((item) => ({
-      ...item,
+      ...adaptItemToType(
+        remapColumnValues(item, targetColumnIds),
+        sourceList.type,
+        targetList.type,
+      ),
       listId: targetListId,
       sectionId,
       level: keepsLevels ? item.level : 1,
-      category: targetList.categories.includes(item.category) ? item.category : NO_CATEGORY,
+      category: findCategory(targetList.categories, item.category) ?? item.category,
     }));
   const items = spliceItems(siblings, index, movedItems);
-  return { items: diffSectionItems(source, targetListId, items, listId) };
+  return {
+    lists: getCategoryChanges(
+      targetList,
+      movedItems.map(({ category }) => category),
+    ),
+    items: diffSectionItems(source, targetListId, items, listId),
+  };
 }
 
 /**

@@ -2,7 +2,7 @@ import type { IconName } from '@/lib/design/iconName';
 import type { TintName } from '@/lib/design/theme';
 import type { FieldDefinition } from '@/lib/fields/fieldDefinition';
 import type { FormatContext } from '@/lib/i18n/formatContext';
-import type { Item } from '@/lib/model/item';
+import type { DateKind, Item } from '@/lib/model/item';
 import type { List, ListOptions, ListTypeId, Marker } from '@/lib/model/list';
 import type { FieldValue } from '@/lib/model/values';
 import type { Totals } from '@/lib/totals/totals';
@@ -62,6 +62,10 @@ export interface ListTypeDefinition {
   keepsCompletedItems?: boolean;
   /** Dates record the past: they have no tag, sort newest first and stay out of Today. */
   hasLogDates?: boolean;
+  /** The tag of a date that arrives without one, from a file or from another type. */
+  defaultDateKind?: DateKind;
+  /** A positive `amount` is money spent. In all other types, also where it is hidden, it is income. */
+  hasPositiveOutflows?: true;
   /** The automatic groups of the date sort. */
   dateGrouping?: 'day' | 'month';
   /** The title sort groups by first letter. */

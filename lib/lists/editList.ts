@@ -1,6 +1,7 @@
 import { updateRow, type ChangeSet, type RowChange } from '@/lib/changes/changeSet';
 import { getOwnedSections, type OperationContext } from '@/lib/changes/operationContext';
 import type { FormatContext } from '@/lib/i18n/formatContext';
+import { adaptItemToType } from '@/lib/items/adaptItem';
 import { getOrderedItems } from '@/lib/items/itemIndex';
 import { getSectionItems } from '@/lib/items/sectionItems';
 import { listTypes } from '@/lib/listTypes/listTypes';
@@ -38,6 +39,7 @@ export function computeListEdit(
 
   const itemChanges = items.flatMap((item): RowChange<Item>[] => {
     let after = columns ? migrateColumnValues(item, list.columns, columns, formatContext) : item;
+    if (type) after = adaptItemToType(after, list.type, type);
     const category = categories ? matchCategory(item.category, categories) : item.category;
     if (category !== item.category) after = { ...after, category };
     const before = itemsById.get(item.id);

@@ -16,22 +16,35 @@ export function getHiddenFieldLabels(
   type: ListTypeId,
   context: FormatContext,
 ): string[] {
-  const before = listTypes[list.type];
-  const after = listTypes[type];
-  const shownKeys = new Set(getItemFields({ ...list, type }).map(getStorageKey));
-
-  const hiddenItemFields = getItemFields(list).filter(
-    (field) =>
-      !shownKeys.has(getStorageKey(field)) &&
-      items.some((item) => (getFieldValue(item, field) ?? false) !== false),
-  );
-  const hiddenListFields = (before.listFields ?? []).filter(
+  const shownListFields = listTypes[type].listFields ?? [];
+  const hiddenListFields = (listTypes[list.type].listFields ?? []).filter(
     ({ key }) =>
-      list.fields[key] !== undefined && !after.listFields?.some((field) => field.key === key),
+      list.fields[key] !== undefined && !shownListFields.some((field) => field.key === key),
   );
-  const labels = [...hiddenItemFields, ...hiddenListFields].map((field) =>
-    getFieldLabel(field, context),
-  );
+  return [
+    ...getHiddenItemLabels(list, items, { ...list, type }, context),
+    ...hiddenListFields.map((field) => getFieldLabel(field, context)),
+  ];
+}
+
+/** The labels of what `items` show in `list`, and would not show in a list like `target`. */
+export function getHiddenItemLabels(
+  list: List,
+  items: readonly Item[],
+  target: Pick<List, 'type' | 'columns'>,
+  context: FormatContext,
+): string[] {
+  const before = listTypes[list.type];
+  const after = listTypes[target.type];
+  const shownKeys = new Set(getItemFields(target).map(getStorageKey));
+
+  const labels = getItemFields(list)
+    .filter(
+      (field) =>
+        !shownKeys.has(getStorageKey(field)) &&
+        items.some((item) => (getFieldValue(item, field) ?? false) !== false),
+    )
+    .map((field) => getFieldLabel(field, context));
 
   if (before.subitemStyle && !after.subitemStyle && items.some((item) => item.subitems.length)) {
     labels.push(context.t(`listEditor.hiddenFields.${before.subitemStyle}`));

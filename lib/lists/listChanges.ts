@@ -1,7 +1,7 @@
 import { deleteRow, insertRow, mergeChangeSets, type ChangeSet } from '@/lib/changes/changeSet';
 import { getOwnedSections, type OperationContext } from '@/lib/changes/operationContext';
 import { getOrderedItems } from '@/lib/items/itemIndex';
-import type { Item } from '@/lib/model/item';
+import { uncheckItem } from '@/lib/items/uncheckItems';
 import type { List } from '@/lib/model/list';
 import type { DeletedRows } from '@/lib/model/trashEntry';
 
@@ -34,15 +34,6 @@ export function collectListRows(
   };
 }
 
-function untickItem(item: Item): Item {
-  return {
-    ...item,
-    state: item.state === 'completed' ? 'normal' : item.state,
-    completedAt: undefined,
-    subitems: item.subitems.map((subitem) => ({ ...subitem, done: false })),
-  };
-}
-
 /** Returns the copy of `list`, which the caller places, and the insertions of its child rows. */
 export function copyList(
   context: OperationContext,
@@ -56,7 +47,7 @@ export function copyList(
     copy,
     contentChanges: {
       sections: sections.map(insertRow),
-      items: (isUnticked ? items.map(untickItem) : items).map(insertRow),
+      items: (isUnticked ? items.map(uncheckItem) : items).map(insertRow),
     },
   };
 }

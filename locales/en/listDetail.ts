@@ -55,6 +55,13 @@ export const listDetail = {
     moveToSection: 'Move to section',
     moveToList: 'Move to list',
   },
+  move: {
+    title: 'Move to “{{listName}}”?',
+    hiddenFields: 'That list doesn’t show: {{labels}}. Nothing is deleted.',
+    otherCurrency:
+      'Amounts aren’t converted: the same numbers change from {{sourceCurrency}} to {{targetCurrency}}.',
+    confirm: 'Move',
+  },
   menu: {
     open: 'List menu',
     addSection: 'Add section',

@@ -1,4 +1,5 @@
 import type { ChangeSet } from '@/lib/changes/changeSet';
+import { getCategoryChanges } from '@/lib/itemForm/categoryChoices';
 import { trashCompletedItems, trashItems } from '@/lib/items/deleteItems';
 import { duplicateSubtree } from '@/lib/items/duplicateSubtree';
 import { insertItems, type ItemPosition } from '@/lib/items/insertItems';
@@ -8,6 +9,7 @@ import { changeItemStates } from '@/lib/items/itemState';
 import { moveSubtree, transferItems, type MoveTarget } from '@/lib/items/moveItems';
 import type { ItemReference } from '@/lib/items/sectionItems';
 import { findSubtreesById, getStoredItems } from '@/lib/items/subtrees';
+import { uncheckItems } from '@/lib/items/uncheckItems';
 import { truncateText } from '@/lib/lists/names';
 import { listTypes } from '@/lib/listTypes/listTypes';
 import type { Item, ItemState } from '@/lib/model/item';
@@ -43,7 +45,11 @@ export function addItems(
         ...values,
         fields: { ...initialValues?.fields, ...values.fields },
       }));
-      return insertItems(context, listId, completeValues, position);
+      const categories = itemValues.flatMap(({ category }) => category ?? []);
+      return {
+        ...insertItems(context, listId, completeValues, position),
+        lists: getCategoryChanges(list, categories),
+      };
     },
   });
 }
@@ -125,12 +131,9 @@ export function setItemStates(
 export function uncheckAllItems(store: AppStore, listId: string) {
   return runOperation(store, {
     listIds: [listId],
-    undoMessage: ({ items }) => t('listDetail.notices.unchecked', { subject: describeItems(items) }),
-    computeChanges(context) {
-      const items = getOrderedItems(context.getItemIndex(listId));
-      const completedItems = items.filter(({ state }) => state === 'completed');
-      return changeItemStates(context, completedItems, 'normal');
-    },
+    undoMessage: ({ items }) =>
+      t('listDetail.notices.unchecked', { subject: describeItems(items) }),
+    computeChanges: (context) => uncheckItems(getOrderedItems(context.getItemIndex(listId))),
   });
 }
 

@@ -32,6 +32,7 @@ export const expenditures: ListTypeDefinition = {
     relabelField('content', 'note'),
   ],
   showsCategories: true,
+  hasPositiveOutflows: true,
   hasLogDates: true,
   dateGrouping: 'month',
   getNewItemValues: (_existingItems, now) => ({ date: toLocalDay(now) }),

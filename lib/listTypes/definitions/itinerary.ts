@@ -56,6 +56,7 @@ export const itinerary: ListTypeDefinition = {
     defineField('confirmationNumber', 'text'),
     relabelField('content', 'note'),
   ],
+  defaultDateKind: 'about',
   dateGrouping: 'day',
   getNewItemValues(existingItems) {
     const previousDate = existingItems.at(-1)?.date;

@@ -39,6 +39,7 @@ export const todo: ListTypeDefinition = {
     relabelField('date', 'dueDate'),
     defineField('dueDone', 'boolean'),
   ],
+  defaultDateKind: 'due',
   hasAddField: true,
   addFieldReads: 'dueDate',
   getItemTotals: (item) =>

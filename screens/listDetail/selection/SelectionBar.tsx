@@ -27,8 +27,8 @@ export function SelectionBar({ list, itemIds, onDone }: SelectionBarProps) {
   const hasOtherLists = useAppState((state) => state.lists.size > 1);
   const ids = [...itemIds];
   const isEmpty = ids.length === 0;
-  const areAllCompleted =
-    !isEmpty && ids.every((id) => index?.itemsById.get(id)?.state === 'completed');
+  const items = ids.flatMap((id) => index?.itemsById.get(id) ?? []);
+  const areAllCompleted = !isEmpty && items.every(({ state }) => state === 'completed');
 
   async function finishAfter(operation: Promise<unknown>) {
     if (await operation) onDone();
@@ -52,7 +52,7 @@ export function SelectionBar({ list, itemIds, onDone }: SelectionBarProps) {
           icon="file-move-outline"
           disabled={isEmpty}
           run={() =>
-            pickList(list.id, (targetList) => {
+            pickList(list, items, (targetList) => {
               void finishAfter(moveItemsToList(store, list.id, ids, targetList));
             })
           }
