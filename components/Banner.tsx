@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsLargeText } from '@/contexts/LargeTextContext';
 import { useTheme } from '@/contexts/ThemeContext';
 import type { IconName } from '@/lib/design/iconName';
 import { radii, spacing } from '@/lib/design/metrics';
@@ -27,6 +28,7 @@ export function Banner({
   trailing,
 }: BannerProps) {
   const { tints } = useTheme();
+  const isLargeText = useIsLargeText();
   return (
     <View aria-live="polite" style={[styles.banner, { backgroundColor: tints[tint].fill }]}>
       <Icon name={icon} tint={tint} size={20} />
@@ -39,8 +41,9 @@ export function Banner({
         <AppText variant="secondary" tint={tint}>
           {message}
         </AppText>
+        {isLargeText && trailing ? <View style={styles.stackedTrailing}>{trailing}</View> : null}
       </View>
-      {trailing}
+      {!isLargeText && trailing}
     </View>
   );
 }
@@ -53,5 +56,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
     borderRadius: radii.input,
   },
+  stackedTrailing: { alignItems: 'flex-start', marginTop: spacing.sm },
   message: { flex: 1, paddingVertical: spacing.md },
 });

@@ -59,7 +59,7 @@ const styles = StyleSheet.create({
     minHeight: sizes.touchTarget,
     maxWidth: '100%',
     justifyContent: 'center',
-    paddingHorizontal: 2,
+    padding: 2,
   },
   chip: {
     flexDirection: 'row',
@@ -68,6 +68,7 @@ const styles = StyleSheet.create({
     gap: 6,
     minHeight: 34,
     paddingHorizontal: 10,
+    paddingVertical: 2,
     borderRadius: 10,
   },
   round: { paddingHorizontal: spacing.md, borderRadius: radii.round },

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { useFormatContext } from '@/contexts/FormatContext';
+import { useIsLargeText } from '@/contexts/LargeTextContext';
 import { useAppStore } from '@/contexts/StoreContext';
 import { useTheme } from '@/contexts/ThemeContext';
 import { sizes, spacing } from '@/lib/design/metrics';
@@ -50,6 +51,7 @@ export function OutlineRow({
 }: OutlineRowProps) {
   const context = useFormatContext(list);
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
   const store = useAppStore();
   const { level, outlineNumber, descendantCount, isCollapsed } = entry;
   const row = describeItemRow(item, { list, isGrouped: entry.isGrouped }, context);
@@ -60,7 +62,9 @@ export function OutlineRow({
     : context.t('listDetail.outline.rowLevel', { level });
 
   return (
-    <View style={[styles.row, { backgroundColor: colors[background] }]}>
+    <View
+      style={[styles.row, isLargeText && styles.centered, { backgroundColor: colors[background] }]}
+    >
       {Array.from({ length: level - 1 }, (_, index) => (
         <View key={index} style={styles.indent}>
           <View style={[styles.guide, { backgroundColor: colors.hairline }]} />
@@ -125,6 +129,7 @@ const styles = StyleSheet.create({
     paddingStart: spacing.gutter - MARKER_INSET,
     paddingEnd: spacing.gutter,
   },
+  centered: { alignItems: 'center' },
   indent: { width: INDENT_WIDTH, alignSelf: 'stretch', alignItems: 'flex-end' },
   guide: { flex: 1, width: GUIDE_WIDTH },
   number: {
