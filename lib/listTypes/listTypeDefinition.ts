@@ -57,7 +57,12 @@ export interface ListTypeDefinition {
   /** List Detail has an add field. Without one, items are added in the editor. */
   hasAddField?: boolean;
   /** What the add field reads from its text, besides the title. */
-  addFieldReads?: 'quantities' | 'dueDate';
+  addFieldReads?: 'quantities' | 'dueDate' | 'values';
+  /** For an add field that reads `values`. `parseLine` returns undefined for a plain title. */
+  addFieldParser?: {
+    parseLine(line: string, context: FormatContext): Partial<Item> | undefined;
+    getPlaceholder(context: FormatContext): string;
+  };
   /** A tick means cleared or packed, so "Delete completed" is not offered. */
   keepsCompletedItems?: boolean;
   /** Dates record the past: they have no tag, sort newest first and stay out of Today. */

@@ -29,11 +29,13 @@ export const helpListTypes = {
     <p>A timeline of your trip, day by day. Each plan has a kind, a start, an optional end and a confirmation number. Attach the ticket as a PDF.</p>
     <p>Enter times as they are on the ticket. They never shift with the time zone, so a flight may land earlier than it left.</p>`,
   packWeight: `
+    <p>Type “Tent 850 g” or “Socks 1.6 oz x2 worn” in the add field and press Return, or paste a line for each item. The category you pick there stays for the next items.</p>
     <p>Enter the weight of one piece and how many you carry. Type any unit, like “1.2 kg” or “3 oz”; Settings decides how weights are shown.</p>
     <p>Mark things <b>Worn</b> or <b>Consumable</b> and the rest is your base weight. The chart splits the total by category. A quantity of 0 keeps an item on the list without counting it.</p>
     <p>A tick means packed. You can import a LighterPack CSV file as it is.</p>`,
   waypoints: `
     <p>The stops of a trail or a road trip, in order, each with a location, an optional mile marker and a contact. Rows show the straight-line distance from the stop before.</p>
+    <p>To add stops quickly, type or paste lines like “Hauser Creek mile 15.4 32.6629, -116.5442” in the add field.</p>
     <p><b>Map &amp; Compass</b> shows the pins and points the way. GPX files go in and out.</p>`,
   mileage: `
     <p>Log each trip’s odometer readings and Puffling works out the distance, with totals by month.</p>

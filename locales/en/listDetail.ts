@@ -20,7 +20,11 @@ export const listDetail = {
   addField: {
     label: 'Add an item',
     placeholder: 'Add an item…',
+    gearPlaceholder: 'Add, like “Tent {{weight}}”',
+    waypointPlaceholder: 'Add, like “Lake 46.85, -121.76”',
     submit: 'Add',
+    preview: 'Will add {{entries}}',
+    keepAsTyped: 'Keep as typed',
   },
   outline: {
     level: 'Level',

@@ -3,34 +3,21 @@ import { useTranslation } from 'react-i18next';
 
 import { PickerRow } from '@/components/fields/PickerRow';
 import { useOverlays, type MenuAction } from '@/contexts/OverlayContext';
+import { useCategoryPrompt } from '@/hooks/useCategoryPrompt';
 import type { ItemFormValues } from '@/lib/itemForm/itemFormValues';
-import { addCategory, findCategory } from '@/lib/itemForm/categoryChoices';
-import { getNameError } from '@/lib/lists/names';
+import { addCategory } from '@/lib/itemForm/categoryChoices';
 import { NO_CATEGORY } from '@/lib/model/item';
 import type { List } from '@/lib/model/list';
 
 /** A new category joins the list when the item is saved. */
 export function CategoryRow({ list }: { list: List }) {
   const { t } = useTranslation();
-  const { showActionSheet, showPrompt } = useOverlays();
+  const { showActionSheet } = useOverlays();
   const {
     field: { value: category, onChange },
   } = useController<ItemFormValues, 'category'>({ name: 'category' });
   const label = t('fields.labels.category');
-
-  function promptForCategory() {
-    showPrompt({
-      title: t('itemEditor.category.createTitle'),
-      fieldLabel: t('itemEditor.category.name'),
-      submitLabel: t('itemEditor.category.add'),
-      getError: (name) =>
-        name.includes(',') ? t('itemEditor.category.hasComma') : getNameError(name, t),
-      async submit(name) {
-        onChange(findCategory(list.categories, name) ?? name);
-        return true;
-      },
-    });
-  }
+  const promptForCategory = useCategoryPrompt(list, onChange);
 
   function showChoices() {
     const choices = addCategory(list.categories, category).map((choice): MenuAction => ({

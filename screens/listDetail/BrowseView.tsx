@@ -16,6 +16,7 @@ import { DueDateAddField } from './add/DueDateAddField';
 import { ListAddField } from './add/ListAddField';
 import { OutlineAddBar } from './add/OutlineAddBar';
 import { ShoppingAddField } from './add/ShoppingAddField';
+import { ValueAddField } from './add/ValueAddField';
 import { ListHeader } from './ListHeader';
 import { ListToolbar } from './ListToolbar';
 import { NoRowsState } from './NoRowsState';
@@ -24,7 +25,11 @@ import type { ItemReveal } from './useItemReveal';
 import type { ListRows } from './useListRows';
 import type { Search } from './useSearch';
 
-const READING_ADD_FIELDS = { quantities: ShoppingAddField, dueDate: DueDateAddField };
+const READING_ADD_FIELDS = {
+  quantities: ShoppingAddField,
+  dueDate: DueDateAddField,
+  values: ValueAddField,
+};
 
 interface BrowseViewProps {
   list: List;

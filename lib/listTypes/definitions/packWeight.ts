@@ -7,6 +7,9 @@ import { formatCount, formatTotalWeight } from '../formatTotals';
 import { getTotalsKey } from '../keyedTotals';
 import type { ListTypeDefinition } from '../listTypeDefinition';
 import { getNumber, getQuantity } from '../storedValues';
+import { parseGearText } from '../parseGearText';
+
+const EXAMPLE_TENT_GRAMS = 850;
 
 function getMilligrams(item: Item): number {
   return Math.round((getNumber(item, 'weight') ?? 0) * getQuantity(item) * 1000);
@@ -33,6 +36,15 @@ export const packWeight: ListTypeDefinition = {
     relabelField('content', 'note'),
   ],
   showsCategories: true,
+  hasAddField: true,
+  addFieldReads: 'values',
+  addFieldParser: {
+    parseLine: parseGearText,
+    getPlaceholder(context) {
+      const weight = formatWeight(EXAMPLE_TENT_GRAMS, context.units.itemWeight, context);
+      return context.t('listDetail.addField.gearPlaceholder', { weight });
+    },
+  },
   keepsCompletedItems: true,
   getNewItemValues: () => ({ fields: { quantity: 1 } }),
   getItemTotals(item) {

@@ -10,6 +10,7 @@ import type { ListTypeDefinition } from '../listTypeDefinition';
 import type { DerivedRowValues } from '../rowDescription';
 import { getNumber } from '../storedValues';
 import { createCountSummarizer } from '../summarizeCount';
+import { parseWaypointText } from '../parseWaypointText';
 
 export const waypoints: ListTypeDefinition = {
   id: 'waypoints',
@@ -25,6 +26,12 @@ export const waypoints: ListTypeDefinition = {
     commonFields.phone,
     commonFields.address,
   ],
+  hasAddField: true,
+  addFieldReads: 'values',
+  addFieldParser: {
+    parseLine: parseWaypointText,
+    getPlaceholder: ({ t }) => t('listDetail.addField.waypointPlaceholder'),
+  },
   hasMap: true,
   summarize: createCountSummarizer('waypoint'),
   deriveValues(items) {

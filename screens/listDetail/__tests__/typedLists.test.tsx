@@ -9,7 +9,10 @@ import { advanceTime, renderApp } from '@/test/renderApp';
 async function openList(listValues: Partial<List>, itemValues: Partial<Item>[] = []) {
   const list = buildList(listValues);
   const items = itemValues.map((values) => buildItem(list, values));
-  const { services } = await renderApp({ data: { lists: [list], items }, url: `/lists/${list.id}` });
+  const { services } = await renderApp({
+    data: { lists: [list], items },
+    url: `/lists/${list.id}`,
+  });
   return { services, loadItems: () => services.repository.loadItems(list.id) };
 }
 
@@ -24,6 +27,21 @@ async function enterText(label: string, text: string) {
 }
 
 afterEach(() => jest.restoreAllMocks());
+
+test('gear typed into a pack list gets its weight and keeps the chosen category', async () => {
+  const { loadItems } = await openList({ type: 'packWeight', categories: ['Shelter', 'None'] });
+  await enterText('Add an item', 'Tent 540 g');
+  fireEvent.press(screen.getByRole('radio', { name: 'Shelter' }));
+  await pressControl('button', 'Add');
+
+  await enterText('Add an item', 'Stakes 9 g x8');
+  await pressControl('button', 'Add');
+
+  expect(await loadItems()).toMatchObject([
+    { title: 'Tent', category: 'Shelter', fields: { weight: 540, quantity: 1 } },
+    { title: 'Stakes', category: 'Shelter', fields: { weight: 9, quantity: 8 } },
+  ]);
+});
 
 describe('the shopping add field', () => {
   const type = 'shopping';
@@ -81,7 +99,9 @@ test('ticking the next step of a MultiList task shows the following one', async 
 });
 
 test('ticking an overdue date clears the alert and leaves the task open', async () => {
-  await openList({ type: 'todo' }, [{ title: 'Return books', date: '2027-01-08', dateKind: 'due' }]);
+  await openList({ type: 'todo' }, [
+    { title: 'Return books', date: '2027-01-08', dateKind: 'due' },
+  ]);
 
   await pressControl('checkbox', 'Due date of Return books, Jan 8, overdue');
 
@@ -97,7 +117,9 @@ test('expanding a question shows its answer', async () => {
 });
 
 test('the call button of a contact dials the number', async () => {
-  const { services } = await openList({ type: 'contacts' }, [{ title: 'Ada', phone: '+1 303 555 0121' }]);
+  const { services } = await openList({ type: 'contacts' }, [
+    { title: 'Ada', phone: '+1 303 555 0121' },
+  ]);
 
   await pressControl('button', 'Call Ada');
 
@@ -106,7 +128,9 @@ test('the call button of a contact dials the number', async () => {
 
 test('clearing an account entry updates the card without deriving the balances again', async () => {
   const deriveValues = jest.spyOn(listTypes.account, 'deriveValues');
-  await openList({ type: 'account' }, [{ title: 'Salary', fields: { amount: { minorUnits: 5000, exponent: 2 } } }]);
+  await openList({ type: 'account' }, [
+    { title: 'Salary', fields: { amount: { minorUnits: 5000, exponent: 2 } } },
+  ]);
   await screen.findByText('$0.00 cleared');
   deriveValues.mockClear();
 

@@ -1,0 +1,50 @@
+import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
+
+import { Chip } from '@/components/Chip';
+import { ChipGroup } from '@/components/ChipGroup';
+import { useCategoryPrompt } from '@/hooks/useCategoryPrompt';
+import { addCategory } from '@/lib/itemForm/categoryChoices';
+import { NO_CATEGORY } from '@/lib/model/item';
+import type { List } from '@/lib/model/list';
+
+interface CategoryStripProps {
+  list: List;
+  category: string;
+  onChange(category: string): void;
+}
+
+/** Chooses the category of the next items without closing the keyboard. */
+export function CategoryStrip({ list, category, onChange }: CategoryStripProps) {
+  const { t } = useTranslation();
+  const promptForCategory = useCategoryPrompt(list, onChange);
+  const options = addCategory(list.categories, category).map((value) => ({
+    value,
+    label: value === NO_CATEGORY ? t('common.noCategory') : value,
+  }));
+
+  return (
+    <ScrollView
+      horizontal
+      keyboardShouldPersistTaps="always"
+      showsHorizontalScrollIndicator={false}
+    >
+      <Chip
+        isRound
+        isIconOnly={options.length > 1}
+        icon="tag-plus-outline"
+        label={t('itemEditor.category.createTitle')}
+        onPress={promptForCategory}
+      />
+      {options.length > 1 && (
+        <ChipGroup
+          isRound
+          label={t('fields.labels.category')}
+          options={options}
+          value={category}
+          onChange={onChange}
+        />
+      )}
+    </ScrollView>
+  );
+}

@@ -1,0 +1,48 @@
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { Pill } from '@/components/Pill';
+import { Touchable } from '@/components/Touchable';
+import { sizes, spacing } from '@/lib/design/metrics';
+
+interface ReadingPreviewProps {
+  texts: readonly string[];
+  onKeepAsTyped(): void;
+}
+
+/** Shows how the add field reads its text. */
+export function ReadingPreview({ texts, onKeepAsTyped }: ReadingPreviewProps) {
+  const { t } = useTranslation();
+
+  return (
+    <View style={styles.preview}>
+      <ScrollView
+        horizontal
+        keyboardShouldPersistTaps="always"
+        showsHorizontalScrollIndicator={false}
+      >
+        <View
+          accessible
+          aria-label={t('listDetail.addField.preview', { entries: texts.join(', ') })}
+          style={styles.entries}
+        >
+          {texts.map((text, index) => (
+            <Pill key={index} text={text} tint="yellow" />
+          ))}
+        </View>
+      </ScrollView>
+      <Touchable onPress={onKeepAsTyped} style={styles.button}>
+        <AppText variant="secondaryStrong" color="link">
+          {t('listDetail.addField.keepAsTyped')}
+        </AppText>
+      </Touchable>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  preview: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  entries: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  button: { minHeight: sizes.touchTarget, justifyContent: 'center' },
+});
