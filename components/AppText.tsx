@@ -2,7 +2,7 @@ import { Text, type TextProps } from 'react-native';
 
 import { useTheme } from '@/contexts/ThemeContext';
 import type { ColorRole, TintName } from '@/lib/design/theme';
-import { textStyles, type TextVariant } from '@/lib/design/typography';
+import { maxFontScales, textStyles, type TextVariant } from '@/lib/design/typography';
 
 export interface AppTextProps extends TextProps {
   variant?: TextVariant;
@@ -14,5 +14,11 @@ export interface AppTextProps extends TextProps {
 export function AppText({ variant = 'body', color = 'text', tint, style, ...props }: AppTextProps) {
   const { colors, tints } = useTheme();
   const textColor = tint ? tints[tint].text : colors[color];
-  return <Text {...props} style={[textStyles[variant], { color: textColor }, style]} />;
+  return (
+    <Text
+      maxFontSizeMultiplier={maxFontScales[variant]}
+      {...props}
+      style={[textStyles[variant], { color: textColor }, style]}
+    />
+  );
 }

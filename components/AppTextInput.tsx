@@ -2,7 +2,7 @@ import type { Ref } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
 import { useTheme } from '@/contexts/ThemeContext';
-import { textStyles, type TextVariant } from '@/lib/design/typography';
+import { maxFontScales, textStyles, type TextVariant } from '@/lib/design/typography';
 
 export interface AppTextInputProps extends TextInputProps {
   ref?: Ref<TextInput>;
@@ -18,6 +18,7 @@ export function AppTextInput({ variant = 'body', style, ...props }: AppTextInput
       placeholderTextColor={colors.secondaryText}
       cursorColor={colors.focus}
       keyboardAppearance={scheme}
+      maxFontSizeMultiplier={maxFontScales[variant]}
       {...props}
       style={[styles.input, { fontFamily, fontSize, color: colors.text }, style]}
     />

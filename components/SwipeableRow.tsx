@@ -6,6 +6,7 @@ import Swipeable, {
   type SwipeableMethods,
 } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
+import { useIsLargeText } from '@/contexts/LargeTextContext';
 import { useOverlays, type MenuAction } from '@/contexts/OverlayContext';
 import { useTheme } from '@/contexts/ThemeContext';
 
@@ -128,6 +129,8 @@ export function SwipeableRow({
 
 function SwipeButton({ action, onPress }: { action: MenuAction; onPress(): void }) {
   const { tints } = useTheme();
+  // A label at a large text size would not fit the button, so a larger icon stands alone.
+  const isLargeText = useIsLargeText();
   const tint = action.swipeTint ?? 'blue';
   return (
     <Touchable
@@ -135,10 +138,12 @@ function SwipeButton({ action, onPress }: { action: MenuAction; onPress(): void 
       onPress={onPress}
       style={[styles.button, { backgroundColor: tints[tint].fill }]}
     >
-      <Icon name={action.icon} tint={tint} size={20} />
-      <AppText variant="captionStrong" tint={tint} numberOfLines={1} adjustsFontSizeToFit>
-        {action.label}
-      </AppText>
+      <Icon name={action.icon} tint={tint} size={isLargeText ? 32 : 20} />
+      {!isLargeText && (
+        <AppText variant="captionStrong" tint={tint} numberOfLines={1} adjustsFontSizeToFit>
+          {action.label}
+        </AppText>
+      )}
     </Touchable>
   );
 }

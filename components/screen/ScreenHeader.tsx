@@ -46,7 +46,7 @@ export function ScreenHeader({
       {width / fontScale >= MIN_LEADING_WINDOW_WIDTH && leading}
       <View style={styles.titles}>
         {title ? (
-          <AppText variant="heading" role="heading" numberOfLines={2} maxFontSizeMultiplier={1.5}>
+          <AppText variant="heading" role="heading" numberOfLines={2}>
             {title}
           </AppText>
         ) : null}

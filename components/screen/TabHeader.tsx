@@ -15,7 +15,7 @@ export function TabHeader({ title, subtitle, children }: TabHeaderProps) {
   return (
     <View style={styles.header}>
       <View style={styles.titles}>
-        <AppText variant="screenTitle" role="heading" maxFontSizeMultiplier={1.5}>
+        <AppText variant="screenTitle" role="heading">
           {title}
         </AppText>
         {subtitle ? (

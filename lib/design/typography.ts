@@ -35,3 +35,9 @@ export const textStyles = {
 } satisfies Record<string, TextStyle>;
 
 export type TextVariant = keyof typeof textStyles;
+
+/** Titles are already large, so they grow less than other text, as the system's own do. */
+export const maxFontScales: Partial<Record<TextVariant, number>> = {
+  screenTitle: 1.5,
+  heading: 1.5,
+};

@@ -82,7 +82,6 @@ export function IdentityGroup({ list, isNew, onSubmit }: IdentityGroupProps) {
           ref={inputRef}
           lines="wrapped"
           variant="heading"
-          maxFontSizeMultiplier={1.5}
           aria-label={t('listEditor.name')}
           placeholder={t('listEditor.name')}
           autoFocus={isNew}

@@ -34,7 +34,7 @@ export function ReorderEntryRow({ row, onShift }: ReorderEntryRowProps) {
     <View style={styles.cell}>
       <Card style={[styles.row, styles.card]}>
         <IconTile icon={icon} tint={tint} size={36} />
-        <AppText variant="cardTitle" numberOfLines={1} style={styles.title}>
+        <AppText variant="cardTitle" numberOfLines={2} style={styles.title}>
           {name}
         </AppText>
         <Touchable

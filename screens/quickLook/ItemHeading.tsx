@@ -56,13 +56,7 @@ export function ItemHeading({ list, item }: { list: List; item: Item }) {
             <CheckMark state={item.state} subjectId={item.id} size={28} />
           </Touchable>
         )}
-        <AppText
-          selectable
-          role="heading"
-          variant={getTitleVariant(label)}
-          maxFontSizeMultiplier={1.5}
-          style={styles.title}
-        >
+        <AppText selectable role="heading" variant={getTitleVariant(label)} style={styles.title}>
           {label}
         </AppText>
       </View>
