@@ -54,7 +54,7 @@ test('a missing file', async ({ page }) => {
     await (await caches.open('puffling-files')).delete('/media/sample-photo.jpg');
   });
   await page.reload();
-  await page.getByText('File missing').scrollIntoViewIfNeeded();
+  await page.getByText('This file is no longer on your device.').scrollIntoViewIfNeeded();
   await captureScreen(page, 'attachments-gallery-missing');
 });
 
