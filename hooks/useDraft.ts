@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import { useDebouncedCallback } from 'use-debounce';
 
 import { useAppStore } from '@/contexts/StoreContext';
-import { getDraftKey } from '@/lib/drafts/draftKey';
+import { getDraftKey, type DraftName } from '@/lib/drafts/draftKey';
 
 import { useAppStateChange } from './useAppStateChange';
 
@@ -24,7 +24,7 @@ export interface Draft<Value> {
  * Keeps an editor's unsaved values across Back, backgrounding and a killed process. `draftName`
  * identifies what is edited, and must not change while the component is mounted.
  */
-export function useDraft<Value>(draftName: string): Draft<Value> {
+export function useDraft<Value>(draftName: DraftName): Draft<Value> {
   const store = useAppStore();
   const { repository } = store.services;
   const key = getDraftKey(draftName);

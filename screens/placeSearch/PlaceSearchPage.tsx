@@ -63,7 +63,7 @@ export function PlaceSearchPage({ initialQuery, onPick, onClose }: PlaceSearchPa
           </FormGroup>
         </FormScrollView>
       ) : (
-        <KeyboardAvoidingView behavior="padding" style={styles.stateArea}>
+        <KeyboardAvoidingView automaticOffset behavior="padding" style={styles.stateArea}>
           <NoPlacesState status={results.status} onRetry={retry} />
         </KeyboardAvoidingView>
       )}

@@ -6,6 +6,7 @@ import { t } from '@/locales/i18n';
 
 import type { AppStore } from '../appStore';
 import { runOperation } from '../runOperation';
+import { removeOrphanedDrafts } from './drafts';
 
 export function restoreTrashEntry(store: AppStore, { id, name, sourceList }: TrashSummary) {
   return runOperation(store, {
@@ -32,6 +33,7 @@ export async function eraseTrashEntries(store: AppStore, summaries: readonly Tra
     });
     if (!changeSet) return;
   }
+  await removeOrphanedDrafts(store);
 }
 
 export async function eraseExpiredTrashEntries(store: AppStore) {

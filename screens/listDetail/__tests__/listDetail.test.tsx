@@ -50,6 +50,16 @@ test('pasted lines become separate items, without the blank ones', async () => {
   expect(items.map(({ title }) => title)).toEqual(['Tent', 'Stove', 'Map']);
 });
 
+test('text in the add field is still there after a search', async () => {
+  const { user } = await renderList(checklist, []);
+  await user.type(await screen.findByLabelText('Add an item'), 'Tent');
+
+  await searchList(user, 'stove');
+  await user.press(screen.getByRole('button', { name: 'Cancel' }));
+
+  expect(await screen.findByDisplayValue('Tent')).toBeOnTheScreen();
+});
+
 test('an item that cannot be stored stays in the add field', async () => {
   silenceWarnings();
   const { user, services } = await renderList(checklist, []);

@@ -1,6 +1,6 @@
 import type { Dispatch, ReactNode, Ref, SetStateAction } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { TextInput } from 'react-native';
+import { StyleSheet, type TextInput } from 'react-native';
 
 import { IconButton } from '@/components/IconButton';
 import { OutlinedInput } from '@/components/OutlinedInput';
@@ -62,7 +62,6 @@ export function AddField({
       value={text}
       // A single-line input would drop the line breaks of pasted text.
       multiline
-      numberOfLines={1}
       submitBehavior="submit"
       returnKeyType="done"
       onChangeText={(nextText) => {
@@ -73,6 +72,12 @@ export function AddField({
       onSubmitEditing={() => void submitText(text)}
       leading={leading}
       trailing={text.trim() ? submitButton : emptyTrailing}
+      style={styles.input}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  // The field grows to about four lines and then scrolls, which leaves room for the rows.
+  input: { maxHeight: 116 },
+});

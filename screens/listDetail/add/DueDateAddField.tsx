@@ -10,13 +10,14 @@ import { formatAgendaDay } from '@/lib/today/formatAgendaDay';
 
 import { AddField } from './AddField';
 import type { ListAddFieldProps } from './ListAddField';
+import { useAddFieldText } from './useAddFieldText';
 import { useAddItems } from './useAddItems';
 
 /** An add field that offers a date phrase in the text as the due date, on a removable chip. */
 export function DueDateAddField({ list, onAdded }: ListAddFieldProps) {
   const context = useFormatContext(list);
   const addItems = useAddItems(list.id, onAdded);
-  const [text, setText] = useState('');
+  const [text, setText] = useAddFieldText(list.id);
   const [isDateRemoved, setIsDateRemoved] = useState(false);
   if (isDateRemoved && text === '') setIsDateRemoved(false);
 

@@ -1,8 +1,7 @@
-import { useState } from 'react';
-
 import type { List } from '@/lib/model/list';
 
 import { AddField } from './AddField';
+import { useAddFieldText } from './useAddFieldText';
 import { useAddItems } from './useAddItems';
 
 export interface ListAddFieldProps {
@@ -13,7 +12,7 @@ export interface ListAddFieldProps {
 
 /** The add field above the rows. Each line becomes the title of an item. */
 export function ListAddField({ list, onAdded }: ListAddFieldProps) {
-  const [text, setText] = useState('');
+  const [text, setText] = useAddFieldText(list.id);
   const addItems = useAddItems(list.id, onAdded);
   return (
     <AddField

@@ -19,6 +19,7 @@ import type { EntryGroup } from '@/lib/rows/row';
 import { showLevelRefusal } from '@/stores/actions/outline';
 
 import { AddField } from './AddField';
+import { useAddFieldText } from './useAddFieldText';
 import { useAddItems } from './useAddItems';
 
 interface OutlineAddBarProps {
@@ -42,7 +43,7 @@ export function OutlineAddBar({
   const { t } = useTranslation();
   const store = useAppStore();
   const { createItem } = useNavigator();
-  const [text, setText] = useState('');
+  const [text, setText] = useAddFieldText(list.id);
   // A chosen level holds for one position. The row after that copies it from the new row.
   const [choice, setChoice] = useState<{ previousRowId?: string; level: number }>();
   const anchorItem = useItem(list.id, afterItemId ?? '');

@@ -1,5 +1,3 @@
-import { useState } from 'react';
-
 import { useFormatContext } from '@/contexts/FormatContext';
 import { useAppStore } from '@/contexts/StoreContext';
 import type { Item } from '@/lib/model/item';
@@ -11,6 +9,7 @@ import { AddField } from './AddField';
 import type { ListAddFieldProps } from './ListAddField';
 import { ShoppingPreview } from './ShoppingPreview';
 import { ShoppingSuggestions } from './ShoppingSuggestions';
+import { useAddFieldText } from './useAddFieldText';
 import { useShoppingHistory } from './useShoppingHistory';
 
 /** An add field that reads quantities and suggests what the list has had before. */
@@ -18,7 +17,7 @@ export function ShoppingAddField({ list, onAdded }: ListAddFieldProps) {
   const store = useAppStore();
   const { decimalSeparator } = useFormatContext(list);
   const history = useShoppingHistory(list.id);
-  const [text, setText] = useState('');
+  const [text, setText] = useAddFieldText(list.id);
 
   const isKnownTitle = (title: string) => findInHistory(history, title) !== undefined;
   const parseLine = (line: string) => parseShoppingText(line, decimalSeparator, isKnownTitle);
@@ -55,10 +54,16 @@ export function ShoppingAddField({ list, onAdded }: ListAddFieldProps) {
         onSubmit={(lines) => addEntries(lines.flatMap(parseLine))}
       />
       {isInterpreted && (
-        <ShoppingPreview entries={entries} onKeepAsTyped={() => void submitEntries([{ title: text.trim() }])} />
+        <ShoppingPreview
+          entries={entries}
+          onKeepAsTyped={() => void submitEntries([{ title: text.trim() }])}
+        />
       )}
       {lastEntry && (
-        <ShoppingSuggestions items={findSuggestions(history, lastEntry.title)} onPick={pickSuggestion} />
+        <ShoppingSuggestions
+          items={findSuggestions(history, lastEntry.title)}
+          onPick={pickSuggestion}
+        />
       )}
     </>
   );

@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -40,7 +41,7 @@ export function SelectionView({ list, rows: storedRows, query, onClose }: Select
   const selection = useSelection(storedRows);
   // Shown from a drop until it is stored, so that the row does not jump back in between.
   const [droppedRows, setDroppedRows] = useState<Row[]>();
-  useHardwareBack(true, onClose);
+  useHardwareBack(useIsFocused(), onClose);
 
   const rows = droppedRows ?? storedRows;
   const isManual = list.sortMode === 'manual';

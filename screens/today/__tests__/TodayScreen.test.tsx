@@ -61,6 +61,18 @@ test('after midnight, an item that was due today is overdue', async () => {
   expect(screen.getByText('Monday, January 11')).toBeOnTheScreen();
 });
 
+test('a reminder that launches the app opens its item', async () => {
+  const services = createFakeServices();
+  services.notifier.subscribeToResponses = (listener) => {
+    listener({ action: 'open', itemId: todayItem.id, listId: list.id });
+    return () => undefined;
+  };
+
+  await renderApp({ data, services });
+
+  expect(await screen.findByRole('heading', { name: 'Book the ferry' })).toBeOnTheScreen();
+});
+
 test('the Complete action of a reminder completes its item and cancels the reminder', async () => {
   const services = createFakeServices();
   services.notifier.permission = 'granted';
