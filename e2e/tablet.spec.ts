@@ -31,7 +31,7 @@ test('an editor window keeps its input through rotation and split screen', async
 test('a window dragged past the left edge stops at the margin', async ({ page }) => {
   await openNewItemWindow(page);
 
-  await dragBy(getWindows(page).getByRole('heading'), -900, 60);
+  await dragBy(getWindows(page).getByRole('heading', { name: 'New business' }), -900, 60);
 
   await expect.poll(async () => (await getWindows(page).boundingBox())?.x).toBe(8);
 });

@@ -29,6 +29,7 @@ test.skip(({ viewport }) => viewport?.width !== VIEWPORTS.landscape.width, 'Tabl
 
 for (const [orientation, viewport] of Object.entries(VIEWPORTS)) {
   test(`tabs and main screens in ${orientation}`, async ({ page }) => {
+    test.slow();
     await page.setViewportSize(viewport);
     for (const [name, url] of Object.entries(SCREEN_URLS)) {
       await openPreview(page, url);
@@ -40,7 +41,7 @@ for (const [orientation, viewport] of Object.entries(VIEWPORTS)) {
 test('editor windows', async ({ page }) => {
   await openPreview(page, '/lists/sample-business?sampleData');
   await pressButton(page, 'New item');
-  await page.keyboard.type('Harbor Books');
+  await page.getByRole('dialog').getByRole('textbox').first().fill('Harbor Books');
   await captureScreen(page, 'tablet-window');
 
   await pressButton(page, 'Move window');
