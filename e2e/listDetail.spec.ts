@@ -43,3 +43,16 @@ test('a link to an item far down a list scrolls to it', async ({ page }) => {
 
   await expect(page.getByRole('button', { name: '3.2, Trip notes' })).toBeInViewport();
 });
+
+test('entering and leaving the select mode keeps the scroll position', async ({ page }) => {
+  await page.setViewportSize({ width: 390, height: 480 });
+  await openPreview(page, '/lists/sample-packWeight?sampleData&itemId=sample-packWeight-13');
+  await expect(page.getByRole('button', { name: /^Down jacket/ })).toBeInViewport();
+
+  await page.getByRole('button', { name: 'List menu' }).click();
+  await page.getByRole('button', { name: 'Select and reorder' }).click();
+  await expect(page.getByRole('checkbox', { name: 'Sun hoodie' })).toBeInViewport();
+  await page.getByRole('button', { name: 'Close' }).click();
+
+  await expect(page.getByRole('button', { name: /^Sun hoodie/ })).toBeInViewport();
+});

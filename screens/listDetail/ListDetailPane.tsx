@@ -23,18 +23,21 @@ export function ListDetailPane({ listId, itemId }: ListDetailPaneProps) {
 }
 
 function ListDetail({ list, linkedItemId }: { list: List; linkedItemId?: string }) {
-  const [isSelecting, setIsSelecting] = useState(false);
+  // Defined in the "Select and reorder" mode, which opens at the row that was at the top.
+  const [selectionRowIndex, setSelectionRowIndex] = useState<number>();
   const search = useSearch();
   const listRows = useListRows(list, search.query, linkedItemId);
   const reveal = useItemReveal(list, listRows, linkedItemId);
 
-  if (isSelecting) {
+  if (selectionRowIndex !== undefined) {
     return (
       <SelectionView
         list={list}
         rows={listRows.rows}
         query={search.query}
-        onClose={() => setIsSelecting(false)}
+        initialRowIndex={selectionRowIndex}
+        onTopRowChange={reveal.setInitialRowIndex}
+        onClose={() => setSelectionRowIndex(undefined)}
       />
     );
   }
@@ -44,7 +47,9 @@ function ListDetail({ list, linkedItemId }: { list: List; linkedItemId?: string 
       listRows={listRows}
       search={search}
       reveal={reveal}
-      onStartSelecting={() => setIsSelecting(true)}
+      onStartSelecting={() =>
+        setSelectionRowIndex(reveal.listRef.current?.getFirstVisibleIndex() ?? 0)
+      }
     />
   );
 }

@@ -1,5 +1,5 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, useState, type RefObject } from 'react';
+import { useCallback, useEffect, useRef, useState, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAppState, useAppStore } from '@/contexts/StoreContext';
@@ -20,6 +20,8 @@ export interface ItemReveal {
   revealItem(itemId: string): void;
   /** The list reports here that it has measured its first rows and can scroll. */
   onListLoad(): void;
+  /** Sets the row that the list scrolls to its top when it next mounts. */
+  setInitialRowIndex(rowIndex: number): void;
 }
 
 export function useItemReveal(
@@ -31,6 +33,7 @@ export function useItemReveal(
   const store = useAppStore();
   const listRef = useRef<FlashListRef<Row>>(null);
   const scrolledItemId = useRef<string>(undefined);
+  const initialRowIndex = useRef(0);
   const [isListLoaded, setIsListLoaded] = useState(false);
   const [itemId, setItemId] = useState(linkedItemId);
   const [previousLinkedItemId, setPreviousLinkedItemId] = useState(linkedItemId);
@@ -73,11 +76,23 @@ export function useItemReveal(
     return () => clearTimeout(timeout);
   }, [itemId, isReady]);
 
+  const setInitialRowIndex = useCallback((rowIndex: number) => {
+    initialRowIndex.current = rowIndex;
+  }, []);
+
+  function handleListLoad() {
+    const index = Math.min(initialRowIndex.current, rows.length - 1);
+    if (index > 0) void listRef.current?.scrollToIndex({ index });
+    initialRowIndex.current = 0;
+    setIsListLoaded(true);
+  }
+
   return {
     listRef,
+    setInitialRowIndex,
     highlightedItemId: isReady ? itemId : undefined,
     revealItem: setItemId,
-    onListLoad: () => setIsListLoaded(true),
+    onListLoad: handleListLoad,
   };
 }
 

@@ -17,6 +17,7 @@ import type { EntryRow } from '@/lib/rows/row';
 interface SelectableRowProps {
   list: List;
   entry: EntryRow;
+  height: number;
   isSelected: boolean;
   /** An ancestor is selected, so this row counts as selected and cannot be toggled. */
   isInSelectedRow: boolean;
@@ -30,6 +31,7 @@ interface SelectableRowProps {
 export function SelectableRow({
   list,
   entry,
+  height,
   isSelected,
   isInSelectedRow,
   canReorder,
@@ -53,7 +55,7 @@ export function SelectableRow({
     : { backgroundColor: isChecked ? tints.teal.fill : colors.background };
 
   return (
-    <View style={[styles.row, surface, { borderColor: colors.hairline }]}>
+    <View style={[styles.row, surface, { height, borderColor: colors.hairline }]}>
       <Touchable
         role="checkbox"
         aria-label={label}
@@ -108,8 +110,6 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
-    minHeight: 52,
-    paddingVertical: spacing.sm,
     paddingEnd: spacing.sm,
   },
   label: { flex: 1 },

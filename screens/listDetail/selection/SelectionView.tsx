@@ -21,6 +21,7 @@ import { updateListView } from '@/stores/actions/listView';
 import { HeaderRowView } from '../HeaderRowView';
 import { SelectableRow } from './SelectableRow';
 import { SelectionBar } from './SelectionBar';
+import { useRowPositions } from './useRowPositions';
 import { useSelection } from './useSelection';
 
 /** In screen heights. It keeps a long list under 100 mounted rows. */
@@ -31,14 +32,28 @@ interface SelectionViewProps {
   list: List;
   rows: Row[];
   query: string;
+  initialRowIndex: number;
+  onTopRowChange(rowIndex: number): void;
   onClose(): void;
 }
 
 /** The "Select and reorder" mode. */
-export function SelectionView({ list, rows: storedRows, query, onClose }: SelectionViewProps) {
+export function SelectionView({
+  list,
+  rows: storedRows,
+  query,
+  initialRowIndex,
+  onTopRowChange,
+  onClose,
+}: SelectionViewProps) {
   const { t } = useTranslation();
   const store = useAppStore();
   const selection = useSelection(storedRows);
+  const { rowHeight, listProps } = useRowPositions(
+    storedRows.length,
+    initialRowIndex,
+    onTopRowChange,
+  );
   // Shown from a drop until it is stored, so that the row does not jump back in between.
   const [droppedRows, setDroppedRows] = useState<Row[]>();
   useHardwareBack(useIsFocused(), onClose);
@@ -61,13 +76,18 @@ export function SelectionView({ list, rows: storedRows, query, onClose }: Select
 
   const renderRow = ({ item: row, index }: { item: Row; index: number }) => {
     if (row.kind === 'header') {
-      return <HeaderRowView list={list} row={row} showsCount isSearching={!!query} />;
+      return (
+        <View style={[styles.header, { height: rowHeight }]}>
+          <HeaderRowView list={list} row={row} showsCount isSearching={!!query} />
+        </View>
+      );
     }
     const shownDescendantCount = row.isCollapsed ? 0 : row.descendantCount;
     return (
       <SelectableRow
         list={list}
         entry={row}
+        height={rowHeight}
         isSelected={selection.itemIds.has(row.id)}
         isInSelectedRow={selection.descendantIds.has(row.id)}
         canReorder={isManual && index < sortableRowCount}
@@ -111,6 +131,7 @@ export function SelectionView({ list, rows: storedRows, query, onClose }: Select
         </View>
       )}
       <ReorderableList
+        {...listProps}
         data={rows}
         renderItem={renderRow}
         keyExtractor={({ id }) => id}
@@ -126,5 +147,6 @@ export function SelectionView({ list, rows: storedRows, query, onClose }: Select
 
 const styles = StyleSheet.create({
   banner: { paddingHorizontal: spacing.gutter, paddingVertical: spacing.xs },
+  header: { justifyContent: 'center' },
   content: { paddingBottom: sizes.addButtonClearance },
 });

@@ -1,0 +1,34 @@
+import { useCallback, useState } from 'react';
+import { useWindowDimensions, type ViewToken } from 'react-native';
+
+import { spacing } from '@/lib/design/metrics';
+import { textStyles } from '@/lib/design/typography';
+
+const LINES_PER_ROW = 2;
+
+/** Gives all rows one height, so that a list of any length can open at `initialRowIndex`. */
+export function useRowPositions(
+  rowCount: number,
+  initialRowIndex: number,
+  onTopRowChange: (rowIndex: number) => void,
+) {
+  const { height, fontScale } = useWindowDimensions();
+  const textHeight = LINES_PER_ROW * textStyles.body.lineHeight * Math.max(fontScale, 1);
+  const rowHeight = Math.ceil(textHeight) + spacing.sm;
+  // FlatList renders the rows above its initial index only if it can scroll that far.
+  const maxRowIndex = rowCount - Math.floor(height / rowHeight);
+  const [initialScrollIndex] = useState(Math.max(Math.min(initialRowIndex, maxRowIndex), 0));
+
+  const onViewableItemsChanged = useCallback(
+    ({ viewableItems }: { viewableItems: ViewToken[] }) =>
+      onTopRowChange(viewableItems[0]?.index ?? 0),
+    [onTopRowChange],
+  );
+  const getItemLayout = (_rows: unknown, index: number) => ({
+    index,
+    length: rowHeight,
+    offset: index * rowHeight,
+  });
+
+  return { rowHeight, listProps: { initialScrollIndex, getItemLayout, onViewableItemsChanged } };
+}
