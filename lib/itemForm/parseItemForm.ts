@@ -48,6 +48,12 @@ export function parseItemForm(
   }
   item = { ...item, ...getDateOptions(item, list, edit) };
 
+  // A tick that a to-do list left behind would keep the new date from being overdue or reminding.
+  const hasHiddenDueTick = item.fields.dueDone && !fields.some(({ key }) => key === 'dueDone');
+  if (hasHiddenDueTick && item.date !== initialItem.date) {
+    item = { ...item, fields: { ...item.fields, dueDone: undefined } };
+  }
+
   // A rule across fields would judge the previous value of a field whose text is invalid.
   if (Object.keys(errors).length > 0) return { item, errors };
   const itemError = listTypes[list.type].validateItem?.(item, context);

@@ -1,5 +1,6 @@
 import { deleteRow, insertRow, type ChangeSet } from '@/lib/changes/changeSet';
 import type { OperationContext } from '@/lib/changes/operationContext';
+import { adaptItemToType } from '@/lib/items/adaptItem';
 import { diffSectionItems, getSectionItems, resolveSectionId } from '@/lib/items/sectionItems';
 import { createUniqueName } from '@/lib/lists/names';
 import { NO_CATEGORY, type Item } from '@/lib/model/item';
@@ -47,7 +48,7 @@ function restoreItems(context: OperationContext, sourceList: List, items: readon
   if (!list) return restoreItemsAsNewList(context, sourceList, items);
 
   const restoredItems = items.map((item) => ({
-    ...item,
+    ...adaptItemToType(item, sourceList.type, list.type),
     sectionId: resolveSectionId(context, list.id, item.sectionId),
     category: list.categories.includes(item.category) ? item.category : NO_CATEGORY,
   }));

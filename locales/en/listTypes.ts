@@ -136,6 +136,8 @@ export const listTypes = {
     cleared: '{{value}} cleared',
     deposits: 'In this month',
     withdrawals: 'Out this month',
+    depositsInMonth: 'In, {{month}}',
+    withdrawalsInMonth: 'Out, {{month}}',
     recentBalance: 'Recent balance',
     balanceRange: 'from {{first}} to {{last}}, lowest {{lowest}}, highest {{highest}}',
     items: 'Items',

@@ -3,6 +3,8 @@ import { appendToList } from '@/lib/import/appendToList';
 import { computeListEdit } from '@/lib/lists/editList';
 import type { Item } from '@/lib/model/item';
 import type { List } from '@/lib/model/list';
+import { moveToTrash } from '@/lib/trash/moveToTrash';
+import { restoreFromTrash } from '@/lib/trash/restoreFromTrash';
 import { buildFormatContext, buildItem, buildList, buildOperationContext } from '@/test/builders';
 import { importFile } from '@/test/importFile';
 
@@ -41,6 +43,17 @@ describe('the sign of an amount', () => {
     const changeSet = computeListEdit(context, list.id, { type: 'expenditures' }, formatContext);
 
     expect(changeSet.items?.[0]?.after?.fields.amount).toEqual(FIFTY);
+  });
+
+  test('an expense that is restored after its list became an account is a withdrawal', () => {
+    const list = buildList({ type: 'expenditures' });
+    const items = [buildItem(list, { fields: { amount: FIFTY } })];
+    const deletion = moveToTrash(buildOperationContext({ lists: [list], items }), { items });
+    const context = buildOperationContext({ lists: [{ ...list, type: 'account' }] });
+
+    const changeSet = restoreFromTrash(context, deletion.trashEntries[0].after);
+
+    expect(changeSet.items?.[0]?.after?.fields.amount).toEqual(MINUS_FIFTY);
   });
 
   test('an expense is the same after changes to Standard, Account and back', () => {

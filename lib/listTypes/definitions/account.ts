@@ -1,19 +1,25 @@
-import { toLocalDay } from '@/lib/dates/localDate';
+import { format } from 'date-fns/format';
+import { isSameMonth } from 'date-fns/isSameMonth';
+import { isSameYear } from 'date-fns/isSameYear';
+
+import { toDate, toLocalDay } from '@/lib/dates/localDate';
 import { commonFields } from '@/lib/fields/commonFields';
 import type { FormatContext } from '@/lib/i18n/formatContext';
 import { NO_CATEGORY } from '@/lib/model/item';
 import type { List } from '@/lib/model/list';
+import type { Totals } from '@/lib/totals/totals';
 
 import { defineField, relabelField } from '../defineField';
 import { formatAmount, formatSignedAmount, joinTexts } from '../formatTotals';
-import { createMonthTotal, getMonthTotal } from '../keyedTotals';
+import { createMonthTotal, getKeyedTotals, getMonthTotal } from '../keyedTotals';
 import type { ListTypeDefinition } from '../listTypeDefinition';
-import type { DerivedRowValues } from '../rowDescription';
+import type { DerivedRowValues, LabeledText } from '../rowDescription';
 import { sortChronologically } from '../sortChronologically';
 import { getAmount, getText } from '../storedValues';
 import type { ChartDescription } from '../summaryCardDescription';
 
 const MAX_CHART_BALANCE_COUNT = 40;
+const FLOW_FAMILIES = ['deposits', 'withdrawals'] as const;
 
 function getOpeningBalance(list: List): number {
   return getAmount(list, 'openingBalance') ?? 0;
@@ -29,6 +35,24 @@ function describeBalanceChart(values: readonly number[], context: FormatContext)
     highest: formatAmount(Math.max(...values), context),
   });
   return { kind: 'steps', label: `${name}: ${label}`, values };
+}
+
+/** Uses the latest month with transactions up to now, because a statement covers a past month. */
+function describeLatestMonth(totals: Totals, context: FormatContext): LabeledText[] {
+  const { t, now } = context;
+  const latestStart = FLOW_FAMILIES.flatMap((family) => getKeyedTotals(totals, family))
+    .map(({ member }) => `${member}-01`)
+    .filter((monthStart) => monthStart <= toLocalDay(now))
+    .sort()
+    .at(-1);
+  const date = latestStart ? toDate(latestStart) : now;
+  const month = format(date, isSameYear(date, now) ? 'MMMM' : 'MMM yyyy');
+  return FLOW_FAMILIES.map((family) => ({
+    label: isSameMonth(date, now)
+      ? t(`listTypes.card.${family}`)
+      : t(`listTypes.card.${family}InMonth`, { month }),
+    text: formatSignedAmount(getMonthTotal(totals, family, date), context),
+  }));
 }
 
 export const account: ListTypeDefinition = {
@@ -97,12 +121,8 @@ export const account: ListTypeDefinition = {
     };
   },
   describeSummaryCard(totals, { list, derived }, context) {
-    const { t, now } = context;
+    const { t } = context;
     const formatBalance = (amount = 0) => formatAmount(getOpeningBalance(list) + amount, context);
-    const describeMonth = (family: 'deposits' | 'withdrawals') => ({
-      label: t(`listTypes.card.${family}`),
-      text: formatSignedAmount(getMonthTotal(totals, family, now), context),
-    });
     return {
       headline: { label: t('listTypes.card.balance'), text: formatBalance(totals.amount) },
       pill: {
@@ -111,7 +131,7 @@ export const account: ListTypeDefinition = {
         icon: 'check',
       },
       chart: describeBalanceChart(derived?.balanceHistory ?? [], context),
-      figures: [describeMonth('deposits'), describeMonth('withdrawals')],
+      figures: describeLatestMonth(totals, context),
     };
   },
 };
