@@ -29,7 +29,10 @@ test('the editor, the recorder and a refused file', async ({ page }) => {
   await openPreview(page, `${BAKERY_URL}/edit?sampleData`);
   await captureEditor(page, 'attachments-editor');
   await findButton(page, 'Audio').click();
-  await page.getByText('0:03').waitFor();
+  await page
+    .getByRole('timer')
+    .filter({ hasNotText: /^0:0[0-2]$/ })
+    .waitFor();
   await captureScreen(page, 'attachments-recorder');
   await findButton(page, 'Stop and attach').click();
   await findButton(page, 'Camera').click();
