@@ -12,6 +12,8 @@ import { AppText } from '../AppText';
 const SIZES = { regular: 116, narrow: 96 };
 /** At normal text size. With less room, the legend moves below the ring. */
 const MIN_LEGEND_WIDTH = 130;
+/** The ring grows with the text inside it, until it fills the card of a narrow phone. */
+const MAX_RING_SCALE = 2;
 const RING_WIDTH_FRACTION = 0.13;
 
 interface DonutChartProps {
@@ -23,7 +25,8 @@ interface DonutChartProps {
 export function DonutChart({ entries, center, isNarrow }: DonutChartProps) {
   const { chartColors } = useTheme();
   const { fontScale } = useWindowDimensions();
-  const size = isNarrow ? SIZES.narrow : SIZES.regular;
+  const ringScale = Math.min(Math.max(fontScale, 1), MAX_RING_SCALE);
+  const size = (isNarrow ? SIZES.narrow : SIZES.regular) * ringScale;
   const ringWidth = size * RING_WIDTH_FRACTION;
   const radius = (size - ringWidth) / 2;
   const circumference = 2 * Math.PI * radius;
@@ -49,7 +52,7 @@ export function DonutChart({ entries, center, isNarrow }: DonutChartProps) {
         </Svg>
         <AppText
           variant={isNarrow ? 'secondaryStrong' : 'cardTitle'}
-          allowFontScaling={false}
+          maxFontSizeMultiplier={MAX_RING_SCALE}
           numberOfLines={2}
           adjustsFontSizeToFit
           style={styles.total}
@@ -57,7 +60,7 @@ export function DonutChart({ entries, center, isNarrow }: DonutChartProps) {
           {/* "16 lb 5.7 oz" may wrap only between its two terms. */}
           {center.text.replace(/(\d) /g, '$1\u00a0')}
         </AppText>
-        <AppText variant="caption" color="secondaryText" allowFontScaling={false}>
+        <AppText variant="caption" color="secondaryText" maxFontSizeMultiplier={MAX_RING_SCALE}>
           {center.label}
         </AppText>
       </View>

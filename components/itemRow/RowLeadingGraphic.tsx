@@ -30,7 +30,7 @@ export function RowLeadingGraphic({ leading, pinNumber, isCompact }: RowLeadingG
     case 'initials':
       return (
         <View style={[styles.avatar, { backgroundColor: tints[leading.tint].fill }]}>
-          <AppText variant="bodyStrong" tint={leading.tint} allowFontScaling={false}>
+          <AppText aria-hidden variant="bodyStrong" tint={leading.tint} allowFontScaling={false}>
             {leading.text}
           </AppText>
         </View>

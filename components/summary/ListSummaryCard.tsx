@@ -1,6 +1,7 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useFormatContext } from '@/contexts/FormatContext';
+import { useIsLargeText } from '@/contexts/LargeTextContext';
 import { useTheme } from '@/contexts/ThemeContext';
 import { useListTotals } from '@/hooks/useListData';
 import { spacing } from '@/lib/design/metrics';
@@ -29,6 +30,7 @@ export function ListSummaryCard({ list, derived, hidesChart }: ListSummaryCardPr
   const context = useFormatContext(list);
   const totals = useListTotals(list.id);
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
   const isNarrow = useWindowDimensions().width < MIN_REGULAR_WIDTH;
   const card = totals.activeCount
     ? listTypes[list.type].describeSummaryCard?.(totals, { list, derived }, context)
@@ -47,12 +49,7 @@ export function ListSummaryCard({ list, derived, hidesChart }: ListSummaryCardPr
             <AppText variant="secondary" color="secondaryText">
               {headline.label}
             </AppText>
-            <AppText
-              variant="screenTitle"
-              numberOfLines={1}
-              adjustsFontSizeToFit
-              style={styles.headlineValue}
-            >
+            <AppText variant="headlineAmount" numberOfLines={1} adjustsFontSizeToFit>
               {headline.text}
             </AppText>
           </View>
@@ -66,8 +63,15 @@ export function ListSummaryCard({ list, derived, hidesChart }: ListSummaryCardPr
       {figures && (
         <View style={styles.figures}>
           {figures.map(({ label, text }) => (
-            <View key={label} accessible aria-label={`${label}: ${text}`} style={styles.figure}>
-              <AppText variant={isNarrow ? 'secondaryStrong' : 'cardTitle'}>{text}</AppText>
+            <View
+              key={label}
+              accessible
+              aria-label={`${label}: ${text}`}
+              style={isLargeText ? styles.figureRow : styles.figure}
+            >
+              <AppText variant={isNarrow || isLargeText ? 'secondaryStrong' : 'cardTitle'}>
+                {text}
+              </AppText>
               <AppText variant="caption" color="secondaryText">
                 {label}
               </AppText>
@@ -96,8 +100,14 @@ const styles = StyleSheet.create({
     columnGap: spacing.sm,
   },
   headlineTexts: { maxWidth: '100%' },
-  headlineValue: { fontSize: 28, lineHeight: 34 },
   divider: { height: 1 },
   figures: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
+  figureRow: {
+    width: '100%',
+    flexDirection: 'row-reverse',
+    flexWrap: 'wrap-reverse',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
   figure: { flexGrow: 1, alignItems: 'center' },
 });

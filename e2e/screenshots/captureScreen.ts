@@ -15,6 +15,9 @@ export async function captureScreen(page: Page, name: string) {
   for (const colorScheme of ['dark', 'light'] as const) {
     await page.emulateMedia({ colorScheme });
     await page.waitForTimeout(ANIMATION_DURATION_MS);
+    await page
+      .getByRole('progressbar', { name: 'Loading', exact: true })
+      .waitFor({ state: 'hidden' });
     await page.screenshot({ path: `screenshots/${viewportName}/${name}-${colorScheme}.png` });
     if (viewportName !== AXE_VIEWPORT_NAME) continue;
     expect.soft(await findSeriousViolations(page), `axe on ${name}-${colorScheme}`).toEqual([]);

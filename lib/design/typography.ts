@@ -11,6 +11,7 @@ export const fontFamilies = {
 
 export const textStyles = {
   screenTitle: { fontFamily: fontFamilies.displayBold, fontSize: 32, lineHeight: 40 },
+  headlineAmount: { fontFamily: fontFamilies.displayBold, fontSize: 28, lineHeight: 34 },
   heading: { fontFamily: fontFamilies.displaySemiBold, fontSize: 22, lineHeight: 28 },
   cardTitle: { fontFamily: fontFamilies.displayMedium, fontSize: 18, lineHeight: 24 },
   body: { fontFamily: fontFamilies.regular, fontSize: 16, lineHeight: 22 },
@@ -39,5 +40,6 @@ export type TextVariant = keyof typeof textStyles;
 /** Titles are already large, so they grow less than other text, as the system's own do. */
 export const maxFontScales: Partial<Record<TextVariant, number>> = {
   screenTitle: 1.5,
+  headlineAmount: 1.5,
   heading: 1.5,
 };

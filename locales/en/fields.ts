@@ -21,7 +21,7 @@ export const fields = {
     email: 'Add an email',
     url: 'Add a website',
     address: 'Add an address',
-    coordinate: 'Latitude, longitude',
+    coordinate: 'Lat, long',
   },
   signs: { deposit: 'Deposit', withdrawal: 'Withdrawal', expense: 'Expense', refund: 'Refund' },
   signOf: 'Kind of {{label}}',
