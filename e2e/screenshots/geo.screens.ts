@@ -45,6 +45,18 @@ test('the map without location, a compass or tiles', async ({ page }) => {
   await captureScreen(page, 'map-unavailable');
 });
 
+test('the map of an empty list', async ({ page }) => {
+  await openPreview(page, '/lists/sample-waypoints?sampleData');
+  await pressButton(page, 'List menu');
+  await pressButton(page, 'Select and reorder');
+  await pressButton(page, 'Select all');
+  await pressButton(page, /^Delete$/);
+  await page.getByRole('button', { name: 'Undo' }).waitFor();
+  await openPreview(page, '/lists/sample-waypoints/map');
+  await page.getByText('No waypoints yet').waitFor();
+  await captureScreen(page, 'map-empty');
+});
+
 test('a new waypoint', async ({ page }) => {
   await openPreview(page, NEW_WAYPOINT_URL);
   await pressButton(page, 'Map & Compass');

@@ -75,6 +75,15 @@ test('Review of a file that is gone', async ({ page }) => {
   await captureScreen(page, 'import-review-missing');
 });
 
+test('Review of a photo that is named like a CSV file', async ({ page }) => {
+  const buffer = Buffer.from([0xff, 0xd8, 0xff, 0xe0, ...new Uint8Array(64)]);
+  await openPreview(page, '/files');
+  await importFiles(page, { name: 'Beach.csv', mimeType: 'text/csv', buffer });
+  await page.getByRole('button', { name: 'Discard Beach.csv' }).waitFor();
+  await openPreview(page, '/files/review?fileName=Beach.csv');
+  await captureScreen(page, 'import-review-refused');
+});
+
 test('Printed page', async ({ page }) => {
   await openPreview(page, '/lists/sample-packWeight?sampleData');
   await page.getByRole('button', { name: 'List menu' }).click();

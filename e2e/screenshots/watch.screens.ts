@@ -6,7 +6,7 @@ import { captureScreen } from './captureScreen';
 
 /** The watch app is black in both colour schemes, so one picture is enough. */
 async function captureWatchScreen(watchPage: Page, name: string) {
-  await watchPage.screenshot({ path: `screenshots/watch/${name}.png` });
+  await watchPage.screenshot({ path: `screenshots/watch/${name}-dark.png` });
 }
 
 test('Settings → Watch before a watch is set up', async ({ page }) => {
