@@ -14,7 +14,7 @@ test('Today with items, and their actions', async ({ page }) => {
   const firstRow = page.getByRole('button', { name: /, Due/ }).first();
   await firstRow.waitFor();
   await captureScreen(page, 'today');
-  await dragBy(firstRow, -140);
+  await dragBy(firstRow, -170);
   await captureScreen(page, 'today-swiped');
   await page.getByRole('button', { name: 'More' }).last().click();
   await captureScreen(page, 'today-actions');

@@ -10,7 +10,7 @@ export const settings = {
     title: 'Money',
     label: 'Currency',
     footnote: 'Changes the symbol, never the number. A list can have its own currency.',
-    search: 'Search currency or country',
+    search: 'Currency or country',
     emptyTitle: 'No such currency',
     emptyMessage: 'Try a country, or a three-letter code like EUR.',
   },
