@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { useOverlays } from '@/contexts/OverlayContext';
-import { findCategory } from '@/lib/itemForm/categoryChoices';
+import { findCategory } from '@/lib/lists/categories';
 import { getNameError } from '@/lib/lists/names';
 import type { List } from '@/lib/model/list';
 

@@ -2,9 +2,7 @@ import { router } from 'expo-router';
 import { createContext, use } from 'react';
 
 import type { HelpTopicId } from '@/lib/help/helpTopics';
-import type { Item } from '@/lib/model/item';
-
-type ItemReference = Pick<Item, 'id' | 'listId'>;
+import type { ItemReference } from '@/lib/items/sectionItems';
 
 /** The destinations that several features lead to. */
 export const stackNavigator = {

@@ -1,10 +1,9 @@
+import { millisecondsInMinute } from 'date-fns/constants';
 import { useEffect, useState } from 'react';
 
 import { useServices } from '@/contexts/ServicesContext';
 
 import { useAppStateChange } from './useAppStateChange';
-
-const MINUTE_MS = 60_000;
 
 /** The current time, updated at the start of each minute and on return to the foreground. */
 export function useNow(): Date {
@@ -12,7 +11,10 @@ export function useNow(): Date {
   const [now, setNow] = useState(getNow);
 
   useEffect(() => {
-    const timeout = setTimeout(() => setNow(getNow()), MINUTE_MS - (now.getTime() % MINUTE_MS));
+    const timeout = setTimeout(
+      () => setNow(getNow()),
+      millisecondsInMinute - (now.getTime() % millisecondsInMinute),
+    );
     return () => clearTimeout(timeout);
   }, [getNow, now]);
 

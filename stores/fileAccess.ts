@@ -19,7 +19,7 @@ import type { AppStore } from './appStore';
 const PAGE_SIZE = 200;
 
 /** Resolves to undefined if the file does not exist. */
-export async function findByteSource(
+async function findByteSource(
   { services: { fileStore } }: AppStore,
   { directory, fileName }: FileAddress,
 ): Promise<ByteSource | undefined> {

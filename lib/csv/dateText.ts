@@ -1,3 +1,5 @@
+import { millisecondsInMinute, minutesInDay } from 'date-fns/constants';
+
 import { getDay, isLocalDate, toLocalDateTime } from '@/lib/dates/localDate';
 import type { LocalDate } from '@/lib/model/values';
 
@@ -13,7 +15,6 @@ export interface DateParts {
 }
 
 const MAX_DATE_TEXT_LENGTH = 60;
-const MINUTES_PER_DAY = 1440;
 const SERIAL_EPOCH_MS = Date.UTC(1899, 11, 30);
 const SERIAL_DATE_PATTERN = /^[2-5]\d{4}([.,]\d+)?$/;
 const MONTH_NAMES =
@@ -70,9 +71,11 @@ export function splitDateText(text: string): DateParts | undefined {
 /** Also reads the day count that a spreadsheet shows for an unformatted date, from 1954 to 2064. */
 export function splitDateCell(text: string): DateParts | undefined {
   if (!SERIAL_DATE_PATTERN.test(text)) return splitDateText(text);
-  const minuteCount = Math.round(Number(text.replace(',', '.')) * MINUTES_PER_DAY);
-  const dateTime = new Date(SERIAL_EPOCH_MS + minuteCount * 60_000).toISOString().slice(0, 16);
-  return splitDateText(minuteCount % MINUTES_PER_DAY === 0 ? getDay(dateTime) : dateTime);
+  const minuteCount = Math.round(Number(text.replace(',', '.')) * minutesInDay);
+  const dateTime = new Date(SERIAL_EPOCH_MS + minuteCount * millisecondsInMinute)
+    .toISOString()
+    .slice(0, 16);
+  return splitDateText(minuteCount % minutesInDay === 0 ? getDay(dateTime) : dateTime);
 }
 
 /** A two-digit year means the latest such year up to `maxYear`. An invalid date gives undefined. */

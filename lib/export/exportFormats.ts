@@ -17,8 +17,7 @@ export interface ExportFormat {
   /** Without the dot. */
   extension: string;
   mimeType: string;
-  /** The Uniform Type Identifier for the iOS share sheet. */
-  uti: string;
+
   /** Returns the file's text, to be saved as UTF-8. */
   writeText(contents: ListContents): string;
 }
@@ -28,35 +27,30 @@ const FORMATS = [
     id: 'csv',
     extension: 'csv',
     mimeType: 'text/csv',
-    uti: 'public.comma-separated-values-text',
     write: writeCsv,
   },
   {
     id: 'gpx',
     extension: 'gpx',
     mimeType: 'application/gpx+xml',
-    uti: 'com.topografix.gpx',
     write: writeGpx,
   },
   {
     id: 'opml',
     extension: 'opml',
     mimeType: 'text/x-opml',
-    uti: 'org.opml.opml',
     write: writeOpml,
   },
   {
     id: 'markdown',
     extension: 'md',
     mimeType: 'text/markdown',
-    uti: 'net.daringfireball.markdown',
     write: writeMarkdown,
   },
   {
     id: 'text',
     extension: 'txt',
     mimeType: 'text/plain',
-    uti: 'public.plain-text',
     write: writePlainText,
   },
 ] as const;

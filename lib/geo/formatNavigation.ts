@@ -1,3 +1,5 @@
+import { millisecondsInMinute, minutesInDay, minutesInHour } from 'date-fns/constants';
+
 import type { FormatContext } from '@/lib/i18n/formatContext';
 import { formatNumber } from '@/lib/numbers/formatNumber';
 import { formatDistance } from '@/lib/units/formatMeasurement';
@@ -14,10 +16,6 @@ const COMPASS_POINTS = [
 const SHORT_UNITS = { km: { unit: 'm', limit: 1000 }, mi: { unit: 'ft', limit: 1000 } } as const;
 /** From this many kilometers or miles, a decimal is less exact than the spherical earth. */
 const MIN_WHOLE_DISTANCE = 100;
-
-const MINUTE_MS = 60_000;
-const MINUTES_PER_HOUR = 60;
-const MINUTES_PER_DAY = 1440;
 
 /** The unit in which a distance of `meters` reads best. */
 export function selectRangeUnit(meters: number, { units }: FormatContext) {
@@ -47,11 +45,11 @@ export function formatBearing(bearing: number, { t }: FormatContext): string {
 }
 
 export function formatFixAge(takenAt: Date, { t, now }: FormatContext): string {
-  const minutes = Math.floor((now.getTime() - takenAt.getTime()) / MINUTE_MS);
+  const minutes = Math.floor((now.getTime() - takenAt.getTime()) / millisecondsInMinute);
   if (minutes < 1) return t('map.fixAge.now');
-  if (minutes < MINUTES_PER_HOUR) return t('map.fixAge.minutes', { count: minutes });
-  if (minutes < MINUTES_PER_DAY) {
-    return t('map.fixAge.hours', { count: Math.floor(minutes / MINUTES_PER_HOUR) });
+  if (minutes < minutesInHour) return t('map.fixAge.minutes', { count: minutes });
+  if (minutes < minutesInDay) {
+    return t('map.fixAge.hours', { count: Math.floor(minutes / minutesInHour) });
   }
-  return t('map.fixAge.days', { count: Math.floor(minutes / MINUTES_PER_DAY) });
+  return t('map.fixAge.days', { count: Math.floor(minutes / minutesInDay) });
 }

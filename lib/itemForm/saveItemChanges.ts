@@ -4,10 +4,10 @@ import { type ChangeSet } from '@/lib/changes/changeSet';
 import { copyChangedValues } from '@/lib/changes/copyChangedValues';
 import type { OperationContext } from '@/lib/changes/operationContext';
 import { insertItems, type ItemPosition } from '@/lib/items/insertItems';
+import { getCategoryChanges } from '@/lib/lists/categories';
 import type { Item } from '@/lib/model/item';
 import { changeLevel, type LevelChange } from '@/lib/outline/changeLevel';
 
-import { getCategoryChanges } from './categoryChoices';
 import { mergeSubitems } from './mergeSubitems';
 
 export function insertEditedItem(

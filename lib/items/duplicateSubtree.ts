@@ -1,6 +1,7 @@
 import type { ChangeSet } from '@/lib/changes/changeSet';
 import type { OperationContext } from '@/lib/changes/operationContext';
 
+import { copyItem } from './copyItem';
 import { insertItems } from './insertItems';
 import { findSubtreesById } from './subtrees';
 import type { ItemReference } from './sectionItems';
@@ -12,12 +13,8 @@ export function duplicateSubtree(
 ): ChangeSet {
   const [subtree = []] = findSubtreesById(context, listId, [id]);
   const copies = subtree.map((item) => ({
-    ...item,
-    id: context.createId(),
+    ...copyItem(item, context.createId),
     createdAt: context.now.toISOString(),
-    revision: 0,
-    repeat: item.repeat && { ...item.repeat, nextItemId: undefined },
-    subitems: item.subitems.map((subitem) => ({ ...subitem, id: context.createId() })),
   }));
   return insertItems(context, listId, copies, { afterItemId: id });
 }

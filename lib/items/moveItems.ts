@@ -1,7 +1,8 @@
 import type { ChangeSet } from '@/lib/changes/changeSet';
-import { findCategory, getCategoryChanges } from '@/lib/itemForm/categoryChoices';
+import { findCategory, getCategoryChanges } from '@/lib/lists/categories';
 import { matchColumns, remapColumnValues } from '@/lib/lists/matchColumns';
 import type { Item } from '@/lib/model/item';
+import { clamp } from '@/lib/numbers/clamp';
 import { clampLevel, getMaxLevelAfter, getMaxRootLevel, shiftSubtree } from '@/lib/outline/levels';
 
 import { adaptItemToType } from './adaptItem';
@@ -94,6 +95,6 @@ function spliceSubtree(siblings: readonly Item[], targetIndex: number, subtree: 
 
   const minLevel = siblings[index]?.level ?? 1;
   const maxLevel = getMaxLevelAfter(siblings[index - 1]);
-  const level = clampLevel(Math.min(Math.max(subtree[0]?.level ?? 1, minLevel), maxLevel));
+  const level = clampLevel(clamp(subtree[0]?.level ?? 1, minLevel, maxLevel));
   return spliceItems(siblings, index, shiftSubtree(subtree, level));
 }

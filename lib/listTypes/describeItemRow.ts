@@ -4,6 +4,7 @@ import { getItemLabel } from '@/lib/items/itemLabel';
 import { NO_CATEGORY, type Item } from '@/lib/model/item';
 
 import { getCategoryTint } from './categoryTint';
+import { describeRepeatPill } from './describeRepeatPill';
 import { joinTexts } from './formatTotals';
 import { listTypes } from './listTypes';
 import { DATE_KIND_TINTS, formatRelativeDay, formatTimeOfDate } from './rowDates';
@@ -67,13 +68,7 @@ function describeCommonPills(
   if (date && reminderLeadMinutes !== undefined) {
     pills.push({ text: t('listTypes.row.reminder'), tint: 'purple', icon: 'bell-outline' });
   }
-  if (date && repeat) {
-    pills.push({
-      text: t(`listTypes.row.repeat.${repeat.frequency}`),
-      tint: 'yellow',
-      icon: 'repeat',
-    });
-  }
+  if (date && repeat) pills.push(describeRepeatPill(repeat, context));
   const isCategoryShown = row.includesCategory || (isGrouped && list.sortMode === 'category');
   if (category !== NO_CATEGORY && !isCategoryShown) {
     pills.push({ text: category, tint: getCategoryTint(category, list), icon: 'tag-outline' });

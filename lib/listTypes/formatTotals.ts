@@ -31,10 +31,6 @@ export function formatTotalDistance(millimeters: number, context: FormatContext)
   return formatDistance(millimeters / 1000, context);
 }
 
-export function formatCount(count: number, context: FormatContext): string {
-  return formatNumber(count, context);
-}
-
 /** Joins the texts that are present with a middle dot. */
 export function joinTexts(...texts: (string | false | undefined)[]): string {
   return texts.filter(Boolean).join(' · ');

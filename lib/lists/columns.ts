@@ -1,13 +1,10 @@
 import type { TFunction } from 'i18next';
 
 import { getFieldValue, setFieldValue } from '@/lib/fields/fieldAccess';
-import {
-  FIELD_KIND_IDS,
-  type FieldDefinition,
-  type FieldKindId,
-} from '@/lib/fields/fieldDefinition';
+import { FIELD_KIND_IDS, type FieldKindId } from '@/lib/fields/fieldDefinition';
 import { fieldKinds } from '@/lib/fields/fieldKinds';
 import type { FormatContext } from '@/lib/i18n/formatContext';
+import { toColumnField } from '@/lib/listTypes/columnTotals';
 import type { Item } from '@/lib/model/item';
 import type { DataColumn } from '@/lib/model/list';
 import type { FieldValue } from '@/lib/model/values';
@@ -18,10 +15,6 @@ import { getNameError } from './names';
 export const COLUMN_KINDS = FIELD_KIND_IDS.filter((kind) => kind !== 'choice');
 
 const FREE_TEXT_KINDS: readonly FieldKindId[] = ['text', 'multilineText', 'address'];
-
-function toField({ id, name, kind }: DataColumn): FieldDefinition {
-  return { key: id, kind, label: { userText: name } };
-}
 
 export function getColumnNameError(
   name: string,
@@ -46,7 +39,7 @@ function convertValue(
   after: DataColumn,
   context: FormatContext,
 ): Conversion | undefined {
-  const field = toField(before);
+  const field = toColumnField(before);
   const storedValue = getFieldValue(item, field);
   if (storedValue === undefined || before.kind === after.kind) return undefined;
 
@@ -56,7 +49,7 @@ function convertValue(
   const inputText = FREE_TEXT_KINDS.includes(after.kind)
     ? text
     : previousKind.formatForEditing(storedValue, field, context);
-  const result = fieldKinds[after.kind].parse(inputText, toField(after), context);
+  const result = fieldKinds[after.kind].parse(inputText, toColumnField(after), context);
   return { text, value: result.isValid ? result.value : undefined };
 }
 
@@ -86,11 +79,11 @@ export function migrateColumnValues(
   return columnsBefore.reduce((current, before) => {
     if (current.fields[before.id] === undefined) return current;
     const after = columnsAfter.find(({ id }) => id === before.id);
-    if (!after) return setFieldValue(current, toField(before), undefined);
+    if (!after) return setFieldValue(current, toColumnField(before), undefined);
 
     const conversion = convertValue(current, before, after, context);
     if (!conversion) return current;
-    const converted = setFieldValue(current, toField(after), conversion.value);
+    const converted = setFieldValue(current, toColumnField(after), conversion.value);
     if (conversion.value !== undefined) return converted;
     const lines = [current.content, `${after.name}: ${conversion.text}`];
     return { ...converted, content: lines.filter(Boolean).join('\n') };

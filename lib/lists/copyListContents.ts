@@ -1,33 +1,26 @@
-import type { Item } from '@/lib/model/item';
-import type { Section } from '@/lib/model/section';
+import type { ListContents } from '@/lib/files/listContents';
+import { copyItem } from '@/lib/items/copyItem';
 
-export interface ListContents {
-  sections: readonly Section[];
-  items: readonly Item[];
-}
+export type ChildRows = Omit<ListContents, 'list'>;
 
 /**
  * Copies sections, items and subitems into the list `listId`, all with new ids. The copies share
  * their attachments with the originals. An item of a section that is not in `sections` gets none.
  */
 export function copyListContents(
-  { sections, items }: ListContents,
+  { sections, items }: ChildRows,
   listId: string,
   createId: () => string,
-): ListContents {
+): ChildRows {
   const copiesBySectionId = new Map(
     sections.map((section) => [section.id, { ...section, id: createId(), ownerId: listId }]),
   );
   return {
     sections: [...copiesBySectionId.values()],
     items: items.map((item) => ({
-      ...item,
-      id: createId(),
+      ...copyItem(item, createId),
       listId,
       sectionId: item.sectionId && copiesBySectionId.get(item.sectionId)?.id,
-      subitems: item.subitems.map((subitem) => ({ ...subitem, id: createId() })),
-      repeat: item.repeat && { ...item.repeat, nextItemId: undefined },
-      revision: 0,
     })),
   };
 }

@@ -5,7 +5,7 @@ import { uncheckItem } from '@/lib/items/uncheckItems';
 import type { List } from '@/lib/model/list';
 import type { DeletedRows } from '@/lib/model/trashEntry';
 
-import { copyListContents, type ListContents } from './copyListContents';
+import { copyListContents, type ChildRows } from './copyListContents';
 import { createUniqueName } from './names';
 import { getEntries, placeEntries, placeEntriesAfter } from './placement';
 
@@ -14,7 +14,7 @@ export interface DuplicateOptions {
   isUnticked: boolean;
 }
 
-function getListContents(context: OperationContext, listId: string): ListContents {
+function getChildRows(context: OperationContext, listId: string): ChildRows {
   return {
     sections: getOwnedSections(context.sections, listId),
     items: getOrderedItems(context.getItemIndex(listId)),
@@ -26,7 +26,7 @@ export function collectListRows(
   context: OperationContext,
   lists: readonly List[],
 ): Omit<DeletedRows, 'bundles'> {
-  const contents = lists.map(({ id }) => getListContents(context, id));
+  const contents = lists.map(({ id }) => getChildRows(context, id));
   return {
     lists,
     sections: contents.flatMap(({ sections }) => sections),
@@ -41,7 +41,7 @@ export function copyList(
   { isUnticked }: DuplicateOptions,
 ): { copy: List; contentChanges: ChangeSet } {
   const copy = { ...list, id: context.createId(), createdAt: context.now.toISOString() };
-  const contents = getListContents(context, list.id);
+  const contents = getChildRows(context, list.id);
   const { sections, items } = copyListContents(contents, copy.id, context.createId);
   return {
     copy,

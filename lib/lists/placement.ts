@@ -1,5 +1,6 @@
 import type { ChangeSet, RowChange } from '@/lib/changes/changeSet';
 import type { OperationContext } from '@/lib/changes/operationContext';
+import { getBucket } from '@/lib/collections/getBucket';
 import type { Bundle } from '@/lib/model/bundle';
 import type { List } from '@/lib/model/list';
 import { insertInOrder, sortByOrder } from '@/lib/ordering/order';
@@ -35,9 +36,7 @@ export function groupEntries(data: ListsTabData): Map<string | undefined, Entry[
   const entriesByContainerId = new Map<string | undefined, Entry[]>();
   for (const entry of sortByOrder<Entry>([...data.lists.values(), ...data.bundles.values()])) {
     const { bundleId, sectionId } = resolvePlacement(data, entry);
-    const siblings = entriesByContainerId.get(bundleId ?? sectionId);
-    if (siblings) siblings.push(entry);
-    else entriesByContainerId.set(bundleId ?? sectionId, [entry]);
+    getBucket(entriesByContainerId, bundleId ?? sectionId).push(entry);
   }
   return entriesByContainerId;
 }

@@ -26,7 +26,7 @@ const MAX_ZOOM = 19;
 /** Fitting a single point stops here, where a phone shows about a kilometer. */
 const MAX_FIT_ZOOM = 15;
 
-export const WORLD_CAMERA: Camera = { x: 0.42, y: 0.42, zoom: 1.5 };
+const WORLD_CAMERA: Camera = { x: 0.42, y: 0.42, zoom: 1.5 };
 
 /** The side of the whole world in points. */
 export function getWorldSize(zoom: number): number {

@@ -1,8 +1,4 @@
-import { updateRow, type ChangeSet } from '@/lib/changes/changeSet';
-import type { OperationContext } from '@/lib/changes/operationContext';
-import type { ItemReference } from '@/lib/items/sectionItems';
 import type { Item } from '@/lib/model/item';
-import type { Coordinate } from '@/lib/model/values';
 
 export interface Waypoint {
   item: Item;
@@ -30,13 +26,4 @@ function mergeEditedItem(items: readonly Item[], { item, afterItemId }: EditedWa
   }
   const index = items.findIndex(({ id }) => id === afterItemId) + 1 || items.length;
   return [...items.slice(0, index), item, ...items.slice(index)];
-}
-
-export function changeCoordinate(
-  context: OperationContext,
-  { id, listId }: ItemReference,
-  coordinate: Coordinate,
-): ChangeSet {
-  const item = context.getItemIndex(listId).itemsById.get(id);
-  return item ? { items: [updateRow(item, { coordinate })] } : {};
 }

@@ -1,3 +1,5 @@
+import { millisecondsInHour } from 'date-fns/constants';
+
 import { getBucket } from '@/lib/collections/getBucket';
 import { splitFileName } from '@/lib/files/fileNames';
 import type { Item } from '@/lib/model/item';
@@ -5,7 +7,7 @@ import type { Media } from '@/lib/model/media';
 import type { Instant } from '@/lib/model/values';
 
 /** A newer file without a row may belong to a load that has not stored its rows yet. */
-const MIN_STRAY_FILE_AGE_MS = 60 * 60 * 1000;
+const MIN_STRAY_FILE_AGE_MS = millisecondsInHour;
 
 /** What can refer to a media file besides a stored item. */
 export type ReferenceSource = 'draft' | 'trash' | 'backup';

@@ -1,11 +1,12 @@
 import type { Item, OutlineLevel } from '@/lib/model/item';
+import { clamp } from '@/lib/numbers/clamp';
 
 export const MAX_LEVEL = 3;
 
 type Leveled = { level: number };
 
 export function clampLevel(level: number): OutlineLevel {
-  return Math.min(Math.max(level, 1), MAX_LEVEL) as OutlineLevel;
+  return clamp(level, 1, MAX_LEVEL) as OutlineLevel;
 }
 
 /** The deepest level of a row that follows `previousRow`, or that is the first of its section. */

@@ -1,3 +1,5 @@
+import { millisecondsInMinute, minutesInDay } from 'date-fns/constants';
+
 import { formatLocalDate } from '@/lib/dates/formatDate';
 import { getTime, setTime, toDate } from '@/lib/dates/localDate';
 import type { FormatContext } from '@/lib/i18n/formatContext';
@@ -7,12 +9,10 @@ import type { List } from '@/lib/model/list';
 import type { LocalDate } from '@/lib/model/values';
 import { isAgendaItem, isOpen } from '@/lib/today/agendaItems';
 
-import { ALL_DAY_REMINDER_TIME, MINUTES_PER_DAY } from './reminderLeads';
+import { ALL_DAY_REMINDER_TIME } from './reminderLeads';
 
 /** iOS keeps at most 64 pending notifications. */
 export const MAX_SCHEDULED_REMINDER_COUNT = 60;
-
-const MINUTE_MS = 60_000;
 
 export interface Reminder {
   itemId: string;
@@ -35,8 +35,8 @@ export type SnoozesByItemId = Readonly<Record<string, Snooze | undefined>>;
 export function getReminderTimeMs(date: LocalDate, leadMinutes: number): number {
   const start = toDate(setTime(date, getTime(date) ?? ALL_DAY_REMINDER_TIME));
   // Whole days are counted on the calendar, so that daylight saving does not shift the hour.
-  start.setDate(start.getDate() - Math.floor(leadMinutes / MINUTES_PER_DAY));
-  return start.getTime() - (leadMinutes % MINUTES_PER_DAY) * MINUTE_MS;
+  start.setDate(start.getDate() - Math.floor(leadMinutes / minutesInDay));
+  return start.getTime() - (leadMinutes % minutesInDay) * millisecondsInMinute;
 }
 
 /** The soonest future reminders of `items`. */

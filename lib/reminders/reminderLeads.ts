@@ -1,3 +1,5 @@
+import { minutesInDay, minutesInHour } from 'date-fns/constants';
+
 import { formatTime } from '@/lib/dates/formatDate';
 import { getTime } from '@/lib/dates/localDate';
 import type { FormatContext } from '@/lib/i18n/formatContext';
@@ -6,10 +8,7 @@ import type { LocalDate } from '@/lib/model/values';
 /** The time from which the reminder of an all-day date counts. */
 export const ALL_DAY_REMINDER_TIME = '09:00';
 
-const MINUTES_PER_HOUR = 60;
-export const MINUTES_PER_DAY = 1440;
-
-const DAY_LEADS = [1, 2, 7].map((dayCount) => dayCount * MINUTES_PER_DAY);
+const DAY_LEADS = [1, 2, 7].map((dayCount) => dayCount * minutesInDay);
 
 /** The lead times, in minutes, that the editor offers for `date`. */
 export function getReminderLeads(date: LocalDate): number[] {
@@ -23,11 +22,11 @@ export function formatReminderLead(leadMinutes: number, date: LocalDate, context
       ? t('today.reminder.atTime')
       : t('today.reminder.onTheDay', { time: formatTime(ALL_DAY_REMINDER_TIME, context) });
   }
-  if (leadMinutes % MINUTES_PER_DAY === 0) {
-    return t('today.reminder.daysBefore', { count: leadMinutes / MINUTES_PER_DAY });
+  if (leadMinutes % minutesInDay === 0) {
+    return t('today.reminder.daysBefore', { count: leadMinutes / minutesInDay });
   }
-  if (leadMinutes % MINUTES_PER_HOUR === 0) {
-    return t('today.reminder.hoursBefore', { count: leadMinutes / MINUTES_PER_HOUR });
+  if (leadMinutes % minutesInHour === 0) {
+    return t('today.reminder.hoursBefore', { count: leadMinutes / minutesInHour });
   }
   return t('today.reminder.minutesBefore', { count: leadMinutes });
 }

@@ -8,7 +8,7 @@ import type { LocalDate } from '@/lib/model/values';
 
 import { getNextOccurrence } from './getNextOccurrence';
 
-/** The open copy that follows a repeating `item`, or undefined if none is owed. */
+/** The open copy that follows `item`. Undefined if it does not repeat or already has such a copy. */
 export function createNextOccurrence(context: OperationContext, item: Item): Item | undefined {
   const { repeat, date } = item;
   if (!repeat || !date || repeat.nextItemId) return undefined;

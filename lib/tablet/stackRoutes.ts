@@ -21,7 +21,7 @@ const WINDOW_HOST_NAMES = [
   'lists/[listId]/items/[itemId]/index',
 ];
 
-export function findRoute<Route extends StackRoute>(routes: readonly Route[], routeName: string) {
+function findRoute<Route extends StackRoute>(routes: readonly Route[], routeName: string) {
   return routes.findLast(({ name }) => name === routeName);
 }
 

@@ -1,3 +1,4 @@
+import { getBucket } from '@/lib/collections/getBucket';
 import { getDay, toLocalDay } from '@/lib/dates/localDate';
 import type { Item } from '@/lib/model/item';
 import type { List } from '@/lib/model/list';
@@ -21,7 +22,7 @@ export function belongsOnAgenda(item: Item, now: Date): boolean {
 
 /**
  * Groups `items` into overdue, today and each later day. A due item from an earlier day stays
- * under Overdue after it is ticked, so that the row does not vanish under the finger.
+ * under Overdue after it is ticked, so that the row does not disappear on a tap.
  */
 export function buildAgenda(
   items: Iterable<Item>,
@@ -37,10 +38,7 @@ export function buildAgenda(
   const itemsByKey = new Map<string, DatedItem[]>([[OVERDUE_GROUP_KEY, []]]);
   for (const item of datedItems.sort(compareByDate)) {
     const key = getGroupKey(item, today, now);
-    if (key === undefined) continue;
-    const groupItems = itemsByKey.get(key) ?? [];
-    groupItems.push(item);
-    itemsByKey.set(key, groupItems);
+    if (key !== undefined) getBucket(itemsByKey, key).push(item);
   }
   return [...itemsByKey]
     .map(([id, groupItems]) => ({ id, items: groupItems }))

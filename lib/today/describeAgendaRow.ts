@@ -2,6 +2,7 @@ import { toLocalDay } from '@/lib/dates/localDate';
 import type { FormatContext } from '@/lib/i18n/formatContext';
 import { getItemLabel } from '@/lib/items/itemLabel';
 import type { ItemRowDescription } from '@/lib/listTypes/describeItemRow';
+import { describeRepeatPill } from '@/lib/listTypes/describeRepeatPill';
 import { joinTexts } from '@/lib/listTypes/formatTotals';
 import { listTypes } from '@/lib/listTypes/listTypes';
 import { DATE_KIND_TINTS, formatTimeOfDate } from '@/lib/listTypes/rowDates';
@@ -33,13 +34,7 @@ export function describeAgendaRow(
       icon: item.reminderLeadMinutes === undefined ? 'calendar-blank-outline' : 'bell-outline',
     },
   ];
-  if (repeat) {
-    pills.push({
-      text: t(`listTypes.row.repeat.${repeat.frequency}`),
-      tint: 'yellow',
-      icon: 'repeat',
-    });
-  }
+  if (repeat) pills.push(describeRepeatPill(repeat, context));
   pills.push({ text: list.name, tint: 'teal' });
 
   return {

@@ -35,21 +35,21 @@ export function sortItemsForWatch(
 export function createWatchPayload(list: List, items: readonly Item[], now: Date): WatchPayload {
   return {
     listId: list.id,
-    name: truncateText(list.name),
+    name: truncateForWatch(list.name),
     tint: list.tint,
     sentAt: now.toISOString(),
     items: items
       .filter(({ state }) => state !== 'inactive')
       .map((item) => ({
         id: item.id,
-        title: truncateText(getItemLabel(item) ?? ''),
+        title: truncateForWatch(getItemLabel(item) ?? ''),
         state: item.state,
         revision: item.revision,
       })),
   };
 }
 
-function truncateText(text: string): string {
+function truncateForWatch(text: string): string {
   if (text.length <= MAX_WATCH_TEXT_LENGTH) return text;
   // The cut must not leave the first half of a surrogate pair.
   return `${text.slice(0, MAX_WATCH_TEXT_LENGTH - 1).replace(/[\ud800-\udbff]$/, '')}…`;

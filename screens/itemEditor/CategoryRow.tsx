@@ -5,7 +5,7 @@ import { PickerRow } from '@/components/fields/PickerRow';
 import { useOverlays, type MenuAction } from '@/contexts/OverlayContext';
 import { useCategoryPrompt } from '@/hooks/useCategoryPrompt';
 import type { ItemFormValues } from '@/lib/itemForm/itemFormValues';
-import { addCategory } from '@/lib/itemForm/categoryChoices';
+import { addCategory } from '@/lib/lists/categories';
 import { NO_CATEGORY } from '@/lib/model/item';
 import type { List } from '@/lib/model/list';
 

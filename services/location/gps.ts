@@ -4,7 +4,7 @@ import { roundCoordinate, type Fix, type Position } from '@/lib/geo/fix';
 
 import type { LocationSource } from './locationSource';
 
-export const FIX_TIMEOUT_MS = 5000;
+const FIX_TIMEOUT_MS = 5000;
 /** A position this accurate ends the wait early. */
 const SUFFICIENT_ACCURACY_METERS = 15;
 

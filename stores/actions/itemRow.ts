@@ -1,21 +1,14 @@
-import { updateRow } from '@/lib/changes/changeSet';
+import { updateItem } from '@/lib/items/updateItem';
 import type { Item } from '@/lib/model/item';
 
 import type { AppStore } from '../appStore';
 import { runOperation } from '../runOperation';
 
-function commitTick(
-  store: AppStore,
-  { id, listId }: Item,
-  getValues: (item: Item) => Partial<Item>,
-) {
+function commitTick(store: AppStore, item: Item, getChangedValues: (item: Item) => Partial<Item>) {
   store.services.haptics.play('tick');
   return runOperation(store, {
-    listIds: [listId],
-    computeChanges(context) {
-      const item = context.getItemIndex(listId).itemsById.get(id);
-      return item ? { items: [updateRow(item, getValues(item))] } : {};
-    },
+    listIds: [item.listId],
+    computeChanges: (context) => updateItem(context, item, getChangedValues),
   });
 }
 

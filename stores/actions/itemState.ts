@@ -1,14 +1,14 @@
 import type { ChangeSet } from '@/lib/changes/changeSet';
 import { formatDay } from '@/lib/dates/formatDate';
 import { changeItemStates, getToggledState } from '@/lib/items/itemState';
-import type { Item } from '@/lib/model/item';
+import type { ItemReference } from '@/lib/items/sectionItems';
 import { t } from '@/locales/i18n';
 
 import type { AppStore } from '../appStore';
 import { getFormatContext } from '../getFormatContext';
 import { runOperation } from '../runOperation';
 
-export function toggleItem(store: AppStore, { id, listId }: Pick<Item, 'id' | 'listId'>) {
+export function toggleItem(store: AppStore, { id, listId }: ItemReference) {
   store.services.haptics.play('tick');
   return runOperation(store, {
     listIds: [listId],

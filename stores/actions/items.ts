@@ -1,5 +1,4 @@
 import type { ChangeSet } from '@/lib/changes/changeSet';
-import { getCategoryChanges } from '@/lib/itemForm/categoryChoices';
 import { trashCompletedItems, trashItems } from '@/lib/items/deleteItems';
 import { duplicateSubtree } from '@/lib/items/duplicateSubtree';
 import { insertItems, type ItemPosition } from '@/lib/items/insertItems';
@@ -10,6 +9,7 @@ import { moveSubtree, transferItems, type MoveTarget } from '@/lib/items/moveIte
 import type { ItemReference } from '@/lib/items/sectionItems';
 import { findSubtreesById, getStoredItems } from '@/lib/items/subtrees';
 import { uncheckItems } from '@/lib/items/uncheckItems';
+import { getCategoryChanges } from '@/lib/lists/categories';
 import { truncateText } from '@/lib/lists/names';
 import { listTypes } from '@/lib/listTypes/listTypes';
 import type { Item, ItemState } from '@/lib/model/item';

@@ -1,5 +1,5 @@
-import { updateRow } from '@/lib/changes/changeSet';
 import type { ItemReference } from '@/lib/items/sectionItems';
+import { updateItem } from '@/lib/items/updateItem';
 import type { OutlineLevel } from '@/lib/model/item';
 import { findAncestors, shiftLevel, type LevelRefusal } from '@/lib/outline/changeLevel';
 import { applyShownLevel, expandRows } from '@/lib/outline/collapse';
@@ -43,13 +43,10 @@ export function expandAncestors(store: AppStore, item: ItemReference) {
   });
 }
 
-export function setRowCollapsed(store: AppStore, { id, listId }: ItemReference, collapsed: boolean) {
+export function setRowCollapsed(store: AppStore, item: ItemReference, collapsed: boolean) {
   return runOperation(store, {
-    listIds: [listId],
-    computeChanges(context) {
-      const item = context.getItemIndex(listId).itemsById.get(id);
-      return item ? { items: [updateRow(item, { collapsed })] } : {};
-    },
+    listIds: [item.listId],
+    computeChanges: (context) => updateItem(context, item, () => ({ collapsed })),
   });
 }
 

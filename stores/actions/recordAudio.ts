@@ -1,3 +1,4 @@
+import { millisecondsInMinute } from 'date-fns/constants';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { MAX_RECORDING_MINUTES } from '@/lib/media/limits';
@@ -9,7 +10,7 @@ import type { AppStore } from '../appStore';
 import { storeMedia } from './attachFiles';
 
 const POLL_INTERVAL_MS = 100;
-const MAX_DURATION_MS = MAX_RECORDING_MINUTES * 60_000;
+const MAX_DURATION_MS = MAX_RECORDING_MINUTES * millisecondsInMinute;
 
 /** Android writes no playable file for a recording that stops at once. */
 const MIN_DURATION_MS = 500;

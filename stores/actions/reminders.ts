@@ -1,3 +1,4 @@
+import { millisecondsInMinute } from 'date-fns/constants';
 import isEqual from 'fast-deep-equal';
 
 import type { ChangeSet } from '@/lib/changes/changeSet';
@@ -15,7 +16,7 @@ import { runOperation } from '../runOperation';
 import { showNotice } from './notices';
 
 const SNOOZES_KEY = 'reminderSnoozes';
-export const SNOOZE_MINUTES = 60;
+const SNOOZE_MINUTES = 60;
 
 /** True if the pending notifications may differ after `changeSet`. */
 export function affectsReminders({ items = [], lists = [] }: ChangeSet): boolean {
@@ -75,7 +76,10 @@ export async function snoozeReminder(store: AppStore, itemId: string): Promise<v
   const [item] = await repository.loadItemsById([itemId]);
   if (!item?.date) return;
 
-  const snooze = { untilMs: getNow().getTime() + SNOOZE_MINUTES * 60_000, itemDate: item.date };
+  const snooze = {
+    untilMs: getNow().getTime() + SNOOZE_MINUTES * millisecondsInMinute,
+    itemDate: item.date,
+  };
   await repository.writeValue(SNOOZES_KEY, { ...(await loadSnoozes(store)), [itemId]: snooze });
   showNotice(store, { message: t('today.reminder.snoozed') });
 }

@@ -1,6 +1,6 @@
 import { updateRow } from '@/lib/changes/changeSet';
 import { getTime, setTime } from '@/lib/dates/localDate';
-import type { Item } from '@/lib/model/item';
+import type { ItemReference } from '@/lib/items/sectionItems';
 import type { LocalDate } from '@/lib/model/values';
 import { moveToDate } from '@/lib/repeats/createNextOccurrence';
 import { formatAgendaDay } from '@/lib/today/formatAgendaDay';
@@ -11,11 +11,7 @@ import { getFormatContext } from '../getFormatContext';
 import { runOperation } from '../runOperation';
 
 /** Moves one occurrence to `day` at the same time. Its series, if it repeats, stays as it is. */
-export function rescheduleItem(
-  store: AppStore,
-  { id, listId }: Pick<Item, 'id' | 'listId'>,
-  day: LocalDate,
-) {
+export function rescheduleItem(store: AppStore, { id, listId }: ItemReference, day: LocalDate) {
   return runOperation(store, {
     listIds: [listId],
     computeChanges(context) {

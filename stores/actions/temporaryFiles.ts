@@ -1,7 +1,9 @@
+import { millisecondsInHour } from 'date-fns/constants';
+
 import type { AppStore } from '../appStore';
 
 /** Another app may still be reading a shared file, and a write in progress has a partial file. */
-const MIN_AGE_MS = 60 * 60 * 1000;
+const MIN_AGE_MS = millisecondsInHour;
 
 export async function deleteOldTemporaryFiles({ services }: AppStore): Promise<void> {
   const { fileStore, getNow } = services;

@@ -1,5 +1,5 @@
 import type { ItemReference } from '@/lib/items/sectionItems';
-import { changeCoordinate } from '@/lib/map/waypoints';
+import { updateItem } from '@/lib/items/updateItem';
 import type { Coordinate } from '@/lib/model/values';
 
 import type { AppStore } from '../appStore';
@@ -13,7 +13,7 @@ export function moveWaypoint(
 ) {
   return runOperation(store, {
     listIds: [item.listId],
-    computeChanges: (context) => changeCoordinate(context, item, coordinate),
+    computeChanges: (context) => updateItem(context, item, () => ({ coordinate })),
     undoMessage,
   });
 }

@@ -12,7 +12,7 @@ import { retainLists, storeList } from '@/lib/watch/replica';
 import { loadReplica, updateReplica, type ReplicaStore } from './replicaStore';
 import { reportChanges } from './reportChanges';
 
-export const LISTEN_RETRY_DELAY_MS = 5000;
+const LISTEN_RETRY_DELAY_MS = 5000;
 
 /** Loads the stored lists, then serves the phone for as long as the process runs. */
 export async function startWatchApp(store: ReplicaStore) {

@@ -1,3 +1,4 @@
+import { roundCoordinate } from '@/lib/geo/fix';
 import { parseCoordinateText } from '@/lib/geo/parseCoordinateText';
 import type { Coordinate } from '@/lib/model/values';
 import { formatPlainNumber } from '@/lib/numbers/formatNumber';
@@ -16,12 +17,8 @@ function formatExact({ latitude, longitude }: Coordinate): string {
   return `${formatPlainNumber(latitude)}, ${formatPlainNumber(longitude)}`;
 }
 
-/** Six decimals resolve about 11 cm. */
-function formatRounded({ latitude, longitude }: Coordinate): string {
-  return formatExact({
-    latitude: Number(latitude.toFixed(6)),
-    longitude: Number(longitude.toFixed(6)),
-  });
+function formatRounded(coordinate: Coordinate): string {
+  return formatExact(roundCoordinate(coordinate));
 }
 
 export const coordinateKind: FieldKind<Coordinate> = {

@@ -3,7 +3,7 @@ import { toWebAddress } from '@/lib/links/webAddress';
 
 import { acceptValue, isString, rejectValue, type FieldKind } from '../fieldKind';
 
-export const MAX_TEXT_LENGTH = 100_000;
+const MAX_TEXT_LENGTH = 100_000;
 
 type Validator = (text: string, context: FormatContext) => string | undefined;
 

@@ -1,7 +1,8 @@
 import type { Item } from '@/lib/model/item';
+import { formatNumber } from '@/lib/numbers/formatNumber';
 
 import { defineField, relabelField } from '../defineField';
-import { formatAmount, formatCount, joinTexts } from '../formatTotals';
+import { formatAmount, joinTexts } from '../formatTotals';
 import type { ListTypeDefinition } from '../listTypeDefinition';
 import { getAmount, getQuantity, getText } from '../storedValues';
 
@@ -38,7 +39,7 @@ export const catalog: ListTypeDefinition = {
       thumbnail: 'leading',
       detail: joinTexts(getText(item, 'manufacturer'), getText(item, 'model')),
       pills: [
-        quantity !== 1 && { text: `× ${formatCount(quantity, context)}`, tint: 'yellow' },
+        quantity !== 1 && { text: `× ${formatNumber(quantity, context)}`, tint: 'yellow' },
         storageLocation !== undefined && {
           text: storageLocation,
           tint: 'blue',
@@ -51,10 +52,10 @@ export const catalog: ListTypeDefinition = {
   subtotal: { getValue, format: formatAmount },
   describeSummaryCard: ({ activeCount = 0, pieceCount = 0, amount = 0 }, _options, context) => ({
     figures: [
-      { label: context.t('listTypes.card.items'), text: formatCount(activeCount, context) },
+      { label: context.t('listTypes.card.items'), text: formatNumber(activeCount, context) },
       pieceCount !== activeCount && {
         label: context.t('listTypes.card.pieces'),
-        text: formatCount(pieceCount, context),
+        text: formatNumber(pieceCount, context),
       },
       { label: context.t('listTypes.card.totalValue'), text: formatAmount(amount, context) },
     ],

@@ -1,9 +1,10 @@
 import type { Item } from '@/lib/model/item';
+import { formatNumber } from '@/lib/numbers/formatNumber';
 import { formatWeight } from '@/lib/units/formatMeasurement';
 
 import { getCategoryEntries } from '../categoryEntries';
 import { defineField, relabelField } from '../defineField';
-import { formatCount, formatTotalWeight } from '../formatTotals';
+import { formatTotalWeight } from '../formatTotals';
 import { getTotalsKey } from '../keyedTotals';
 import type { ListTypeDefinition } from '../listTypeDefinition';
 import { getNumber, getQuantity } from '../storedValues';
@@ -69,7 +70,7 @@ export const packWeight: ListTypeDefinition = {
     const quantity = getQuantity(item);
     const unitWeightText =
       grams === undefined ? undefined : formatWeight(grams, units.itemWeight, context);
-    const quantityText = formatCount(quantity, context);
+    const quantityText = formatNumber(quantity, context);
     return {
       detail: item.content,
       pills: [

@@ -5,7 +5,6 @@ import type { Coordinate } from '@/lib/model/values';
 import { formatNumber } from '@/lib/numbers/formatNumber';
 
 import { defineField, relabelField } from '../defineField';
-import { formatCount } from '../formatTotals';
 import type { ListTypeDefinition } from '../listTypeDefinition';
 import type { DerivedRowValues } from '../rowDescription';
 import { getNumber } from '../storedValues';
@@ -79,7 +78,7 @@ export const waypoints: ListTypeDefinition = {
     const routeMeters = derived?.routeMeters;
     return {
       figures: [
-        { label: t('listTypes.waypoints.name'), text: formatCount(activeCount, context) },
+        { label: t('listTypes.waypoints.name'), text: formatNumber(activeCount, context) },
         routeMeters !== undefined && {
           label: t('listTypes.card.routeLength'),
           text: formatRange(routeMeters, context),

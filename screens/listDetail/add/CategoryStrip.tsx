@@ -4,7 +4,7 @@ import { ScrollView } from 'react-native';
 import { Chip } from '@/components/Chip';
 import { ChipGroup } from '@/components/ChipGroup';
 import { useCategoryPrompt } from '@/hooks/useCategoryPrompt';
-import { addCategory } from '@/lib/itemForm/categoryChoices';
+import { addCategory } from '@/lib/lists/categories';
 import { NO_CATEGORY } from '@/lib/model/item';
 import type { List } from '@/lib/model/list';
 
