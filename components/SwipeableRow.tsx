@@ -15,6 +15,8 @@ import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
 const BUTTON_WIDTH = 68;
+/** A swipe from the left edge belongs to the back gesture of iOS, which a row would take. */
+const SWIPE_HIT_SLOP = { left: -20 };
 
 /** Spread these on the row's main pressable element. */
 export interface RowActionProps {
@@ -92,6 +94,7 @@ export function SwipeableRow({
     <View>
       <Swipeable
         ref={swipeable}
+        hitSlop={SWIPE_HIT_SLOP}
         overshootLeft={false}
         overshootRight={false}
         renderLeftActions={renderPanel}

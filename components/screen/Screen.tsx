@@ -26,6 +26,7 @@ export function Screen({ isTab, floatingButton, bottomBar, children }: ScreenPro
   const isFocused = useIsFocused();
   const { hasSnackbar, tabBarHeight } = use(PaneContext);
   const bottomInset = isTab ? 0 : insets.bottom;
+  const stickyProps = { enabled: !isTab, offset: { opened: bottomInset + tabBarHeight } };
 
   return (
     <View
@@ -39,18 +40,17 @@ export function Screen({ isTab, floatingButton, bottomBar, children }: ScreenPro
         },
       ]}
     >
-      <View style={[styles.screen, styles.column]}>{children}</View>
-      <KeyboardStickyView
-        enabled={!isTab}
-        offset={{ opened: bottomInset + tabBarHeight }}
-        style={styles.footer}
-      >
-        <View style={styles.floatingAnchor}>
+      <View style={styles.screen}>
+        <View style={[styles.screen, styles.column]}>{children}</View>
+        {/* It stays inside its parent's bounds, because TalkBack's touch exploration ends there. */}
+        <KeyboardStickyView {...stickyProps} style={styles.floatingLayer}>
           <View style={[styles.floatingRow, styles.column]}>
             <View style={styles.snackbarSlot}>{isFocused && hasSnackbar && <Snackbar />}</View>
             {floatingButton}
           </View>
-        </View>
+        </KeyboardStickyView>
+      </View>
+      <KeyboardStickyView {...stickyProps}>
         <View
           style={[
             { paddingBottom: bottomInset },
@@ -69,11 +69,14 @@ export function Screen({ isTab, floatingButton, bottomBar, children }: ScreenPro
 const styles = StyleSheet.create({
   screen: { flex: 1 },
   column: { width: '100%', maxWidth: sizes.readableWidth, alignSelf: 'center' },
-  footer: { pointerEvents: 'box-none' },
-  floatingAnchor: { zIndex: 1, pointerEvents: 'box-none' },
-  floatingRow: {
+  floatingLayer: {
     position: 'absolute',
+    left: 0,
+    right: 0,
     bottom: spacing.lg,
+    pointerEvents: 'box-none',
+  },
+  floatingRow: {
     flexDirection: 'row',
     alignItems: 'flex-end',
     gap: spacing.md,

@@ -20,6 +20,8 @@ export function RootStack() {
       layout={(props) => <AdaptiveLayout {...props} />}
       screenOptions={({ route }) => ({
         headerShown: false,
+        // On iOS 26, a right swipe anywhere would go back, competing with row swipes and the map.
+        fullScreenGestureEnabled: false,
         contentStyle: { backgroundColor: colors.background },
         animation: getAnimation(route.name, isSplit),
       })}

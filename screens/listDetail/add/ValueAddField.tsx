@@ -9,13 +9,14 @@ import { AddField } from './AddField';
 import { CategoryStrip } from './CategoryStrip';
 import type { ListAddFieldProps } from './ListAddField';
 import { ReadingPreview } from './ReadingPreview';
+import { useAddFieldText } from './useAddFieldText';
 import { useAddItems } from './useAddItems';
 
 /** An add field that reads field values from each line, with the type's `addFieldParser`. */
 export function ValueAddField({ list, onAdded }: ListAddFieldProps) {
   const context = useFormatContext(list);
   const addItems = useAddItems(list.id, onAdded);
-  const [text, setText] = useState('');
+  const [text, setText] = useAddFieldText(list.id);
   const [category, setCategory] = useState(NO_CATEGORY);
   // The categories stay once shown, so that the rows do not shift after each added item.
   const [hasTyped, setHasTyped] = useState(false);
