@@ -67,7 +67,12 @@ export function WaypointPanel(props: WaypointPanelProps) {
     >
       <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
         <View style={styles.titleRow}>
-          <AppText variant="cardTitle" aria-live="polite" numberOfLines={2} style={styles.title}>
+          <AppText
+            variant="cardTitle"
+            accessibilityLiveRegion="polite"
+            numberOfLines={2}
+            style={styles.title}
+          >
             {t('map.numberedName', { number, name: getItemLabel(item) ?? t('common.untitled') })}
           </AppText>
           {waypoints.length > 1 && renderStepButton(-1)}

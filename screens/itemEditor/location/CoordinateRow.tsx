@@ -59,7 +59,7 @@ export function CoordinateRow(props: Omit<ComponentProps<typeof ItemFieldRow>, '
     <View>
       <ItemFieldRow {...props} trailing={gpsButton} />
       {accuracyMeters !== undefined && (
-        <AppText aria-live="polite" variant="caption" tint="teal" style={styles.note}>
+        <AppText accessibilityLiveRegion="polite" variant="caption" tint="teal" style={styles.note}>
           {t('gps.accuracy', { distance: formatRange(accuracyMeters, context) })}
         </AppText>
       )}

@@ -118,7 +118,7 @@ export function OutlineAddBar({
             leading={
               <AppText
                 aria-label={t('listDetail.outline.newRowLevel', { level: newRowLevel })}
-                aria-live="polite"
+                accessibilityLiveRegion="polite"
                 variant="amount"
                 tint={list.tint}
               >
