@@ -147,6 +147,11 @@ module.exports = defineConfig([
             'JSXAttribute[name.name=/^(aria-label|label|message|placeholder|title)$/] > Literal',
           message: 'Text that users see belongs in locales/.',
         },
+        {
+          selector:
+            "JSXElement[openingElement.name.name!=/Text$/] > JSXExpressionContainer > Literal[value=' ']",
+          message: 'React Native renders a string only inside a Text element.',
+        },
         { selector: 'Literal[regex.flags=/v/]', message: 'Hermes lacks the regex v flag.' },
       ],
     },

@@ -1,5 +1,5 @@
-import { isPast } from '@/lib/dates/localDate';
 import type { FormatContext } from '@/lib/i18n/formatContext';
+import { isOverdue } from '@/lib/items/dueState';
 import { getItemLabel } from '@/lib/items/itemLabel';
 import { NO_CATEGORY, type Item } from '@/lib/model/item';
 
@@ -80,15 +80,13 @@ function describeCommonPills(
   return pills;
 }
 
-function describeDatePill(
-  { date, dateKind, state }: Item,
-  context: FormatContext,
-): PillDescription | undefined {
+function describeDatePill(item: Item, context: FormatContext): PillDescription | undefined {
+  const { date, dateKind } = item;
   if (!date) return undefined;
   const { t, now } = context;
   const dateText = joinTexts(formatRelativeDay(date, context), formatTimeOfDate(date, context));
   if (!dateKind) return { text: dateText, tint: 'blue', icon: 'calendar-blank-outline' };
-  if (dateKind === 'due' && state === 'normal' && isPast(date, now)) {
+  if (isOverdue(item, now)) {
     const text = joinTexts(t('listTypes.row.overdue'), dateText);
     return { text, tint: 'red', icon: 'calendar-alert-outline' };
   }

@@ -3,11 +3,12 @@ import { millisecondsInMinute, minutesInDay } from 'date-fns/constants';
 import { formatLocalDate } from '@/lib/dates/formatDate';
 import { getTime, setTime, toDate } from '@/lib/dates/localDate';
 import type { FormatContext } from '@/lib/i18n/formatContext';
+import { isOpen } from '@/lib/items/dueState';
 import { getItemLabel } from '@/lib/items/itemLabel';
 import type { Item } from '@/lib/model/item';
 import type { List } from '@/lib/model/list';
 import type { LocalDate } from '@/lib/model/values';
-import { isAgendaItem, isOpen } from '@/lib/today/agendaItems';
+import { isAgendaItem } from '@/lib/today/agendaItems';
 
 import { ALL_DAY_REMINDER_TIME } from './reminderLeads';
 

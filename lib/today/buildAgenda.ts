@@ -1,10 +1,11 @@
 import { getBucket } from '@/lib/collections/getBucket';
 import { getDay, toLocalDay } from '@/lib/dates/localDate';
+import { isOverdue } from '@/lib/items/dueState';
 import type { Item } from '@/lib/model/item';
 import type { List } from '@/lib/model/list';
 import type { LocalDate } from '@/lib/model/values';
 
-import { isAgendaItem, isOverdue, type DatedItem } from './agendaItems';
+import { isAgendaItem, type DatedItem } from './agendaItems';
 
 export const OVERDUE_GROUP_KEY = 'overdue';
 

@@ -11,12 +11,12 @@ import { useAppStore } from '@/contexts/StoreContext';
 import { formatLocalDate } from '@/lib/dates/formatDate';
 import { sizes, spacing } from '@/lib/design/metrics';
 import type { TextVariant } from '@/lib/design/typography';
+import { isOverdue } from '@/lib/items/dueState';
 import { getItemLabel } from '@/lib/items/itemLabel';
 import { listTypes } from '@/lib/listTypes/listTypes';
 import { DATE_KIND_TINTS } from '@/lib/listTypes/rowDates';
 import type { Item } from '@/lib/model/item';
 import type { List } from '@/lib/model/list';
-import { isOverdue } from '@/lib/today/agendaItems';
 import { toggleItem } from '@/stores/actions/itemState';
 
 const MAX_LARGE_TITLE_LENGTH = 40;

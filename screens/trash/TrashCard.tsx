@@ -56,7 +56,6 @@ export function TrashCard({ summary, onErase }: TrashCardProps) {
             })}
           </AppText>
           <View style={styles.pill}>
-            {' '}
             <Pill
               text={t('trash.remainingDays', { count: remainingDayCount })}
               tint={remainingDayCount <= FINAL_DAY_COUNT ? 'red' : 'teal'}

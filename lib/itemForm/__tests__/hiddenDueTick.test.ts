@@ -1,5 +1,5 @@
+import { isOpen } from '@/lib/items/dueState';
 import { getItemFields } from '@/lib/listTypes/listTypes';
-import { isOpen } from '@/lib/today/agendaItems';
 import { buildFormatContext, buildItem, buildList } from '@/test/builders';
 
 import { toFormValues } from '../itemFormValues';

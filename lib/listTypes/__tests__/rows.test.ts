@@ -15,7 +15,11 @@ function describeRow(listValues: Partial<List>, itemValues: Partial<Item>, isGro
 }
 
 function buildSubitems(count: number, doneCount = 0) {
-  return Array.from({ length: count }, (_, index) => ({ id: `subitem-${index}`, text: `Step ${index + 1}`, done: index < doneCount }));
+  return Array.from({ length: count }, (_, index) => ({
+    id: `subitem-${index}`,
+    text: `Step ${index + 1}`,
+    done: index < doneCount,
+  }));
 }
 
 test.each([
@@ -23,17 +27,32 @@ test.each([
   ['contentOnly', 'Check the fly', undefined],
   ['compact', 'Tent', undefined],
 ] as const)('the %s layout shows "%s" above %s', (cellLayout, title, detail) => {
-  expect(describeRow({ cellLayout }, { title: 'Tent', content: 'Check the fly' })).toMatchObject({ title, detail });
+  expect(describeRow({ cellLayout }, { title: 'Tent', content: 'Check the fly' })).toMatchObject({
+    title,
+    detail,
+  });
 });
 
 test('a task without a title shows its note once', () => {
-  expect(describeRow({ type: 'todo' }, { content: 'Call back' })).toMatchObject({ title: 'Call back', detail: undefined });
+  expect(describeRow({ type: 'todo' }, { content: 'Call back' })).toMatchObject({
+    title: 'Call back',
+    detail: undefined,
+  });
 });
 
 test('a condensed shopping row keeps its quantity and drops its note', () => {
-  const row = describeRow({ type: 'shopping', condensed: true }, { title: 'Limes', content: 'Ripe', fields: { quantity: 3 } });
+  const row = describeRow(
+    { type: 'shopping', condensed: true },
+    { title: 'Limes', content: 'Ripe', fields: { quantity: 3 } },
+  );
 
   expect(row).toMatchObject({ badge: { text: '× 3' }, detail: undefined, pills: [] });
+});
+
+test('a due date that was ticked in a to-do list is not overdue in a standard list', () => {
+  const row = describeRow({}, { date: '2027-01-09', dateKind: 'due', fields: { dueDone: true } });
+
+  expect(row.pills.map(({ text }) => text)).toEqual(['Due · Yesterday']);
 });
 
 test('a condensed flag left from another type does not affect a contact', () => {
@@ -43,7 +62,14 @@ test('a condensed flag left from another type does not affect a contact', () => 
 test.each<[Partial<Item>, string[]]>([
   [{ date: '2027-01-09', dateKind: 'due' }, ['Overdue · Yesterday']],
   [{ date: '2027-01-16T09:00', dateKind: 'reservation' }, ['Reservation · Jan 16 · 9:00 AM']],
-  [{ date: '2027-01-11', reminderLeadMinutes: 0, repeat: { frequency: 'weekly', anchorDate: '2027-01-11' } }, ['Tomorrow', 'Reminder', 'Weekly']],
+  [
+    {
+      date: '2027-01-11',
+      reminderLeadMinutes: 0,
+      repeat: { frequency: 'weekly', anchorDate: '2027-01-11' },
+    },
+    ['Tomorrow', 'Reminder', 'Weekly'],
+  ],
   [{ category: 'Food', mediaIds: ['photo', 'menu'] }, ['Food', '2']],
   [{ category: 'Food', state: 'completed' }, []],
 ])('the item %j has the pills %j', (values, expected) => {
@@ -55,9 +81,14 @@ test('a row below a category header has no category pill', () => {
 });
 
 test('a screen reader gets the title, the pills and the amount', () => {
-  const row = describeRow({ type: 'shopping' }, { title: 'Oat milk', mediaIds: ['photo'], fields: { quantity: 2, price: buildCents(390) } });
+  const row = describeRow(
+    { type: 'shopping' },
+    { title: 'Oat milk', mediaIds: ['photo'], fields: { quantity: 2, price: buildCents(390) } },
+  );
 
-  expect(describeRowForScreenReader(row, buildFormatContext())).toBe('Oat milk, × 2, 1 attachment, $7.80');
+  expect(describeRowForScreenReader(row, buildFormatContext())).toBe(
+    'Oat milk, × 2, 1 attachment, $7.80',
+  );
 });
 
 test.each([
@@ -69,17 +100,26 @@ test.each([
 });
 
 describe('subitems', () => {
-  function selectSubitems(listValues: Partial<List>, subitems: Item['subitems'], isExpanded = false) {
+  function selectSubitems(
+    listValues: Partial<List>,
+    subitems: Item['subitems'],
+    isExpanded = false,
+  ) {
     const list = buildList(listValues);
     return selectShownSubitems(buildItem(list, { subitems }), list, isExpanded);
   }
 
   test('a collapsed MultiList row shows the next step', () => {
-    expect(selectSubitems({ type: 'multiList' }, buildSubitems(4, 2)).shownSubitems).toMatchObject([{ text: 'Step 3' }]);
+    expect(selectSubitems({ type: 'multiList' }, buildSubitems(4, 2)).shownSubitems).toMatchObject([
+      { text: 'Step 3' },
+    ]);
   });
 
   test('a condensed MiniList row hides them until it is expanded', () => {
-    expect(selectSubitems({ type: 'miniList', condensed: true }, buildSubitems(2))).toMatchObject({ shownSubitems: [], isExpandable: true });
+    expect(selectSubitems({ type: 'miniList', condensed: true }, buildSubitems(2))).toMatchObject({
+      shownSubitems: [],
+      isExpandable: true,
+    });
   });
 
   test('an expanded row with 60 leaves 10 to Quick Look', () => {

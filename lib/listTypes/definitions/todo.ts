@@ -1,5 +1,6 @@
 import { getDay, isPast, toLocalDay } from '@/lib/dates/localDate';
 import type { FormatContext } from '@/lib/i18n/formatContext';
+import { isOpen } from '@/lib/items/dueState';
 import type { Item } from '@/lib/model/item';
 
 import { defineField, relabelField } from '../defineField';
@@ -8,8 +9,8 @@ import type { ListTypeDefinition } from '../listTypeDefinition';
 import { formatRelativeDay, formatTimeOfDate } from '../rowDates';
 import type { RowDueDate } from '../rowDescription';
 
-function isDueDateOpen({ state, dateKind = 'due', fields }: Item): boolean {
-  return state === 'normal' && dateKind === 'due' && fields.dueDone !== true;
+function isDueDateOpen(item: Item): boolean {
+  return (item.dateKind ?? 'due') === 'due' && isOpen(item);
 }
 
 function describeDueDate(item: Item, context: FormatContext): RowDueDate | undefined {
