@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -14,6 +13,7 @@ import { Icon } from './Icon';
 import { EmptyState } from './screen/EmptyState';
 import { SearchField } from './SearchField';
 import { Touchable } from './Touchable';
+import { VirtualList } from './VirtualList';
 
 interface CurrencyPickerProps {
   selectedCode: string;
@@ -62,7 +62,7 @@ export function CurrencyPicker({ selectedCode, onSelect }: CurrencyPickerProps) 
           message={t('settings.currency.emptyMessage')}
         />
       ) : (
-        <FlashList
+        <VirtualList
           key={query}
           data={currencies}
           keyExtractor={({ code }) => code}

@@ -1,9 +1,10 @@
-import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { createContext, use, useLayoutEffect, useRef, type Ref } from 'react';
 import { Animated, Easing, type View, type ViewProps, type ViewStyle } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { useAnimatedNumber } from '@/hooks/useAnimatedNumber';
+
+import { useCellLayoutHandler, VirtualList, type VirtualListProps } from './VirtualList';
 
 const SLIDE_ANIMATION = {
   toValue: 0,
@@ -24,17 +25,16 @@ export function slideRowsAfterResize(): void {
 
 const RowsContext = createContext<readonly { id: string }[]>([]);
 
-interface SlidingListProps<Row> extends FlashListProps<Row> {
+interface SlidingListProps<Row> extends VirtualListProps<Row> {
   data: readonly Row[];
-  ref?: Ref<FlashListRef<Row>>;
 }
 
-/** A FlashList whose rows slide when their index changes, as when one moves or a section folds. */
+/** A list whose rows slide when their index changes, as when one moves or a section folds. */
 export function SlidingList<Row extends { id: string }>(props: SlidingListProps<Row>) {
   const isMotionReduced = useReducedMotion();
   return (
     <RowsContext value={props.data}>
-      <FlashList
+      <VirtualList
         {...props}
         keyExtractor={getRowId}
         CellRendererComponent={isMotionReduced ? undefined : SlidingCell}
@@ -54,8 +54,9 @@ interface SlidingCellProps extends ViewProps {
 }
 
 /** A layout transition would also animate a cell that is recycled for another row. */
-function SlidingCell({ index, style, ...props }: SlidingCellProps) {
+function SlidingCell({ index, style, onLayout, ...props }: SlidingCellProps) {
   const rowId = use(RowsContext)[index]?.id;
+  const handleLayout = useCellLayoutHandler(onLayout);
   const { top } = style;
   const offset = useAnimatedNumber(0);
   const previous = useRef({ rowId, index, top });
@@ -71,5 +72,11 @@ function SlidingCell({ index, style, ...props }: SlidingCellProps) {
     }
   }, [rowId, index, top, offset]);
 
-  return <Animated.View {...props} style={[style, { transform: [{ translateY: offset }] }]} />;
+  return (
+    <Animated.View
+      {...props}
+      onLayout={handleLayout}
+      style={[style, { transform: [{ translateY: offset }] }]}
+    />
+  );
 }

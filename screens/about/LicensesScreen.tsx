@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -7,6 +6,7 @@ import { AppText } from '@/components/AppText';
 import { ButtonRow } from '@/components/form/ButtonRow';
 import { Screen } from '@/components/screen/Screen';
 import { ScreenHeader } from '@/components/screen/ScreenHeader';
+import { VirtualList } from '@/components/VirtualList';
 import { useOverlays } from '@/contexts/OverlayContext';
 import { spacing } from '@/lib/design/metrics';
 
@@ -30,7 +30,7 @@ export function LicensesScreen() {
   return (
     <Screen>
       <ScreenHeader title={t('help.about.licenses')} />
-      <FlashList
+      <VirtualList
         data={licenses.packages}
         keyExtractor={({ name }) => name}
         contentContainerStyle={styles.list}

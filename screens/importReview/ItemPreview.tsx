@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -9,6 +8,7 @@ import { FormGroup } from '@/components/form/FormGroup';
 import { ItemRow } from '@/components/itemRow/ItemRow';
 import { PickerOverlay } from '@/components/overlays/PickerOverlay';
 import { Pill } from '@/components/Pill';
+import { VirtualList } from '@/components/VirtualList';
 import { useOverlays } from '@/contexts/OverlayContext';
 import { indexById } from '@/lib/collections/indexById';
 import { spacing } from '@/lib/design/metrics';
@@ -75,7 +75,7 @@ export function ItemPreview({ contents, duplicateIds }: ItemPreviewProps) {
   const showAllItems = () =>
     showOverlay((close) => (
       <PickerOverlay title={t('common.itemCount', { count: items.length })} onClose={close}>
-        <FlashList
+        <VirtualList
           data={items}
           renderItem={({ item, index }) => renderItem(item, index, 'background')}
         />

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -8,6 +7,7 @@ import { FormGroup } from '@/components/form/FormGroup';
 import { Icon } from '@/components/Icon';
 import { PickerOverlay } from '@/components/overlays/PickerOverlay';
 import { Pill } from '@/components/Pill';
+import { VirtualList } from '@/components/VirtualList';
 import { useOverlays } from '@/contexts/OverlayContext';
 import { spacing } from '@/lib/design/metrics';
 import type { RowError } from '@/lib/import/importTypes';
@@ -36,7 +36,7 @@ export function RowErrorsGroup({ errors }: { errors: readonly RowError[] }) {
   const showAllErrors = () =>
     showOverlay((close) => (
       <PickerOverlay title={title} onClose={close}>
-        <FlashList
+        <VirtualList
           data={errors}
           renderItem={({ item }) => <RowErrorView error={item} />}
           contentContainerStyle={styles.fullList}

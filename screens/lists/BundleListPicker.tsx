@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -10,6 +9,7 @@ import { CheckMark } from '@/components/CheckMark';
 import { IconTile } from '@/components/IconTile';
 import { PickerOverlay } from '@/components/overlays/PickerOverlay';
 import { Touchable } from '@/components/Touchable';
+import { VirtualList } from '@/components/VirtualList';
 import { useAppState, useAppStore } from '@/contexts/StoreContext';
 import { spacing } from '@/lib/design/metrics';
 import type { List } from '@/lib/model/list';
@@ -69,7 +69,7 @@ export function BundleListPicker({ bundleId, onClose }: { bundleId: string; onCl
         />
       }
     >
-      <FlashList {...cardListProps} data={otherLists} renderItem={renderList} />
+      <VirtualList {...cardListProps} data={otherLists} renderItem={renderList} />
     </PickerOverlay>
   );
 }

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -7,6 +6,7 @@ import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/screen/EmptyState';
 import { LoadingState } from '@/components/screen/LoadingState';
+import { VirtualList } from '@/components/VirtualList';
 import { spacing } from '@/lib/design/metrics';
 import { buildSearchRows, type SearchRow } from '@/lib/lists/searchResults';
 
@@ -71,7 +71,7 @@ export function SearchResults({ query }: { query: string }) {
           />
         </View>
       )}
-      <FlashList
+      <VirtualList
         {...cardListProps}
         key={result.query}
         data={rows}

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -6,6 +5,7 @@ import { Button } from '@/components/Button';
 import { HelpLink } from '@/components/HelpLink';
 import { EmptyState } from '@/components/screen/EmptyState';
 import { LoadingState } from '@/components/screen/LoadingState';
+import { VirtualList } from '@/components/VirtualList';
 import { sizes, spacing } from '@/lib/design/metrics';
 
 import { MediaRow } from './MediaRow';
@@ -36,7 +36,7 @@ export function MediaArea() {
     );
   }
   return (
-    <FlashList
+    <VirtualList
       data={inventory.usages}
       keyExtractor={({ media }) => media.id}
       renderItem={({ item }) => <MediaRow usage={item} />}

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -8,6 +7,7 @@ import { EmptyState } from '@/components/screen/EmptyState';
 import { LoadingState } from '@/components/screen/LoadingState';
 import { Screen } from '@/components/screen/Screen';
 import { ScreenHeader } from '@/components/screen/ScreenHeader';
+import { VirtualList } from '@/components/VirtualList';
 import { useOverlays } from '@/contexts/OverlayContext';
 import { useAppStore } from '@/contexts/StoreContext';
 import { sizes, spacing } from '@/lib/design/metrics';
@@ -47,7 +47,7 @@ export function TrashScreen() {
       return <EmptyState scene="trash" title={t('trash.emptyTitle')} message={message} />;
     }
     return (
-      <FlashList
+      <VirtualList
         data={summaries}
         keyExtractor={({ id }) => id}
         contentContainerStyle={styles.content}
