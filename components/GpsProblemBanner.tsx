@@ -3,7 +3,7 @@ import { View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { useAppStore } from '@/contexts/StoreContext';
 import type { GpsState } from '@/hooks/useGps';
-import { showError } from '@/stores/actions/notices';
+import { openAppSettings } from '@/stores/actions/links';
 
 import { Banner } from './Banner';
 import { IconButton } from './IconButton';
@@ -18,12 +18,6 @@ export function GpsProblemBanner({ status, style }: GpsProblemBannerProps) {
   const { t } = useTranslation();
   const store = useAppStore();
 
-  function openSettings() {
-    store.services.links
-      .openAppSettings()
-      .catch((error: unknown) => showError(store, t('gps.settingsFailed'), error));
-  }
-
   if (status !== 'denied' && status !== 'noSignal') return null;
   return (
     <View style={style}>
@@ -32,7 +26,11 @@ export function GpsProblemBanner({ status, style }: GpsProblemBannerProps) {
         message={t(`gps.${status}`)}
         trailing={
           status === 'denied' && (
-            <IconButton icon="cog-outline" label={t('gps.openSettings')} onPress={openSettings} />
+            <IconButton
+              icon="cog-outline"
+              label={t('gps.openSettings')}
+              onPress={() => openAppSettings(store)}
+            />
           )
         }
       />

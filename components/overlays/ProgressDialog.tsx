@@ -1,4 +1,3 @@
-import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useStore, type StoreApi } from 'zustand';
@@ -6,6 +5,7 @@ import { useStore, type StoreApi } from 'zustand';
 import { Button } from '@/components/Button';
 import { useTheme } from '@/contexts/ThemeContext';
 import { useHardwareBack } from '@/hooks/useHardwareBack';
+import { useIsDelayElapsed } from '@/hooks/useIsDelayElapsed';
 import { radii, spacing } from '@/lib/design/metrics';
 
 import { Dialog } from './Dialog';
@@ -27,16 +27,12 @@ export function ProgressDialog({ title, progressStore }: ProgressDialogProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { fraction, isCancelled } = useStore(progressStore);
-  const [isVisible, setIsVisible] = useState(false);
+  const isVisible = useIsDelayElapsed(DIALOG_DELAY_MS);
   const percent = Math.round(fraction * 100);
   const isFinishing = fraction >= 1;
   const cancel = () => progressStore.setState({ isCancelled: true });
 
   useHardwareBack(!isVisible, cancel);
-  useEffect(() => {
-    const timeout = setTimeout(() => setIsVisible(true), DIALOG_DELAY_MS);
-    return () => clearTimeout(timeout);
-  }, []);
 
   // The empty view takes touches from the start, so a second tap cannot start the task again.
   if (!isVisible) return <View collapsable={false} style={StyleSheet.absoluteFill} />;

@@ -1,8 +1,8 @@
-import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { useTheme } from '@/contexts/ThemeContext';
+import { useIsDelayElapsed } from '@/hooks/useIsDelayElapsed';
 import { spacing } from '@/lib/design/metrics';
 
 /** A shorter load shows nothing, which avoids a flash. */
@@ -11,12 +11,7 @@ const INDICATOR_DELAY_MS = 300;
 export function LoadingState() {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const [isVisible, setIsVisible] = useState(false);
-
-  useEffect(() => {
-    const timeout = setTimeout(() => setIsVisible(true), INDICATOR_DELAY_MS);
-    return () => clearTimeout(timeout);
-  }, []);
+  const isVisible = useIsDelayElapsed(INDICATOR_DELAY_MS);
 
   return (
     <View style={styles.frame}>

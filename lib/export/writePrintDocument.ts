@@ -3,6 +3,7 @@ import { themes } from '@/lib/design/theme';
 import type { ListContents } from '@/lib/files/listContents';
 import { withListCurrency } from '@/lib/i18n/createFormatContext';
 import type { FormatContext } from '@/lib/i18n/formatContext';
+import { joinTexts } from '@/lib/i18n/joinTexts';
 import { listTypes } from '@/lib/listTypes/listTypes';
 import { NO_CATEGORY, type Item } from '@/lib/model/item';
 import type { List } from '@/lib/model/list';
@@ -96,7 +97,7 @@ export function writePrintDocument(contents: ListContents, settingsContext: Form
     ],
   );
   const summary = listTypes[list.type].summarize(sumItemTotals(items, list), list, context);
-  const summaryText = [summary.text, summary.amountText].filter(Boolean).join(' · ');
+  const summaryText = joinTexts(summary.text, summary.amountText);
   const name = escapeMarkup(list.name);
   return [
     '<!DOCTYPE html><html><head><meta charset="utf-8">',

@@ -1,11 +1,11 @@
 import type { FormatContext } from '@/lib/i18n/formatContext';
+import { joinTexts } from '@/lib/i18n/joinTexts';
 import { isOverdue } from '@/lib/items/dueState';
 import { getItemLabel } from '@/lib/items/itemLabel';
 import { NO_CATEGORY, type Item } from '@/lib/model/item';
 
 import { getCategoryTint } from './categoryTint';
 import { describeRepeatPill } from './describeRepeatPill';
-import { joinTexts } from './formatTotals';
 import { listTypes } from './listTypes';
 import { DATE_KIND_TINTS, formatRelativeDay, formatTimeOfDate } from './rowDates';
 import type { PillDescription, RowDescription, RowOptions } from './rowDescription';

@@ -31,11 +31,6 @@ export function formatTotalDistance(millimeters: number, context: FormatContext)
   return formatDistance(millimeters / 1000, context);
 }
 
-/** Joins the texts that are present with a middle dot. */
-export function joinTexts(...texts: (string | false | undefined)[]): string {
-  return texts.filter(Boolean).join(' · ');
-}
-
 /** The distance in the display unit, without the unit. */
 export function formatDistanceNumber(meters: number, context: FormatContext): string {
   const options = { maximumFractionDigits: 1 };

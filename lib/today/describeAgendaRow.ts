@@ -1,9 +1,9 @@
 import { toLocalDay } from '@/lib/dates/localDate';
 import type { FormatContext } from '@/lib/i18n/formatContext';
+import { joinTexts } from '@/lib/i18n/joinTexts';
 import { getItemLabel } from '@/lib/items/itemLabel';
 import type { ItemRowDescription } from '@/lib/listTypes/describeItemRow';
 import { describeRepeatPill } from '@/lib/listTypes/describeRepeatPill';
-import { joinTexts } from '@/lib/listTypes/formatTotals';
 import { listTypes } from '@/lib/listTypes/listTypes';
 import { DATE_KIND_TINTS, formatTimeOfDate } from '@/lib/listTypes/rowDates';
 import type { PillDescription } from '@/lib/listTypes/rowDescription';

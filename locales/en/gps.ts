@@ -5,5 +5,4 @@ export const gps = {
   denied: 'Location off — enter coordinates manually.',
   noSignal: 'No GPS signal. Try again under open sky, or enter coordinates manually.',
   openSettings: 'Open location settings',
-  settingsFailed: 'Settings couldn’t be opened.',
 } as const;

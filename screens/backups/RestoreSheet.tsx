@@ -8,6 +8,7 @@ import { useAppState } from '@/contexts/StoreContext';
 import type { OpenedBackup } from '@/lib/backups/backupRows';
 import { BEFORE_RESTORE_DAY_COUNT } from '@/lib/backups/retention';
 import { spacing } from '@/lib/design/metrics';
+import { joinTexts } from '@/lib/i18n/joinTexts';
 import { FileLists } from '@/screens/files/FilePreviewBody';
 import { getBackupOverview } from '@/stores/backups/backupFiles';
 
@@ -37,7 +38,7 @@ export function RestoreSheet({ archive, onRestore, onDelete, onClose }: RestoreS
   return (
     <View style={styles.content}>
       <AppText variant="secondary" color="secondaryText">
-        {details.filter(Boolean).join(' · ')}
+        {joinTexts(...details)}
       </AppText>
       <FileLists lists={archive.summary.lists} />
       <Banner

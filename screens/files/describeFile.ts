@@ -7,6 +7,7 @@ import { APP_FILE_EXTENSION, splitFileName } from '@/lib/files/fileNames';
 import { formatByteCount } from '@/lib/files/formatByteCount';
 import type { FileSummary } from '@/lib/files/openedFile';
 import type { FormatContext } from '@/lib/i18n/formatContext';
+import { joinTexts } from '@/lib/i18n/joinTexts';
 import type { FileInfo } from '@/services/fileStore/fileStore';
 import type { FilePreview } from '@/stores/actions/previewFile';
 
@@ -17,17 +18,13 @@ export interface FileDescription {
   tint: TintName;
 }
 
-function joinDetails(...parts: (string | false)[]): string {
-  return parts.filter(Boolean).join(' · ');
-}
-
 /** Describes a saved file from its name alone, so that a long list of them opens no file. */
 export function describeDocument(file: FileInfo, context: FormatContext): FileDescription {
   const { baseName, extension } = splitFileName(file.fileName);
   const isAppFile = extension === APP_FILE_EXTENSION;
   return {
     title: baseName,
-    detail: joinDetails(
+    detail: joinTexts(
       isAppFile ? context.t('files.kinds.appFile') : extension.slice(1).toUpperCase(),
       formatByteCount(file.byteCount, context),
       formatDay(toLocalDay(new Date(file.modifiedAt)), context),
@@ -54,12 +51,12 @@ export function describeFile(
     case 'refused':
       return { title: fileName, detail: size, icon: 'file-alert-outline', tint: 'red' };
     case 'encrypted': {
-      const detail = joinDetails(t('files.kinds.encrypted'), size);
+      const detail = joinTexts(t('files.kinds.encrypted'), size);
       return { title: baseName, detail, icon: 'lock-outline', tint: 'purple' };
     }
     case 'text': {
       const { itemCount, typeName } = preview.summary;
-      const detail = joinDetails(
+      const detail = joinTexts(
         t('common.itemCount', { count: itemCount }),
         t('files.preview.loadsAs', { typeName }),
       );
@@ -69,7 +66,7 @@ export function describeFile(
       const description = describeContents(preview.summary, baseName, context);
       const count = preview.summary.media.length;
       const attachments = count > 0 && t('files.attachmentCount', { count });
-      return { ...description, detail: joinDetails(description.detail, size, attachments) };
+      return { ...description, detail: joinTexts(description.detail, size, attachments) };
     }
   }
 }
@@ -90,7 +87,7 @@ function describeContents(
     const itemCountText = t('common.itemCount', { count: onlyList.itemCount });
     return {
       title: name,
-      detail: joinDetails(t(`listTypes.${type}.name`), itemCountText),
+      detail: joinTexts(t(`listTypes.${type}.name`), itemCountText),
       icon,
       tint,
     };

@@ -1,10 +1,10 @@
 import { useMemo, useState } from 'react';
 
 import { useAppState } from '@/contexts/StoreContext';
+import { useStoredItems } from '@/hooks/useStoredItems';
 import type { ListContents } from '@/lib/files/listContents';
 import { findDuplicateItemIds } from '@/lib/import/appendToList';
 import { sortByOrder } from '@/lib/ordering/order';
-import { useStoredItems } from '@/screens/listEditor/useStoredItems';
 
 export type Destination = ReturnType<typeof useDestination>;
 

@@ -1,12 +1,10 @@
 import { useEffect, useState } from 'react';
 
 import { useAppStore } from '@/contexts/StoreContext';
-import { MAX_TEXT_FILE_BYTE_COUNT } from '@/lib/import/importLimits';
 import type { ImportOptions, ImportResult } from '@/lib/import/importTypes';
-import { readTextFile } from '@/lib/import/readTextFile';
 import type { AppStore } from '@/stores/appStore';
 import type { ListedDirectoryName } from '@/stores/fileListings';
-import { getFormatContext } from '@/stores/getFormatContext';
+import { readStoredTextFile } from '@/stores/readStoredTextFile';
 
 export type ReadingOutcome = ImportResult | { status: 'missing' | 'failed' };
 
@@ -21,13 +19,10 @@ async function readStoredFile(
   options: ImportOptions,
   control: { signal: AbortSignal; onProgress(fraction: number): void },
 ): Promise<ReadingOutcome> {
-  const { fileStore, createId } = store.services;
+  const { fileStore } = store.services;
   try {
     if (!(await fileStore.getFileInfo(directory, fileName))) return { status: 'missing' };
-    // One byte over the limit is enough for the reader to refuse a file of any size.
-    const bytes = await fileStore.readChunk(directory, fileName, 0, MAX_TEXT_FILE_BYTE_COUNT + 1);
-    const context = { ...control, formatContext: getFormatContext(store), createId };
-    return await readTextFile(bytes, fileName, options, context);
+    return await readStoredTextFile(store, { directory, fileName }, options, control);
   } catch (error) {
     console.warn(`Reading ${fileName} for review failed`, error);
     return { status: 'failed' };

@@ -1,15 +1,17 @@
 import { useEffect, useState } from 'react';
 
-import { useServices } from '@/contexts/ServicesContext';
+import { useAppStore } from '@/contexts/StoreContext';
 import { useAppStateChange } from '@/hooks/useAppStateChange';
 import type { NotificationPermission } from '@/services/notifications/notifier';
+import { openAppSettings } from '@/stores/actions/links';
 
 function logFailure(error: unknown) {
   console.warn('Reading or requesting the notification permission failed', error);
 }
 
 export function useNotificationPermission() {
-  const { notifier, links } = useServices();
+  const store = useAppStore();
+  const { notifier } = store.services;
   const [permission, setPermission] = useState<NotificationPermission>();
 
   useEffect(() => {
@@ -31,7 +33,7 @@ export function useNotificationPermission() {
     requestPermission,
     /** Asks again where the system still allows that, and otherwise opens its settings. */
     turnOn() {
-      if (permission === 'denied') links.openAppSettings().catch(logFailure);
+      if (permission === 'denied') openAppSettings(store);
       else requestPermission();
     },
   };

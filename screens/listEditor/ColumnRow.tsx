@@ -10,6 +10,7 @@ import { FormRow } from '@/components/form/FormRow';
 import { IconButton } from '@/components/IconButton';
 import { useFormatContext } from '@/contexts/FormatContext';
 import { useOverlays } from '@/contexts/OverlayContext';
+import { useStoredItems } from '@/hooks/useStoredItems';
 import type { IconName } from '@/lib/design/iconName';
 import { spacing } from '@/lib/design/metrics';
 import type { FieldKindId } from '@/lib/fields/fieldDefinition';
@@ -17,8 +18,6 @@ import { COLUMN_KINDS, findUnconvertibleTexts, getColumnNameError } from '@/lib/
 import type { ListFormValues } from '@/lib/lists/listForm';
 import { truncateText } from '@/lib/lists/names';
 import type { DataColumn, List } from '@/lib/model/list';
-
-import { useStoredItems } from './useStoredItems';
 
 const MAX_EXAMPLE_LENGTH = 30;
 

@@ -2,10 +2,9 @@ import { useMemo } from 'react';
 
 import { Banner } from '@/components/Banner';
 import { useFormatContext } from '@/contexts/FormatContext';
+import { useStoredItems } from '@/hooks/useStoredItems';
 import { getHiddenFieldLabels } from '@/lib/lists/hiddenFields';
 import type { List, ListTypeId } from '@/lib/model/list';
-
-import { useStoredItems } from './useStoredItems';
 
 /** Says, before saving, which filled fields of `storedList` a change to `type` hides. */
 export function HiddenFieldsBanner({ storedList, type }: { storedList: List; type: ListTypeId }) {

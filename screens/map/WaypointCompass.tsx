@@ -13,7 +13,7 @@ import {
   formatRange,
 } from '@/lib/geo/formatNavigation';
 import { calculateBearing, calculateDistance } from '@/lib/geo/greatCircle';
-import { joinTexts } from '@/lib/listTypes/formatTotals';
+import { joinTexts } from '@/lib/i18n/joinTexts';
 import { getNumber } from '@/lib/listTypes/storedValues';
 import type { Item } from '@/lib/model/item';
 import { formatNumber } from '@/lib/numbers/formatNumber';

@@ -6,12 +6,13 @@ import { useWatchSync } from '@/contexts/WatchSyncContext';
 import { useSingleFlight } from '@/hooks/useSingleFlight';
 import { getLinkFailure, type LinkFailure } from '@/lib/watch/linkError';
 import type { WatchDevice } from '@/services/watch/watchLink';
+import { openAppSettings } from '@/stores/actions/links';
 import { formatLinkFailure, selectWatch } from '@/stores/actions/watch';
 
 /** Returns a handler that asks for the Bluetooth permission and offers the bonded devices. */
 export function useWatchPicker(): () => void {
   const { t } = useTranslation();
-  const { links, watchLink } = useServices();
+  const { watchLink } = useServices();
   const { showActionSheet, showDialog } = useOverlays();
   const sync = useWatchSync();
 
@@ -47,7 +48,7 @@ export function useWatchPicker(): () => void {
           : [],
       cancelLabel: t('common.close'),
     });
-    if (opensSettings) await links.openAppSettings();
+    if (opensSettings) openAppSettings(sync.appStore);
   }
 
   return useSingleFlight(() =>

@@ -1,7 +1,6 @@
-import { Buffer } from 'buffer';
-
 import tilesAssetId from '@/assets/mapTiles.zip';
 import type { ColorScheme } from '@/lib/design/theme';
+import { encodeBytes } from '@/lib/files/bytes';
 import { readTileArchive } from '@/lib/map/tileArchive';
 
 import type { MapTiles } from './mapService';
@@ -17,7 +16,7 @@ export async function loadInMemoryTiles(
     getTileUri(tileName) {
       const image = images.get(tileName);
       if (image && !urisByName.has(tileName)) {
-        urisByName.set(tileName, `data:image/png;base64,${Buffer.from(image).toString('base64')}`);
+        urisByName.set(tileName, `data:image/png;base64,${encodeBytes(image, 'base64')}`);
       }
       return urisByName.get(tileName);
     },

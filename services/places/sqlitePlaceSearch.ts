@@ -83,7 +83,7 @@ function convertToPlace(row: PlaceRow): Place {
   };
 }
 
-/** The source data has no article for a town, and a guessed title can open a namesake. */
+/** The source data has no article for a town, and a guessed title can be of another town. */
 function createWikipediaSearchUrl(address: string): string {
   return `https://en.wikipedia.org/w/index.php?search=${encodeURIComponent(address)}`;
 }

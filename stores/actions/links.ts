@@ -38,3 +38,10 @@ export function openDirections(store: AppStore, target: MapTarget): void {
   const url = toDirectionsUrl(target, store.getState().settings.mapsApp);
   openUrl(store, 'openInApp', url, t('links.errors.map'));
 }
+
+/** Opens the app's page in the system's settings, where a denied permission is granted. */
+export function openAppSettings(store: AppStore): void {
+  store.services.links
+    .openAppSettings()
+    .catch((error: unknown) => showError(store, t('links.errors.settings'), error));
+}

@@ -1,14 +1,13 @@
 import { FileRefusedError } from '@/lib/files/fileRefusal';
 import type { FileSummary } from '@/lib/files/openedFile';
-import { MAX_TEXT_FILE_BYTE_COUNT } from '@/lib/import/importLimits';
 import type { FileContents } from '@/lib/import/importTypes';
-import { getOpenQuestionMessages, readTextFile } from '@/lib/import/readTextFile';
+import { getOpenQuestionMessages } from '@/lib/import/readTextFile';
 import { t } from '@/locales/i18n';
 import type { FileAddress } from '@/services/fileStore/fileStore';
 
 import type { AppStore } from '../appStore';
 import { openStoredFile } from '../fileAccess';
-import { getFormatContext } from '../getFormatContext';
+import { readStoredTextFile } from '../readStoredTextFile';
 import { describeFileError } from './fileErrors';
 
 export interface TextFileSummary {
@@ -52,14 +51,10 @@ export async function previewFile(
 
 async function previewTextFile(
   store: AppStore,
-  { directory, fileName }: FileAddress,
+  address: FileAddress,
   signal: AbortSignal | undefined,
 ): Promise<FilePreview> {
-  const { createId, fileStore } = store.services;
-  // One byte over the limit is enough for the reader to refuse a file of any size.
-  const bytes = await fileStore.readChunk(directory, fileName, 0, MAX_TEXT_FILE_BYTE_COUNT + 1);
-  const context = { formatContext: getFormatContext(store), createId, signal };
-  const result = await readTextFile(bytes, fileName, {}, context);
+  const result = await readStoredTextFile(store, address, {}, { signal });
   if (result.status === 'cancelled')
     return { kind: 'refused', message: t('files.errors.readFailed') };
   if (result.status === 'refused') return { kind: 'refused', message: result.message };

@@ -5,12 +5,13 @@ import { isSameYear } from 'date-fns/isSameYear';
 import { toDate, toLocalDay } from '@/lib/dates/localDate';
 import { commonFields } from '@/lib/fields/commonFields';
 import type { FormatContext } from '@/lib/i18n/formatContext';
+import { joinTexts } from '@/lib/i18n/joinTexts';
 import { NO_CATEGORY } from '@/lib/model/item';
 import type { List } from '@/lib/model/list';
 import type { Totals } from '@/lib/totals/totals';
 
 import { defineField, relabelField } from '../defineField';
-import { formatAmount, formatSignedAmount, joinTexts } from '../formatTotals';
+import { formatAmount, formatSignedAmount } from '../formatTotals';
 import { createMonthTotal, getKeyedTotals, getMonthTotal } from '../keyedTotals';
 import type { ListTypeDefinition } from '../listTypeDefinition';
 import type { DerivedRowValues, LabeledText } from '../rowDescription';

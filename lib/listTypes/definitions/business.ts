@@ -1,8 +1,8 @@
 import { commonFields } from '@/lib/fields/commonFields';
+import { joinTexts } from '@/lib/i18n/joinTexts';
 import { formatNumber } from '@/lib/numbers/formatNumber';
 
 import { defineField, relabelField } from '../defineField';
-import { joinTexts } from '../formatTotals';
 import type { ListTypeDefinition } from '../listTypeDefinition';
 import { getNumber, getText } from '../storedValues';
 import { createCountSummarizer } from '../summarizeCount';

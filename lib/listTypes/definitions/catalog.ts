@@ -1,8 +1,9 @@
+import { joinTexts } from '@/lib/i18n/joinTexts';
 import type { Item } from '@/lib/model/item';
 import { formatNumber } from '@/lib/numbers/formatNumber';
 
 import { defineField, relabelField } from '../defineField';
-import { formatAmount, joinTexts } from '../formatTotals';
+import { formatAmount } from '../formatTotals';
 import type { ListTypeDefinition } from '../listTypeDefinition';
 import { getAmount, getQuantity, getText } from '../storedValues';
 

@@ -1,9 +1,10 @@
 import { toLocalDay } from '@/lib/dates/localDate';
 import { commonFields } from '@/lib/fields/commonFields';
+import { joinTexts } from '@/lib/i18n/joinTexts';
 
 import { getCategoryEntries } from '../categoryEntries';
 import { defineField, relabelField } from '../defineField';
-import { formatAmount, joinTexts } from '../formatTotals';
+import { formatAmount } from '../formatTotals';
 import { createMonthTotal, getMonthTotal, getTotalsKey } from '../keyedTotals';
 import type { ListTypeDefinition } from '../listTypeDefinition';
 import { getAmount, getText } from '../storedValues';

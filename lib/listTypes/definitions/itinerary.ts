@@ -3,10 +3,10 @@ import type { IconName } from '@/lib/design/iconName';
 import type { TintName } from '@/lib/design/theme';
 import { commonFields } from '@/lib/fields/commonFields';
 import type { FormatContext } from '@/lib/i18n/formatContext';
+import { joinTexts } from '@/lib/i18n/joinTexts';
 import type { Item } from '@/lib/model/item';
 
 import { defineField, relabelField } from '../defineField';
-import { joinTexts } from '../formatTotals';
 import { getKeyedTotals, getTotalsKey } from '../keyedTotals';
 import type { ListTypeDefinition } from '../listTypeDefinition';
 import { DATE_KIND_TINTS, formatShortDay, formatTimeOfDate } from '../rowDates';

@@ -1,10 +1,11 @@
 import { toLocalDay } from '@/lib/dates/localDate';
 import { commonFields } from '@/lib/fields/commonFields';
+import { joinTexts } from '@/lib/i18n/joinTexts';
 import type { Item } from '@/lib/model/item';
 import { normalizeQuery } from '@/lib/search/normalizeSearchText';
 
 import { defineField, relabelField } from '../defineField';
-import { formatDistanceNumber, formatTotalDistance, joinTexts } from '../formatTotals';
+import { formatDistanceNumber, formatTotalDistance } from '../formatTotals';
 import { createMonthTotal, getMonthTotal } from '../keyedTotals';
 import type { ListTypeDefinition } from '../listTypeDefinition';
 import { getMonthEntries } from '../monthEntries';

@@ -1,9 +1,10 @@
+import { joinTexts } from '@/lib/i18n/joinTexts';
 import type { Item } from '@/lib/model/item';
 import { formatQuantity } from '@/lib/shopping/formatQuantity';
 import { isWeightOrVolumeUnit } from '@/lib/shopping/shoppingUnits';
 
 import { defineField, relabelField } from '../defineField';
-import { formatAmount, joinTexts } from '../formatTotals';
+import { formatAmount } from '../formatTotals';
 import type { ListTypeDefinition } from '../listTypeDefinition';
 import type { PillDescription } from '../rowDescription';
 import { getAmount, getNumber, getQuantity, getText } from '../storedValues';

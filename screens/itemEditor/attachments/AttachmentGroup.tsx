@@ -18,7 +18,7 @@ import type { IconName } from '@/lib/design/iconName';
 import { radii, sizes, spacing } from '@/lib/design/metrics';
 import { formatByteCount } from '@/lib/files/formatByteCount';
 import { MAX_ATTACHMENT_BYTE_COUNT } from '@/lib/media/limits';
-import { showError } from '@/stores/actions/notices';
+import { openAppSettings } from '@/stores/actions/links';
 import type { EditorAddress } from '@/stores/actions/pendingAttachments';
 
 import type { AttachmentProblem } from './attachmentSink';
@@ -72,14 +72,12 @@ function ProblemBanner({ message, isPermissionDenied, retry }: AttachmentProblem
   const { t } = useTranslation();
   const store = useAppStore();
 
-  function openSettings() {
-    store.services.links
-      .openAppSettings()
-      .catch((error: unknown) => showError(store, t('gps.settingsFailed'), error));
-  }
-
   const button = isPermissionDenied ? (
-    <Button variant="link" label={t('attachments.openSettings')} onPress={openSettings} />
+    <Button
+      variant="link"
+      label={t('attachments.openSettings')}
+      onPress={() => openAppSettings(store)}
+    />
   ) : (
     retry && <Button variant="link" label={t('common.tryAgain')} onPress={retry} />
   );

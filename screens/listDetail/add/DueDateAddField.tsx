@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Chip } from '@/components/Chip';
 import { useFormatContext } from '@/contexts/FormatContext';
-import { joinTexts } from '@/lib/listTypes/formatTotals';
+import { joinTexts } from '@/lib/i18n/joinTexts';
 import { formatTimeOfDate } from '@/lib/listTypes/rowDates';
 import { extractDueDate } from '@/lib/today/extractDueDate';
 import { formatAgendaDay } from '@/lib/today/formatAgendaDay';

@@ -1,8 +1,9 @@
 import { useMemo } from 'react';
 
-import { useItemIndex, useItemLoading } from '@/hooks/useListData';
 import { getOrderedItems } from '@/lib/items/itemIndex';
 import type { Item } from '@/lib/model/item';
+
+import { useItemIndex, useItemLoading } from './useListData';
 
 /** All items of a list, to say what an edit does to them. Undefined until they have loaded. */
 export function useStoredItems(listId: string): Item[] | undefined {
