@@ -20,8 +20,7 @@ export function CreditsScreen() {
             <ButtonRow
               key={name}
               label={name}
-              detail={t(`places.creditSubjects.${subject}`)}
-              value={license}
+              detail={`${t(`places.creditSubjects.${subject}`)} · ${license}`}
               onPress={() => openWebAddress(url)}
             />
           ))}

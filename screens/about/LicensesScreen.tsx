@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import licenses from '@/assets/licenses.json';
 import { AppText } from '@/components/AppText';
 import { ButtonRow } from '@/components/form/ButtonRow';
+import { Hairline } from '@/components/form/Hairline';
 import { Screen } from '@/components/screen/Screen';
 import { ScreenHeader } from '@/components/screen/ScreenHeader';
 import { VirtualList } from '@/components/VirtualList';
@@ -33,6 +34,7 @@ export function LicensesScreen() {
       <VirtualList
         data={licenses.packages}
         keyExtractor={({ name }) => name}
+        ItemSeparatorComponent={Hairline}
         contentContainerStyle={styles.list}
         renderItem={({ item }) => (
           <ButtonRow label={item.name} detail={item.license} onPress={() => showLicense(item)} />

@@ -61,7 +61,7 @@ export function ItemHeading({ list, item }: { list: List; item: Item }) {
         </AppText>
       </View>
       {amount && (
-        <AppText selectable variant="headlineAmount" color="secondaryText" tint={amount.tint}>
+        <AppText selectable variant="heading" color="secondaryText" tint={amount.tint}>
           {amount.text}
         </AppText>
       )}

@@ -1,6 +1,6 @@
 import type { ComponentProps } from 'react';
 import { useWatch } from 'react-hook-form';
-import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { GpsProblemBanner } from '@/components/GpsProblemBanner';
@@ -16,15 +16,11 @@ import type { ItemFormValues } from '@/lib/itemForm/itemFormValues';
 import { ItemFieldRow } from '../ItemFieldRow';
 import { useLocationTexts } from './useLocationTexts';
 
-/** In a narrower window the coordinate needs the space of the button's label. */
-const MIN_BUTTON_LABEL_WINDOW_WIDTH = 360;
-
 /** The item's coordinate, with "Get GPS" and what came of it. */
 export function CoordinateRow(props: Omit<ComponentProps<typeof ItemFieldRow>, 'trailing'>) {
   const context = useFormatContext();
   const { t } = context;
   const { colors } = useTheme();
-  const hasButtonLabel = useWindowDimensions().width >= MIN_BUTTON_LABEL_WINDOW_WIDTH;
   const { writeText, formatCoordinate } = useLocationTexts();
   const text = useWatch<ItemFormValues, 'texts.coordinate'>({ name: 'texts.coordinate' });
   const { state, start } = useGps(({ coordinate }) =>
@@ -47,11 +43,9 @@ export function CoordinateRow(props: Omit<ComponentProps<typeof ItemFieldRow>, '
       ) : (
         <Icon name="crosshairs-gps" size={18} color="link" />
       )}
-      {hasButtonLabel && (
-        <AppText variant="secondaryStrong" color="link" maxFontSizeMultiplier={1.3}>
-          {t('gps.get')}
-        </AppText>
-      )}
+      <AppText variant="secondaryStrong" color="link" maxFontSizeMultiplier={1.3}>
+        {t('gps.get')}
+      </AppText>
     </Touchable>
   );
 
@@ -59,7 +53,7 @@ export function CoordinateRow(props: Omit<ComponentProps<typeof ItemFieldRow>, '
     <View>
       <ItemFieldRow {...props} trailing={gpsButton} />
       {accuracyMeters !== undefined && (
-        <AppText accessibilityLiveRegion="polite" variant="caption" tint="teal" style={styles.note}>
+        <AppText aria-live="polite" variant="caption" tint="teal" style={styles.note}>
           {t('gps.accuracy', { distance: formatRange(accuracyMeters, context) })}
         </AppText>
       )}
@@ -73,8 +67,6 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,
-    justifyContent: 'flex-end',
-    minWidth: sizes.touchTarget,
     minHeight: sizes.touchTarget,
   },
   note: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
