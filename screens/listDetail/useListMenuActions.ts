@@ -24,6 +24,8 @@ export function useListMenuActions(list: List, onStartSelecting?: () => void): M
   const hasCompletedItems = useAppState(
     (state) => !!state.totalsByListId.get(list.id)?.completedCount,
   );
+  // The totals do not count ticked subitems.
+  const canUncheck = hasCompletedItems || listTypes[list.type].subitemStyle !== undefined;
   const canDeleteCompleted = hasCompletedItems && !listTypes[list.type].keepsCompletedItems;
 
   async function deleteCompleted() {
@@ -58,7 +60,7 @@ export function useListMenuActions(list: List, onStartSelecting?: () => void): M
     },
     ...shareActions,
     ...watchActions,
-    hasCompletedItems && {
+    canUncheck && {
       key: 'uncheckAll',
       label: t('listDetail.menu.uncheckAll'),
       icon: 'checkbox-multiple-blank-outline',
