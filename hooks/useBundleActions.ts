@@ -6,6 +6,7 @@ import { getBundleLists } from '@/lib/bundles/bundleChanges';
 import type { Bundle } from '@/lib/model/bundle';
 import { deleteBundle, duplicateBundle, renameBundle } from '@/stores/actions/bundles';
 
+import { createDeleteAction } from './createDeleteAction';
 import { useDuplicateAction } from './useDuplicateAction';
 import { useMoveMenus } from './useMoveMenus';
 import { useNamePrompt } from './useNamePrompt';
@@ -77,13 +78,6 @@ export function useBundleActions(bundle: Bundle, onDelete?: () => void): MenuAct
       icon: 'view-agenda-outline',
       run: showSectionChoices,
     },
-    {
-      key: 'delete',
-      label: t('common.delete'),
-      icon: 'trash-can-outline',
-      swipeTint: 'red',
-      isDestructive: true,
-      run: () => void confirmDeletion(),
-    },
+    createDeleteAction(t, () => void confirmDeletion()),
   ];
 }

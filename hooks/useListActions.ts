@@ -1,11 +1,13 @@
 import { useTranslation } from 'react-i18next';
 
-import { useOverlays, type MenuAction } from '@/contexts/OverlayContext';
+import type { MenuAction } from '@/contexts/OverlayContext';
 import { useAppState, useAppStore } from '@/contexts/StoreContext';
 import { BUNDLE_ICON } from '@/lib/bundles/bundleAppearance';
 import type { List } from '@/lib/model/list';
 import { deleteList, duplicateList } from '@/stores/actions/lists';
 
+import { createDeleteAction } from './createDeleteAction';
+import { useConfirmation } from './useConfirmation';
 import { useDuplicateAction } from './useDuplicateAction';
 import { useMoveMenus } from './useMoveMenus';
 import { useNavigator } from './useNavigator';
@@ -16,7 +18,7 @@ import { useWatchActions } from './useWatchActions';
 export function useListActions(list: List, onDelete?: () => void): MenuAction[] {
   const { t } = useTranslation();
   const store = useAppStore();
-  const { showDialog } = useOverlays();
+  const requestConfirmation = useConfirmation();
   const { editList, openList } = useNavigator();
   const { showSectionChoices, showBundleChoices, moveOutOfBundle } = useMoveMenus(list);
   const isInBundle = useAppState((state) => state.bundles.has(list.bundleId ?? ''));
@@ -31,12 +33,12 @@ export function useListActions(list: List, onDelete?: () => void): MenuAction[] 
 
   async function confirmDeletion() {
     const itemCount = store.getState().totalsByListId.get(list.id)?.itemCount;
-    const isConfirmed = await showDialog({
+    const isConfirmed = await requestConfirmation({
       title: t('lists.delete.title', { name: list.name }),
       message: itemCount
         ? t('lists.delete.listMessage', { count: itemCount })
         : t('lists.delete.emptyListMessage'),
-      buttons: [{ label: t('lists.delete.list'), value: true, isDestructive: true }],
+      confirmLabel: t('lists.delete.list'),
     });
     if (!isConfirmed) return;
     onDelete?.();
@@ -74,13 +76,6 @@ export function useListActions(list: List, onDelete?: () => void): MenuAction[] 
     },
     ...(isInBundle ? [removeFromBundleAction] : []),
     ...watchActions,
-    {
-      key: 'delete',
-      label: t('common.delete'),
-      icon: 'trash-can-outline',
-      swipeTint: 'red',
-      isDestructive: true,
-      run: () => void confirmDeletion(),
-    },
+    createDeleteAction(t, () => void confirmDeletion()),
   ];
 }

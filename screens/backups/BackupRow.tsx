@@ -6,8 +6,8 @@ import { Icon } from '@/components/Icon';
 import { IconTile } from '@/components/IconTile';
 import { Touchable } from '@/components/Touchable';
 import { useFormatContext } from '@/contexts/FormatContext';
-import { useOverlays } from '@/contexts/OverlayContext';
 import { useAppStore } from '@/contexts/StoreContext';
+import { useConfirmation } from '@/hooks/useConfirmation';
 import { useSingleFlight } from '@/hooks/useSingleFlight';
 import type { DeviceBackup } from '@/lib/backups/deviceBackup';
 import { formatMoment, formatMomentAsTitle } from '@/lib/backups/formatMoment';
@@ -33,17 +33,17 @@ export function BackupRow({ backup, isDeletable }: BackupRowProps) {
   const context = useFormatContext();
   const { t } = context;
   const store = useAppStore();
-  const { showDialog } = useOverlays();
+  const requestConfirmation = useConfirmation();
   const { previewBackup } = useRestore();
   const title = formatMomentAsTitle(createdAt, context);
   const contents = overview ? describeOverview(overview, t) : t('backups.damaged');
   const detail = kind === 'daily' ? contents : `${t('backups.beforeRestore')} · ${contents}`;
 
   async function confirmDeletion() {
-    const isConfirmed = await showDialog({
+    const isConfirmed = await requestConfirmation({
       title: t('backups.deleteTitle'),
       message: t('backups.deleteMessage', { moment: formatMoment(createdAt, context) }),
-      buttons: [{ label: t('backups.deleteAction'), value: true, isDestructive: true }],
+      confirmLabel: t('backups.deleteAction'),
     });
     if (isConfirmed) await deleteBackup(store, fileName);
   }

@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 
 import { ButtonRow } from '@/components/form/ButtonRow';
 import { FormGroup } from '@/components/form/FormGroup';
-import { useOverlays } from '@/contexts/OverlayContext';
 import { useAppStore } from '@/contexts/StoreContext';
+import { useConfirmation } from '@/hooks/useConfirmation';
 import { useSingleFlight } from '@/hooks/useSingleFlight';
 import { startAfresh } from '@/stores/backups/replaceDatabase';
 
@@ -15,15 +15,15 @@ import { useRestore } from './useRestore';
 export function RecoveryOptions() {
   const { t } = useTranslation();
   const store = useAppStore();
-  const { showDialog } = useOverlays();
+  const requestConfirmation = useConfirmation();
   const { backups } = useBackups();
   const { pickBackup } = useRestore();
 
   const confirmFreshStart = useSingleFlight(async () => {
-    const isConfirmed = await showDialog({
+    const isConfirmed = await requestConfirmation({
       title: t('backups.recovery.startAfreshTitle'),
       message: t('backups.recovery.startAfreshMessage'),
-      buttons: [{ label: t('backups.recovery.startAfresh'), value: true, isDestructive: true }],
+      confirmLabel: t('backups.recovery.startAfresh'),
     });
     if (isConfirmed) await startAfresh(store);
   });

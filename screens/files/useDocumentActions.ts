@@ -2,6 +2,8 @@ import { useTranslation } from 'react-i18next';
 
 import { useOverlays, type MenuAction } from '@/contexts/OverlayContext';
 import { useAppStore } from '@/contexts/StoreContext';
+import { createDeleteAction } from '@/hooks/createDeleteAction';
+import { useConfirmation } from '@/hooks/useConfirmation';
 import { useFileListing } from '@/hooks/useFileListing';
 import { APP_FILE_EXTENSION, getRenameError, splitFileName } from '@/lib/files/fileNames';
 import { renameDocument } from '@/stores/actions/documents';
@@ -13,7 +15,8 @@ import { useFileLoader } from './useFileLoader';
 export function useDocumentActions(fileName: string): MenuAction[] {
   const { t } = useTranslation();
   const store = useAppStore();
-  const { showDialog, showPrompt } = useOverlays();
+  const { showPrompt } = useOverlays();
+  const requestConfirmation = useConfirmation();
   const { load, review } = useFileLoader('documents', fileName);
   const documents = useFileListing('documents');
   const { baseName: name, extension } = splitFileName(fileName);
@@ -31,10 +34,10 @@ export function useDocumentActions(fileName: string): MenuAction[] {
   }
 
   async function confirmDeletion() {
-    const isConfirmed = await showDialog({
+    const isConfirmed = await requestConfirmation({
       title: t('files.documents.deleteTitle', { name }),
       message: t('files.documents.deleteMessage'),
-      buttons: [{ label: t('files.documents.delete'), value: true, isDestructive: true }],
+      confirmLabel: t('files.documents.delete'),
     });
     if (isConfirmed) await deleteStoredFile(store, 'documents', fileName);
   }
@@ -55,13 +58,6 @@ export function useDocumentActions(fileName: string): MenuAction[] {
       run: () => void shareStoredFile(store, { directory: 'documents', fileName }),
     },
     { key: 'rename', label: t('common.rename'), icon: 'pencil-outline', run: promptForName },
-    {
-      key: 'delete',
-      label: t('common.delete'),
-      icon: 'trash-can-outline',
-      swipeTint: 'red',
-      isDestructive: true,
-      run: () => void confirmDeletion(),
-    },
+    createDeleteAction(t, () => void confirmDeletion()),
   ];
 }

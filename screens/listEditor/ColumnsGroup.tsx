@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { ButtonRow } from '@/components/form/ButtonRow';
 import { FormGroup } from '@/components/form/FormGroup';
-import { useOverlays } from '@/contexts/OverlayContext';
 import { useServices } from '@/contexts/ServicesContext';
+import { useConfirmation } from '@/hooks/useConfirmation';
 import type { ListFormValues } from '@/lib/lists/listForm';
 import type { List } from '@/lib/model/list';
 
@@ -13,7 +13,7 @@ import { ColumnRow } from './ColumnRow';
 export function ColumnsGroup({ list, storedList }: { list: List; storedList?: List }) {
   const { t } = useTranslation();
   const { createId } = useServices();
-  const { showDialog } = useOverlays();
+  const requestConfirmation = useConfirmation();
   const { control } = useFormContext<ListFormValues>();
   // The default key name would replace the column's own `id`.
   const { fields, append, remove } = useFieldArray({ control, name: 'columns', keyName: 'rowKey' });
@@ -22,10 +22,10 @@ export function ColumnsGroup({ list, storedList }: { list: List; storedList?: Li
     const storedColumn = storedList?.columns.find(({ id }) => id === columnId);
     const isConfirmed =
       !storedColumn ||
-      (await showDialog({
+      (await requestConfirmation({
         title: t('listEditor.columns.removeTitle', { name: storedColumn.name }),
         message: t('listEditor.columns.removeMessage'),
-        buttons: [{ label: t('listEditor.columns.remove'), value: true, isDestructive: true }],
+        confirmLabel: t('listEditor.columns.remove'),
       }));
     if (isConfirmed) remove(index);
   }

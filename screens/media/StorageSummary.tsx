@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { useFormatContext } from '@/contexts/FormatContext';
-import { useOverlays } from '@/contexts/OverlayContext';
 import { useAppStore } from '@/contexts/StoreContext';
+import { useConfirmation } from '@/hooks/useConfirmation';
 import { useSingleFlight } from '@/hooks/useSingleFlight';
 import { spacing } from '@/lib/design/metrics';
 import { formatByteCount } from '@/lib/files/formatByteCount';
@@ -15,7 +15,7 @@ export function StorageSummary({ inventory }: { inventory: MediaInventory }) {
   const context = useFormatContext();
   const { t } = context;
   const store = useAppStore();
-  const { showDialog } = useOverlays();
+  const requestConfirmation = useConfirmation();
   const { usages, unusedFiles, totalByteCount } = inventory;
   const strayFileCount = unusedFiles.filter(({ media }) => !media).length;
   const unused = {
@@ -24,10 +24,10 @@ export function StorageSummary({ inventory }: { inventory: MediaInventory }) {
   };
 
   const confirmRemoval = useSingleFlight(async () => {
-    const isConfirmed = await showDialog({
+    const isConfirmed = await requestConfirmation({
       title: t('media.confirmTitle', unused),
       message: t('media.confirmMessage', unused),
-      buttons: [{ label: t('media.confirm'), value: true, isDestructive: true }],
+      confirmLabel: t('media.confirm'),
     });
     const fileNames = unusedFiles.map(({ fileName }) => fileName);
     if (isConfirmed) await removeUnusedMedia(store, fileNames);

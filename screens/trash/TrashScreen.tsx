@@ -8,8 +8,8 @@ import { LoadingState } from '@/components/screen/LoadingState';
 import { Screen } from '@/components/screen/Screen';
 import { ScreenHeader } from '@/components/screen/ScreenHeader';
 import { VirtualList } from '@/components/VirtualList';
-import { useOverlays } from '@/contexts/OverlayContext';
 import { useAppStore } from '@/contexts/StoreContext';
+import { useConfirmation } from '@/hooks/useConfirmation';
 import { sizes, spacing } from '@/lib/design/metrics';
 import type { TrashSummary } from '@/lib/model/trashEntry';
 import { TRASH_RETENTION_DAYS } from '@/lib/trash/retention';
@@ -21,14 +21,14 @@ import { useTrashSummaries } from './useTrashSummaries';
 export function TrashScreen() {
   const { t } = useTranslation();
   const store = useAppStore();
-  const { showDialog } = useOverlays();
+  const requestConfirmation = useConfirmation();
   const { summaries, hasFailed, reload } = useTrashSummaries();
 
   async function confirmErasure(title: string, erasedSummaries: readonly TrashSummary[]) {
-    const isConfirmed = await showDialog({
+    const isConfirmed = await requestConfirmation({
       title,
       message: t('trash.eraseWarning'),
-      buttons: [{ label: t('trash.erase'), value: true, isDestructive: true }],
+      confirmLabel: t('trash.erase'),
     });
     if (isConfirmed) await eraseTrashEntries(store, erasedSummaries);
   }

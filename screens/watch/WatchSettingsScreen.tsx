@@ -9,9 +9,9 @@ import { EmptyState } from '@/components/screen/EmptyState';
 import { LoadingState } from '@/components/screen/LoadingState';
 import { Screen } from '@/components/screen/Screen';
 import { ScreenHeader } from '@/components/screen/ScreenHeader';
-import { useOverlays } from '@/contexts/OverlayContext';
 import { useServices } from '@/contexts/ServicesContext';
 import { useWatchSync } from '@/contexts/WatchSyncContext';
+import { useConfirmation } from '@/hooks/useConfirmation';
 import type { WatchDevice } from '@/services/watch/watchLink';
 import { forgetWatch } from '@/stores/actions/watch';
 
@@ -40,16 +40,16 @@ export function WatchSettingsScreen() {
 
 function WatchSettings() {
   const { t } = useTranslation();
-  const { showDialog } = useOverlays();
+  const requestConfirmation = useConfirmation();
   const sync = useWatchSync();
   const { isLoaded, device, entries } = useStore(sync);
   const pickWatch = useWatchPicker();
 
   async function confirmForget({ name }: WatchDevice) {
-    const isConfirmed = await showDialog({
+    const isConfirmed = await requestConfirmation({
       title: t('watch.connection.forgetTitle', { name }),
       message: t('watch.connection.forgetMessage'),
-      buttons: [{ label: t('watch.connection.forgetConfirm'), value: true, isDestructive: true }],
+      confirmLabel: t('watch.connection.forgetConfirm'),
     });
     if (isConfirmed) await forgetWatch(sync);
   }
