@@ -43,7 +43,7 @@ export function Screen({ isTab, floatingButton, bottomBar, children }: ScreenPro
       <View style={styles.screen}>
         <View style={[styles.screen, styles.column]}>{children}</View>
         {/* It stays inside its parent's bounds, because TalkBack's touch exploration ends there. */}
-        <KeyboardStickyView {...stickyProps} style={styles.floatingLayer}>
+        <KeyboardStickyView {...stickyProps} pointerEvents="box-none" style={styles.floatingLayer}>
           <View style={[styles.floatingRow, styles.column]}>
             <View style={styles.snackbarSlot}>{isFocused && hasSnackbar && <Snackbar />}</View>
             {floatingButton}
@@ -69,12 +69,12 @@ export function Screen({ isTab, floatingButton, bottomBar, children }: ScreenPro
 const styles = StyleSheet.create({
   screen: { flex: 1 },
   column: { width: '100%', maxWidth: sizes.readableWidth, alignSelf: 'center' },
+  // Its `pointerEvents` is a prop, because Reanimated drops `box-none` from a style in a browser.
   floatingLayer: {
     position: 'absolute',
     left: 0,
     right: 0,
     bottom: spacing.lg,
-    pointerEvents: 'box-none',
   },
   floatingRow: {
     flexDirection: 'row',
