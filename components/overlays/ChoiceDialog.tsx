@@ -19,11 +19,11 @@ export function ChoiceDialog<Value>({
   const { t } = useTranslation();
   return (
     <Dialog title={title} message={message} onClose={() => onClose()}>
-      {buttons.map(({ label, value, isDestructive }) => (
+      {buttons.map(({ label, value, isDestructive }, index) => (
         <Button
           key={label}
           label={label}
-          variant={isDestructive ? 'destructive' : 'primary'}
+          variant={isDestructive ? 'destructive' : index === 0 ? 'primary' : 'secondary'}
           onPress={() => onClose(value)}
         />
       ))}

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { HelpLink } from '@/components/HelpLink';
 import { EmptyState } from '@/components/screen/EmptyState';
+import { FilesShortcuts } from '@/screens/backups/FilesShortcuts';
 
 import { DocumentRow } from './DocumentRow';
 import { FileList } from './FileList';
@@ -11,6 +12,7 @@ export function DocumentsArea() {
   return (
     <FileList
       directory="documents"
+      header={<FilesShortcuts />}
       errorTitle={t('files.documents.unreadable')}
       renderFile={(file) => <DocumentRow file={file} />}
       emptyState={

@@ -6,6 +6,7 @@ import { AppText } from '@/components/AppText';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { IconTile } from '@/components/IconTile';
+import { useIsLargeText } from '@/contexts/LargeTextContext';
 import { spacing } from '@/lib/design/metrics';
 import type { FileSummary } from '@/lib/files/openedFile';
 import type { FilePreview } from '@/stores/actions/previewFile';
@@ -53,6 +54,7 @@ export function FilePreviewBody({ preview, title }: FilePreviewBodyProps) {
 
 export function FileLists({ lists }: Pick<FileSummary, 'lists'>) {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const [shownCount, setShownCount] = useState(INITIAL_LIST_COUNT);
   const hiddenCount = lists.length - shownCount;
 
@@ -63,12 +65,14 @@ export function FileLists({ lists }: Pick<FileSummary, 'lists'>) {
           <View style={styles.tile}>
             <IconTile icon={list.icon} tint={list.tint} size={28} />
           </View>
-          <AppText numberOfLines={2} style={styles.name}>
-            {list.name}
-          </AppText>
-          <AppText variant="secondary" color="secondaryText">
-            {t('common.itemCount', { count: itemCount })}
-          </AppText>
+          <View style={[styles.texts, !isLargeText && styles.row]}>
+            <AppText numberOfLines={2} style={!isLargeText && styles.texts}>
+              {list.name}
+            </AppText>
+            <AppText variant="secondary" color="secondaryText">
+              {t('common.itemCount', { count: itemCount })}
+            </AppText>
+          </View>
         </View>
       ))}
       {hiddenCount > 0 && (
@@ -87,5 +91,5 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   // As wide as the heading's tile, so that the names line up with its title.
   tile: { width: 44, alignItems: 'center' },
-  name: { flex: 1 },
+  texts: { flex: 1 },
 });

@@ -12,7 +12,6 @@ import { useAppStore } from '@/contexts/StoreContext';
 import { useFileImport } from '@/hooks/useFileImport';
 import { useFileListing } from '@/hooks/useFileListing';
 import { spacing } from '@/lib/design/metrics';
-import { FilesShortcuts } from '@/screens/backups/FilesShortcuts';
 import { useBackupStatus } from '@/screens/backups/useBackupStatus';
 import { MediaArea } from '@/screens/media/MediaArea';
 import { refreshFileListing } from '@/stores/fileListings';
@@ -53,7 +52,6 @@ export function FilesScreen() {
           onPress={importFile}
         />
       </TabHeader>
-      <FilesShortcuts />
       <View style={styles.chips}>
         <ChipGroup
           label={t('files.areaGroup')}

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { useFormatContext } from '@/contexts/FormatContext';
+import { useIsLargeText } from '@/contexts/LargeTextContext';
 import { useOverlays } from '@/contexts/OverlayContext';
 import { useAppStore } from '@/contexts/StoreContext';
 import { spacing } from '@/lib/design/metrics';
@@ -21,6 +22,7 @@ import { useFilePreview } from './useFilePreview';
 export function SharedFileCard({ file }: { file: FileInfo }) {
   const { t } = useTranslation();
   const store = useAppStore();
+  const isLargeText = useIsLargeText();
   const { showOverlay } = useOverlays();
   const { preview, key, tryKey } = useFilePreview('inbox', file);
   const { load, review } = useFileLoader('inbox', file.fileName);
@@ -42,6 +44,7 @@ export function SharedFileCard({ file }: { file: FileInfo }) {
   };
   const isBackup = preview?.kind === 'appFile' && preview.summary.isBackup;
   const mainAction = isBackup ? restoreAction : preview && actionsByKind[preview.kind];
+  const buttonStyle = !isLargeText && styles.button;
   const nameAction = (action: string) =>
     t('files.actions.forFile', { action, name: heading.title });
 
@@ -49,20 +52,20 @@ export function SharedFileCard({ file }: { file: FileInfo }) {
     <Card style={styles.card}>
       <FileHeading {...heading} />
       {preview && <FilePreviewBody preview={preview} title={heading.title} />}
-      <View style={styles.buttons}>
+      <View style={isLargeText ? styles.stackedButtons : styles.buttons}>
         <Button
           label={t('files.actions.discard')}
           accessibilityLabel={nameAction(t('files.actions.discard'))}
           variant="secondary"
           onPress={() => void discardSharedFile(store, file.fileName, heading.title)}
-          style={styles.button}
+          style={buttonStyle}
         />
         {mainAction && (
           <Button
             label={mainAction.label}
             accessibilityLabel={nameAction(mainAction.label)}
             onPress={mainAction.run}
-            style={styles.button}
+            style={buttonStyle}
           />
         )}
       </View>
@@ -73,5 +76,6 @@ export function SharedFileCard({ file }: { file: FileInfo }) {
 const styles = StyleSheet.create({
   card: { gap: spacing.md, padding: spacing.lg },
   buttons: { flexDirection: 'row', gap: spacing.md },
+  stackedButtons: { flexDirection: 'column-reverse', gap: spacing.sm },
   button: { flex: 1, paddingHorizontal: spacing.sm },
 });

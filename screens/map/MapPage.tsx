@@ -18,6 +18,9 @@ import { MapArea } from './MapArea';
 import { useWaypoints, type MapEditorLink } from './useWaypoints';
 import { WaypointPanel } from './WaypointPanel';
 
+/** In a taller page, a panel beside the map would be mostly empty. */
+const MIN_STACKED_PAGE_HEIGHT = 600;
+
 interface MapPageProps {
   listId: string;
   /** Present when the page belongs to an open editor. */
@@ -54,7 +57,7 @@ function LoadedMapPage({ list, editor, onClose }: Omit<MapPageProps, 'listId'> &
   const { waypoints, pins, moveWaypointTo } = useWaypoints(list.id, editor);
   const [selectedId, setSelectedId] = useState(editor?.item.id ?? pins[0]?.id);
   const selected = waypoints.find(({ item }) => item.id === selectedId) ?? waypoints[0];
-  const isSideBySide = width > height;
+  const isSideBySide = width > height && height < MIN_STACKED_PAGE_HEIGHT;
 
   if (!selected) {
     return (

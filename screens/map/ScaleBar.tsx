@@ -5,13 +5,14 @@ import { useShallow } from 'zustand/react/shallow';
 import { AppText } from '@/components/AppText';
 import { useFormatContext } from '@/contexts/FormatContext';
 import { useTheme } from '@/contexts/ThemeContext';
-import { spacing } from '@/lib/design/metrics';
+import { mapColors } from '@/lib/design/mapColors';
+import { radii, spacing } from '@/lib/design/metrics';
 import { calculateScaleBar } from '@/lib/map/scaleBar';
 import type { MapViewProps } from '@/services/map/mapService';
 
 export function ScaleBar({ cameraStore }: Pick<MapViewProps, 'cameraStore'>) {
   const context = useFormatContext();
-  const { colors } = useTheme();
+  const { colors, scheme } = useTheme();
   const { label, width } = useStore(
     cameraStore,
     useShallow((camera) => calculateScaleBar(camera, context)),
@@ -22,7 +23,7 @@ export function ScaleBar({ cameraStore }: Pick<MapViewProps, 'cameraStore'>) {
       accessible
       role="img"
       aria-label={context.t('map.scale', { distance: label })}
-      style={styles.scale}
+      style={[styles.scale, { backgroundColor: mapColors[scheme].land }]}
     >
       <AppText variant="captionStrong" style={styles.label}>
         {label}
@@ -33,7 +34,13 @@ export function ScaleBar({ cameraStore }: Pick<MapViewProps, 'cameraStore'>) {
 }
 
 const styles = StyleSheet.create({
-  scale: { pointerEvents: 'none' },
+  // The fill keeps the label apart from the town names beneath it.
+  scale: {
+    margin: -spacing.xs,
+    padding: spacing.xs,
+    borderRadius: radii.pill,
+    pointerEvents: 'none',
+  },
   label: { marginLeft: spacing.xs },
   bar: { height: 6, borderWidth: 1.5, borderTopWidth: 0 },
 });

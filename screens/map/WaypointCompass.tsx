@@ -30,7 +30,8 @@ export function WaypointCompass({ item }: { item: Item }) {
   const { t } = context;
   const fix = useStore(useServices().gps.lastFixStore);
   const { heading, isSensorMissing } = useTrueHeading(fix?.coordinate ?? item.coordinate);
-  const isCompact = useWindowDimensions().height < MIN_REGULAR_WINDOW_HEIGHT;
+  const { height, fontScale } = useWindowDimensions();
+  const isCompact = height / fontScale < MIN_REGULAR_WINDOW_HEIGHT;
   const mileMarker = getNumber(item, 'mileMarker');
   const course = fix &&
     item.coordinate && {

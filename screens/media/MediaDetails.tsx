@@ -65,7 +65,7 @@ export function MediaDetails({ usage, onClose }: { usage: MediaUsage; onClose():
           key: item.id,
           label: getItemLabel(item) ?? t('common.untitled'),
           detail: lists.get(item.listId)?.name,
-          icon: 'format-list-bulleted',
+          icon: lists.get(item.listId)?.icon ?? 'format-list-bulleted',
           run: () => openQuickLook(item),
         }))}
       />
@@ -77,5 +77,10 @@ export function MediaDetails({ usage, onClose }: { usage: MediaUsage; onClose():
 }
 
 const styles = StyleSheet.create({
-  heading: { gap: spacing.lg, paddingHorizontal: spacing.gutter, paddingBottom: spacing.xs },
+  heading: {
+    gap: spacing.lg,
+    marginTop: -spacing.xs,
+    paddingHorizontal: spacing.gutter,
+    paddingBottom: spacing.xs,
+  },
 });

@@ -11,7 +11,7 @@ import { useFormatContext } from '@/contexts/FormatContext';
 import { useAppState } from '@/contexts/StoreContext';
 import { useWatchSync } from '@/contexts/WatchSyncContext';
 import { useListTotals } from '@/hooks/useListData';
-import { formatInstant } from '@/lib/dates/formatDate';
+import { formatMoment } from '@/lib/backups/formatMoment';
 import { spacing } from '@/lib/design/metrics';
 import type { List } from '@/lib/model/list';
 import { isTooLongForWatch } from '@/lib/watch/createWatchPayload';
@@ -59,7 +59,7 @@ function WatchListRow({ list, entry }: { list: List; entry: WatchEntry }) {
       return t('watch.lists.tooLong', { maxCount: MAX_WATCH_ITEM_COUNT });
     if (!sentAt) return t('watch.lists.waiting');
     if (needsSend) return t('watch.lists.changesWaiting');
-    return t('watch.lists.sentAt', { time: formatInstant(sentAt, formatContext) });
+    return t('watch.lists.sentAt', { time: formatMoment(sentAt, formatContext) });
   }
 
   return (
