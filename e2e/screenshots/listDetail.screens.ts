@@ -57,10 +57,10 @@ test('an outline with bullets and a long row', async ({ page }) => {
 test('search', async ({ page }) => {
   await openPreview(page, '/lists/sample-outline?sampleData');
   await getButton(page, 'Search').click();
-  await page.getByRole('searchbox').fill('spring');
+  await page.getByLabel('Search this list').fill('spring');
   await captureScreen(page, 'list-detail-search');
 
-  await page.getByRole('searchbox').fill('zeppelin');
+  await page.getByLabel('Search this list').fill('zeppelin');
   await captureScreen(page, 'list-detail-no-matches');
 });
 
