@@ -51,6 +51,7 @@ test('an outline with bullets and a long row', async ({ page }) => {
   await page
     .getByRole('textbox', { name: 'Add a row' })
     .fill('Write down what worked, what stayed in the pack all week, and what to buy\n');
+  await getButton(page, /Write down what worked/).waitFor();
   await captureScreen(page, 'list-detail-outline-bullets');
 });
 

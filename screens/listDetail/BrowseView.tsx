@@ -46,6 +46,8 @@ export function BrowseView({ list, listRows, search, reveal, onStartSelecting }:
   const { hasLevels, hasAddField, addFieldReads } = listTypes[list.type];
   const TypeAddField = addFieldReads ? READING_ADD_FIELDS[addFieldReads] : ListAddField;
   const { rows, groups, loading, itemCount } = listRows;
+  // A menu that opens during the load keeps its actions, so it already offers the mode.
+  const canSelect = loading.status === 'complete' ? rows.length > 0 : loading.status !== 'failed';
   const canAdd = !search.isOpen && loading.status !== 'failed';
 
   const addBarInput = useRef<TextInput>(null);
@@ -71,11 +73,7 @@ export function BrowseView({ list, listRows, search, reveal, onStartSelecting }:
 
   return (
     <Screen bottomBar={addBar} floatingButton={addButton}>
-      <ListHeader
-        list={list}
-        canSelect={loading.status === 'complete' && rows.length > 0}
-        onStartSelecting={onStartSelecting}
-      />
+      <ListHeader list={list} canSelect={canSelect} onStartSelecting={onStartSelecting} />
       <ListToolbar list={list} search={search} />
       {canAdd && hasAddField && !hasLevels && (
         <View style={styles.addField}>

@@ -29,7 +29,7 @@ function ListDetail({ list, linkedItemId }: { list: List; linkedItemId?: string 
   const listRows = useListRows(list, search.query, linkedItemId);
   const reveal = useItemReveal(list, listRows, linkedItemId);
 
-  if (selectionRowIndex !== undefined) {
+  if (selectionRowIndex !== undefined && listRows.loading.status === 'complete') {
     return (
       <SelectionView
         list={list}
