@@ -16,7 +16,9 @@ describe('a pack weight list', () => {
   });
 
   test('shows 1,000 g as 2 lb 3.3 oz in US units', () => {
-    const { summary } = buildListOfItems({ type }, [{ fields: { weight: 1000 } }], { units: UNIT_PRESETS.us });
+    const { summary } = buildListOfItems({ type }, [{ fields: { weight: 1000 } }], {
+      units: UNIT_PRESETS.us,
+    });
 
     expect(summary.amountText).toBe('2 lb 3.3 oz');
   });
@@ -49,7 +51,12 @@ describe('a pack weight list', () => {
 
 describe('a mileage list', () => {
   const type = 'mileage';
-  const buildTrip = (date: string, odometerStart: number, odometerEnd?: number, vehicle = 'Van') => ({ date, fields: { odometerStart, odometerEnd, vehicle } });
+  const buildTrip = (
+    date: string,
+    odometerStart: number,
+    odometerEnd?: number,
+    vehicle = 'Van',
+  ) => ({ date, fields: { odometerStart, odometerEnd, vehicle } });
 
   test.each([
     [4000, 'odometerEnd'],
@@ -75,11 +82,17 @@ describe('a mileage list', () => {
       buildTrip('2027-01-07', 100, 200, 'Scooter'),
     ]);
 
-    expect(listTypes.mileage.getNewItemValues?.(items, TEST_NOW)).toEqual({ date: '2027-01-10', fields: { vehicle: 'Van', odometerStart: 7000 } });
+    expect(listTypes.mileage.getNewItemValues?.(items, TEST_NOW)).toEqual({
+      date: '2027-01-10',
+      fields: { vehicle: 'Van', odometerStart: 7000 },
+    });
   });
 
   test('charts six months, including those without trips', () => {
-    const { chartText } = buildListOfItems({ type }, [buildTrip('2026-11-30', 0, 12_000), buildTrip('2027-01-01', 12_000, 15_500)]);
+    const { chartText } = buildListOfItems({ type }, [
+      buildTrip('2026-11-30', 0, 12_000),
+      buildTrip('2027-01-01', 12_000, 15_500),
+    ]);
 
     expect(chartText).toBe('Distance by month, in km: Aug 0, Sep 0, Oct 0, Nov 12, Dec 0, Jan 3.5');
   });
@@ -89,7 +102,13 @@ describe('an itinerary', () => {
   const type = 'itinerary';
 
   test.each([
-    [[{ date: '2027-06-12T06:15' }, { date: '2027-06-14', fields: { endDate: '2027-06-19T10:00' } }], 'Jun 12 – Jun 19'],
+    [
+      [
+        { date: '2027-06-12T06:15' },
+        { date: '2027-06-14', fields: { endDate: '2027-06-19T10:00' } },
+      ],
+      'Jun 12 – Jun 19',
+    ],
     [[{ date: '2027-06-12T06:15' }, { date: '2027-06-12' }], 'Jun 12'],
     [[{ date: '2027-12-30' }, { date: '2028-01-02' }], 'Dec 30, 2027 – Jan 2, 2028'],
     [[{}], '1 plan'],
@@ -97,14 +116,29 @@ describe('an itinerary', () => {
     expect(buildListOfItems({ type }, plans).summary.text).toBe(expected);
   });
 
+  test.each([
+    ['2027-06-12', []],
+    ['2027-06-12T15:00', ['About']],
+  ])('tags an approximate plan on %s with %j', (date, expected) => {
+    const { rows } = buildListOfItems({ type }, [{ date, dateKind: 'about' }]);
+
+    expect(rows[0]?.pills.map(({ text }) => text)).toEqual(expected);
+  });
+
   test('shows a flight that lands at an earlier local time than it left', () => {
-    const { rows } = buildListOfItems({ type }, [{ date: '2027-06-19T17:05', fields: { endDate: '2027-06-19T16:55' } }]);
+    const { rows } = buildListOfItems({ type }, [
+      { date: '2027-06-19T17:05', fields: { endDate: '2027-06-19T16:55' } },
+    ]);
 
     expect(rows[0]?.pills.map(({ text }) => text)).toEqual(['Until 4:55 PM']);
   });
 
   test('draws the timeline only between plans of the same day', () => {
-    const { rows } = buildListOfItems({ type }, [{ date: '2027-06-12T19:00' }, { date: '2027-06-12T06:15' }, { date: '2027-06-13' }]);
+    const { rows } = buildListOfItems({ type }, [
+      { date: '2027-06-12T19:00' },
+      { date: '2027-06-12T06:15' },
+      { date: '2027-06-13' },
+    ]);
 
     expect(rows.map(({ timeline }) => timeline?.continuesBelow)).toEqual([false, true, false]);
   });
@@ -120,7 +154,12 @@ describe('a route along the equator with an unlocated and an inactive waypoint',
     ]);
 
   test('measures from the previous active waypoint that has a location', () => {
-    expect(buildRoute().rows.map(({ amount }) => amount?.text)).toEqual([undefined, undefined, undefined, '5.6 km']);
+    expect(buildRoute().rows.map(({ amount }) => amount?.text)).toEqual([
+      undefined,
+      undefined,
+      undefined,
+      '5.6 km',
+    ]);
   });
 
   test('shows the count and the length', () => {

@@ -91,6 +91,8 @@ export const itinerary: ListTypeDefinition = {
     const activityType = ACTIVITY_TYPES.find((value) => value === item.fields.activityType);
     const confirmationNumber = getText(item, 'confirmationNumber');
     const isGroupedByDay = Boolean(isGrouped) && list.sortMode === 'date';
+    // "About" is every new plan's tag, and says nothing about a plan without a time.
+    const showsDateKind = date !== undefined && (dateKind !== 'about' || getDay(date) !== date);
     return {
       detail: item.content,
       detailLineCount: 2,
@@ -104,7 +106,7 @@ export const itinerary: ListTypeDefinition = {
         continuesBelow: isGroupedByDay && Boolean(derived?.continuesTimeline),
       },
       pills: [
-        date && dateKind
+        showsDateKind && dateKind
           ? { text: t(`fields.dateKinds.${dateKind}`), tint: DATE_KIND_TINTS[dateKind] }
           : undefined,
         describeEnd(item, context),

@@ -10,7 +10,7 @@ import type { ListTypeDefinition } from '../listTypeDefinition';
 import { getNumber, getQuantity } from '../storedValues';
 import { parseGearText } from '../parseGearText';
 
-const EXAMPLE_TENT_GRAMS = 850;
+const EXAMPLE_WEIGHTS = { g: '850 g', kg: '0.85 kg', oz: '30 oz', lb: '2 lb' };
 
 function getMilligrams(item: Item): number {
   return Math.round((getNumber(item, 'weight') ?? 0) * getQuantity(item) * 1000);
@@ -41,10 +41,8 @@ export const packWeight: ListTypeDefinition = {
   addFieldReads: 'values',
   addFieldParser: {
     parseLine: parseGearText,
-    getPlaceholder(context) {
-      const weight = formatWeight(EXAMPLE_TENT_GRAMS, context.units.itemWeight, context);
-      return context.t('listDetail.addField.gearPlaceholder', { weight });
-    },
+    getPlaceholder: ({ t, units }) =>
+      t('listDetail.addField.gearPlaceholder', { weight: EXAMPLE_WEIGHTS[units.itemWeight] }),
   },
   keepsCompletedItems: true,
   getNewItemValues: () => ({ fields: { quantity: 1 } }),
