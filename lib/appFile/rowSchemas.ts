@@ -9,6 +9,7 @@ import type { Bundle } from '@/lib/model/bundle';
 import {
   DATE_KINDS,
   ITEM_STATES,
+  MAX_REMINDER_LEAD_MINUTES,
   OUTLINE_LEVELS,
   REPEAT_FREQUENCIES,
   type Item,
@@ -37,8 +38,6 @@ import {
 /** Requires an entry for each property, so that a new property cannot be lost in a file. */
 export type EntriesOf<Row> = Record<keyof Row, v.GenericSchema>;
 export type RowSchema<Row> = v.GenericSchema<unknown, Row>;
-
-const MAX_REMINDER_LEAD_MINUTES = 366 * 24 * 60;
 
 const KNOWN_ICONS = [
   ...Object.values(LIST_ICONS),

@@ -7,9 +7,15 @@ import { joinLines } from '@/lib/import/cleanText';
 import type { ImportContext } from '@/lib/import/importTypes';
 import type { ListBuilder } from '@/lib/import/listBuilder';
 import { getItemFields, listTypes } from '@/lib/listTypes/listTypes';
-import { OUTLINE_LEVELS, type Item, type Subitem } from '@/lib/model/item';
+import {
+  MAX_REMINDER_LEAD_MINUTES,
+  OUTLINE_LEVELS,
+  type Item,
+  type Subitem,
+} from '@/lib/model/item';
 import type { FieldValue, Money } from '@/lib/model/values';
 import { toSumUnits } from '@/lib/money/money';
+import { clamp } from '@/lib/numbers/clamp';
 import { formatPlainNumber } from '@/lib/numbers/formatNumber';
 
 import { parseState } from './auxiliaryTargets';
@@ -119,7 +125,7 @@ export function createItemAssembler(
     if (values.completedAt) item.completedAt = values.completedAt;
     if (values.dateKind) item.dateKind = values.dateKind;
     if (values.reminderLeadMinutes !== undefined)
-      item.reminderLeadMinutes = Math.max(0, values.reminderLeadMinutes);
+      item.reminderLeadMinutes = clamp(values.reminderLeadMinutes, 0, MAX_REMINDER_LEAD_MINUTES);
     if (values.repeat) item.repeat = readRepeat(values.repeat, values.date);
   }
 

@@ -1,6 +1,7 @@
 import { casual } from 'chrono-node/en';
 
-import { toLocalDateTime, toLocalDay } from '@/lib/dates/localDate';
+import { convertParsedDate } from '@/lib/dates/convertParsedDate';
+import { toLocalDay } from '@/lib/dates/localDate';
 import type { FormatContext } from '@/lib/i18n/formatContext';
 import { joinLines } from '@/lib/import/cleanText';
 import type { RepeatFrequency } from '@/lib/model/item';
@@ -41,11 +42,8 @@ function parseDueDate(text: string, now: Date): { date: string; repeat?: string 
 
   const [result] = casual.parse(dateText, now, { forwardDate: true });
   if (result?.text !== dateText || result.end) return undefined;
-  const date = result.start.date();
-  return {
-    date: result.start.isCertain('hour') ? toLocalDateTime(date) : toLocalDay(date),
-    repeat,
-  };
+  const date = convertParsedDate(result.start);
+  return date ? { date, repeat } : undefined;
 }
 
 /**

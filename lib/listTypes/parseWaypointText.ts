@@ -9,7 +9,7 @@ const MAX_TEXT_LENGTH = 500;
 
 /** Without a degree sign or decimals, two numbers are part of a name such as "Camp 2 3". */
 const COORDINATE_HINT_PATTERN = /[°º]|\d[.,]\d{2}.+\d[.,]\d{2}/;
-const MILE_MARKER_PATTERN = /^(.+?),? mile (\d+(?:[.,]\d{1,2})?)$/i;
+const MILE_MARKER_PATTERN = /^(.+?),? mile (\d{1,6}(?:[.,]\d{1,2})?)$/i;
 
 /**
  * Reads a name, an optional mile marker and an optional coordinate, as in

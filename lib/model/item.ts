@@ -12,6 +12,8 @@ export type RepeatFrequency = (typeof REPEAT_FREQUENCIES)[number];
 export const OUTLINE_LEVELS = [1, 2, 3] as const;
 export type OutlineLevel = (typeof OUTLINE_LEVELS)[number];
 
+export const MAX_REMINDER_LEAD_MINUTES = 366 * 24 * 60;
+
 /** The stored category of an uncategorized item. Screens show its translation. */
 export const NO_CATEGORY = 'None';
 

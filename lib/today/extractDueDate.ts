@@ -1,6 +1,6 @@
 import { casual } from 'chrono-node/en';
 
-import { toLocalDateTime, toLocalDay } from '@/lib/dates/localDate';
+import { convertParsedDate } from '@/lib/dates/convertParsedDate';
 import type { LocalDate } from '@/lib/model/values';
 
 export interface ExtractedDueDate {
@@ -30,8 +30,6 @@ export function extractDueDate(text: string, now: Date): ExtractedDueDate | unde
   const textBefore = text.slice(0, match.index).replace(TRAILING_PREPOSITION_PATTERN, '');
   const textAfter = text.slice(match.index + match.text.length);
   const title = `${textBefore.trim()} ${textAfter.trim()}`.trim();
-  if (!title) return undefined;
-
-  const date = match.start.date();
-  return { title, date: match.start.isCertain('hour') ? toLocalDateTime(date) : toLocalDay(date) };
+  const date = convertParsedDate(match.start);
+  return title && date ? { title, date } : undefined;
 }

@@ -203,3 +203,9 @@ describe('columns', () => {
     expect((await importFile(content)).errors).toMatchObject([{ row: 2 }]);
   });
 });
+
+test('a reminder lead of 99,999,999 minutes is reduced to the 366 days that a backup can hold', async () => {
+  const { items } = await importFile('task,date,reminderLeadMinutes\nCall,2027-01-20,99999999\n');
+
+  expect(items[0].reminderLeadMinutes).toBe(366 * 24 * 60);
+});

@@ -53,7 +53,10 @@ describe('parseWaypointText', () => {
     });
   });
 
-  test.each(['Camp 2 3', 'Summit 132.75, -116.50'])('"%s" is only a name', (text) => {
-    expect(parseWaypointText(text, context)).toBeUndefined();
-  });
+  test.each(['Camp 2 3', 'Camp mile 1234567890123', 'Summit 132.75, -116.50'])(
+    '"%s" is only a name',
+    (text) => {
+      expect(parseWaypointText(text, context)).toBeUndefined();
+    },
+  );
 });

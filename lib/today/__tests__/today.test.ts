@@ -49,6 +49,7 @@ describe('extractDueDate on Sunday 2027-01-10', () => {
     'morning run',
     'add 1/2 cup',
     'order 12 eggs',
+    'open the capsule in 9000 years',
     'tomorrow',
   ])('"%s" has no date', (text) => {
     expect(extractDueDate(text, TEST_NOW)).toBeUndefined();
