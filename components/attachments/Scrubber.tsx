@@ -74,7 +74,7 @@ export function Scrubber({ media, name, positionMs, onDrag, onSeek }: ScrubberPr
         <Waveform
           levels={waveform}
           height={WAVEFORM_HEIGHT}
-          getBarColor={(index) => (index < playedBarCount ? colors.focus : colors.hairline)}
+          getBarColor={(index) => (index < playedBarCount ? colors.focus : colors.controlOutline)}
         />
       </View>
     </GestureDetector>

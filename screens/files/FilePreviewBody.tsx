@@ -80,6 +80,7 @@ export function FileLists({ lists }: Pick<FileSummary, 'lists'>) {
           label={t('files.preview.showMore', { count: Math.min(hiddenCount, LIST_COUNT_STEP) })}
           variant="link"
           onPress={() => setShownCount(shownCount + LIST_COUNT_STEP)}
+          style={styles.showMore}
         />
       )}
     </View>
@@ -91,5 +92,6 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   // As wide as the heading's tile, so that the names line up with its title.
   tile: { width: 44, alignItems: 'center' },
+  showMore: { marginVertical: -spacing.sm },
   texts: { flex: 1 },
 });
