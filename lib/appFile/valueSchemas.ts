@@ -3,10 +3,9 @@ import * as v from 'valibot';
 import { isLocalDate } from '@/lib/dates/localDate';
 import { truncateText } from '@/lib/lists/names';
 import { MAX_NAME_LENGTH } from '@/lib/model/list';
+import { MAX_MAGNITUDE } from '@/lib/model/values';
 import { MAX_MONEY_EXPONENT } from '@/lib/money/money';
 
-/** The editors refuse 1e11 and above, so that sums stay exact. */
-const MAX_MAGNITUDE = 1e11;
 const MAX_ORDER = 1e15;
 const INSTANT_PATTERN = /^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d(\.\d{3})?Z$/;
 

@@ -14,7 +14,7 @@ import {
   type Subitem,
 } from '@/lib/model/item';
 import type { FieldValue, Money } from '@/lib/model/values';
-import { toSumUnits } from '@/lib/money/money';
+import { fromSumUnits, toSumUnits } from '@/lib/money/money';
 import { clamp } from '@/lib/numbers/clamp';
 import { formatPlainNumber } from '@/lib/numbers/formatNumber';
 
@@ -60,7 +60,7 @@ function addMoney(
   if (!second) return first;
   const exponent = Math.max(first?.exponent ?? 0, second.exponent);
   const sumUnits = (first ? toSumUnits(first) : 0) + sign * toSumUnits(second);
-  return { minorUnits: sumUnits / toSumUnits({ minorUnits: 1, exponent }), exponent };
+  return fromSumUnits(sumUnits, exponent);
 }
 
 function readRepeat(text: string, date: string | undefined): Item['repeat'] {

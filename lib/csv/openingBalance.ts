@@ -1,6 +1,6 @@
 import type { Item } from '@/lib/model/item';
 import type { Money } from '@/lib/model/values';
-import { toSumUnits } from '@/lib/money/money';
+import { fromSumUnits, toSumUnits } from '@/lib/money/money';
 
 export interface StatementRow {
   item: Item;
@@ -40,6 +40,9 @@ export function deriveOpeningBalance(chronologicalRows: readonly StatementRow[])
       ),
     0,
   );
-  const minorUnits = sumUnits / toSumUnits({ minorUnits: 1, exponent });
-  return { openingBalance: { minorUnits, exponent }, isConsistent: otherBalances.length === 0 };
+
+  return {
+    openingBalance: fromSumUnits(sumUnits, exponent),
+    isConsistent: otherBalances.length === 0,
+  };
 }

@@ -51,7 +51,9 @@ function findCurrency(mapping: ColumnMapping, preferredCurrency: string): string
     (marker) => (marker && resolveCurrency(marker, namedCurrency ?? preferredCurrency)) || [],
   );
   const countCurrency = (currency: string) => currencies.filter((code) => code === currency).length;
-  return [...new Set(currencies)].sort((a, b) => countCurrency(b) - countCurrency(a))[0];
+  return [...new Set(currencies)].sort(
+    (first, second) => countCurrency(second) - countCurrency(first),
+  )[0];
 }
 
 /** Maps by header names, then corrects the mapping where columns only make sense together. */

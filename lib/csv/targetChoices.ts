@@ -1,7 +1,6 @@
 import type { TFunction } from 'i18next';
 
-import type { IconName } from '@/lib/design/iconName';
-import type { FieldKindId } from '@/lib/fields/fieldDefinition';
+import { FIELD_KIND_ICONS } from '@/lib/fields/fieldKindIcons';
 import type { ImportChoice } from '@/lib/import/importTypes';
 
 import {
@@ -10,24 +9,6 @@ import {
   SKIPPED_TARGET_KEY,
   type ColumnTarget,
 } from './columnTargets';
-
-const KIND_ICONS: Record<FieldKindId, IconName> = {
-  text: 'text-short',
-  multilineText: 'text-long',
-  integer: 'numeric',
-  decimal: 'numeric',
-  money: 'cash',
-  weight: 'weight',
-  distance: 'map-marker-distance',
-  date: 'calendar-outline',
-  boolean: 'checkbox-marked-outline',
-  choice: 'format-list-bulleted',
-  phone: 'phone-outline',
-  email: 'email-outline',
-  url: 'web',
-  address: 'home-outline',
-  coordinate: 'map-marker-outline',
-};
 
 /** What Review offers for a column. */
 export function createTargetChoices(
@@ -51,7 +32,7 @@ export function createTargetChoices(
     ...targets.map(({ field, label }) => ({
       value: field.key,
       label,
-      icon: KIND_ICONS[field.kind],
+      icon: FIELD_KIND_ICONS[field.kind],
     })),
   ];
 }

@@ -26,3 +26,7 @@ export function decodeBytes(text: string, encoding: 'base64' | 'hex'): Uint8Arra
 export function concatBytes(parts: readonly Uint8Array[]): Uint8Array {
   return new Uint8Array(Buffer.concat(parts));
 }
+
+export function sumByteCounts(files: readonly { byteCount: number }[]): number {
+  return files.reduce((sum, { byteCount }) => sum + byteCount, 0);
+}

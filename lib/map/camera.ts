@@ -1,17 +1,13 @@
+import type { Point, Size } from '@/lib/geometry/geometry';
 import type { Coordinate } from '@/lib/model/values';
 import { clamp } from '@/lib/numbers/clamp';
 
-import { projectCoordinate, unprojectPoint, wrapNear, type Point } from './projection';
+import { projectCoordinate, unprojectPoint, wrapNear } from './projection';
 import { TILE_SIZE } from './tileFormat';
 
 /** The center of the view in world units, and a zoom that may be fractional. */
 export interface Camera extends Point {
   zoom: number;
-}
-
-export interface Size {
-  width: number;
-  height: number;
 }
 
 /** The parts of the view that controls cover, in points. */

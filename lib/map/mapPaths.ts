@@ -1,3 +1,5 @@
+import type { Point, Size } from '@/lib/geometry/geometry';
+
 import {
   convertViewToWorld,
   convertWorldToView,
@@ -5,9 +7,8 @@ import {
   isInsideView,
   locateInView,
   type Camera,
-  type Size,
 } from './camera';
-import { wrapNear, type Point } from './projection';
+import { wrapNear } from './projection';
 
 /** A grid cell is between 64 and 128 points wide. */
 const GRID_CELLS_PER_TILE = 4;

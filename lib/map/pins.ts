@@ -1,7 +1,7 @@
+import type { Point, Size } from '@/lib/geometry/geometry';
 import type { Coordinate } from '@/lib/model/values';
 
-import { getWorldSize, locateInView, type Camera, type Size } from './camera';
-import type { Point } from './projection';
+import { getWorldSize, locateInView, type Camera } from './camera';
 
 export interface Pin {
   id: string;

@@ -1,11 +1,7 @@
 import { convertToDegrees, convertToRadians, normalizeSignedAngle } from '@/lib/geo/angles';
+import type { Point } from '@/lib/geometry/geometry';
 import type { Coordinate } from '@/lib/model/values';
 import { clamp } from '@/lib/numbers/clamp';
-
-export interface Point {
-  x: number;
-  y: number;
-}
 
 /** Web Mercator is a square between these latitudes. */
 const MAX_LATITUDE = 85.051129;

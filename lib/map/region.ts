@@ -1,6 +1,7 @@
+import type { Size } from '@/lib/geometry/geometry';
 import type { Coordinate } from '@/lib/model/values';
 
-import { convertViewToWorld, getWorldSize, type Camera, type Size } from './camera';
+import { convertViewToWorld, getWorldSize, type Camera } from './camera';
 import { projectCoordinate, unprojectPoint } from './projection';
 
 /** A camera in the terms of react-native-maps: the center, and the visible span in degrees. */

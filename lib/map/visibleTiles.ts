@@ -1,6 +1,7 @@
+import type { Size } from '@/lib/geometry/geometry';
 import { clamp } from '@/lib/numbers/clamp';
 
-import { convertViewToWorld, convertWorldToView, type Camera, type Size } from './camera';
+import { convertViewToWorld, convertWorldToView, type Camera } from './camera';
 import { getTileName, MAX_TILE_ZOOM } from './tileFormat';
 
 export interface VisibleTile {

@@ -1,6 +1,7 @@
 import { millisecondsInHour } from 'date-fns/constants';
 
 import { getBucket } from '@/lib/collections/getBucket';
+import { sumByteCounts } from '@/lib/files/bytes';
 import { splitFileName } from '@/lib/files/fileNames';
 import type { Item } from '@/lib/model/item';
 import type { Media } from '@/lib/model/media';
@@ -91,8 +92,4 @@ export function buildMediaInventory(
     unusedFiles: [...unusedRows, ...strayFiles],
     totalByteCount: sumByteCounts(files),
   };
-}
-
-export function sumByteCounts(files: readonly { byteCount: number }[]): number {
-  return files.reduce((sum, { byteCount }) => sum + byteCount, 0);
 }

@@ -15,6 +15,9 @@ export interface Coordinate {
   longitude: number;
 }
 
+/** Keeps a value in ten-thousandths, the unit of sums, below `Number.MAX_SAFE_INTEGER`. */
+export const MAX_MAGNITUDE = 1e11;
+
 /** Weights are numbers in grams and distances are numbers in metres. */
 export type FieldValue = string | number | boolean | Money | Coordinate;
 

@@ -22,8 +22,9 @@ export function toSumUnits({ minorUnits, exponent }: Money): number {
   return minorUnits * 10 ** (MAX_MONEY_EXPONENT - exponent);
 }
 
-export function fromSumUnits(sumUnits: number): Money {
-  return { minorUnits: sumUnits, exponent: MAX_MONEY_EXPONENT };
+/** `sumUnits` must be a whole number of minor units at `exponent`. */
+export function fromSumUnits(sumUnits: number, exponent = MAX_MONEY_EXPONENT): Money {
+  return { minorUnits: sumUnits / 10 ** (MAX_MONEY_EXPONENT - exponent), exponent };
 }
 
 /** Returns digits with a decimal point and `exponent` decimals, such as "-12.50". */

@@ -1,7 +1,4 @@
-export interface Size {
-  width: number;
-  height: number;
-}
+import type { Size } from '@/lib/geometry/geometry';
 
 const MIN_SPLIT_WIDTH = 768;
 /** A phone in landscape is wide enough for two panes, but not tall enough. */

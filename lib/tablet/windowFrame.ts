@@ -1,9 +1,6 @@
-import { COLUMN_WIDTH, type Size } from './splitLayout';
+import type { Point, Size } from '@/lib/geometry/geometry';
 
-export interface Point {
-  x: number;
-  y: number;
-}
+import { COLUMN_WIDTH } from './splitLayout';
 
 export type DockSide = 'left' | 'right';
 

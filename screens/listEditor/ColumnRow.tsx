@@ -11,33 +11,15 @@ import { IconButton } from '@/components/IconButton';
 import { useFormatContext } from '@/contexts/FormatContext';
 import { useOverlays } from '@/contexts/OverlayContext';
 import { useStoredItems } from '@/hooks/useStoredItems';
-import type { IconName } from '@/lib/design/iconName';
 import { spacing } from '@/lib/design/metrics';
 import type { FieldKindId } from '@/lib/fields/fieldDefinition';
+import { FIELD_KIND_ICONS } from '@/lib/fields/fieldKindIcons';
 import { COLUMN_KINDS, findUnconvertibleTexts, getColumnNameError } from '@/lib/lists/columns';
 import type { ListFormValues } from '@/lib/lists/listForm';
 import { truncateText } from '@/lib/lists/names';
 import type { DataColumn, List } from '@/lib/model/list';
 
 const MAX_EXAMPLE_LENGTH = 30;
-
-const KIND_ICONS: Record<FieldKindId, IconName> = {
-  text: 'text-short',
-  multilineText: 'text-long',
-  integer: 'numeric',
-  decimal: 'decimal',
-  money: 'cash',
-  weight: 'weight',
-  distance: 'ruler',
-  date: 'calendar-blank-outline',
-  boolean: 'toggle-switch-outline',
-  choice: 'form-select',
-  phone: 'phone-outline',
-  email: 'email-outline',
-  url: 'web',
-  address: 'home-outline',
-  coordinate: 'map-marker-outline',
-};
 
 interface ColumnRowProps {
   index: number;
@@ -70,7 +52,7 @@ export function ColumnRow({ index, column, storedList, onRemove }: ColumnRowProp
       COLUMN_KINDS.map((kind) => ({
         key: kind,
         label: t(`listEditor.columns.kinds.${kind}`),
-        icon: KIND_ICONS[kind],
+        icon: FIELD_KIND_ICONS[kind],
         isSelected: kind === column.kind,
         run: () => setValue(`columns.${index}.kind`, kind),
       })),
@@ -90,7 +72,7 @@ export function ColumnRow({ index, column, storedList, onRemove }: ColumnRowProp
           <Chip
             label={t('listEditor.columns.kindLabel', { number, kind: kindName })}
             text={kindName}
-            icon={KIND_ICONS[column.kind]}
+            icon={FIELD_KIND_ICONS[column.kind]}
             onPress={pickKind}
           />
           <IconButton

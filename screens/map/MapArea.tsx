@@ -14,7 +14,7 @@ import { useServices } from '@/contexts/ServicesContext';
 import { useTheme } from '@/contexts/ThemeContext';
 import { mapColors } from '@/lib/design/mapColors';
 import { radii, spacing } from '@/lib/design/metrics';
-import type { Size } from '@/lib/map/camera';
+import type { Size } from '@/lib/geometry/geometry';
 import { PIN_SIZE } from '@/lib/map/pins';
 import type { Item } from '@/lib/model/item';
 import type { Coordinate } from '@/lib/model/values';

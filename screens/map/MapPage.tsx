@@ -11,8 +11,8 @@ import { ScreenHeader } from '@/components/screen/ScreenHeader';
 import { useTheme } from '@/contexts/ThemeContext';
 import { useItemLoading, useList } from '@/hooks/useListData';
 import { useNavigator } from '@/hooks/useNavigator';
+import type { Size } from '@/lib/geometry/geometry';
 import type { List } from '@/lib/model/list';
-import type { Size } from '@/lib/tablet/splitLayout';
 
 import { MapArea } from './MapArea';
 import { useWaypoints, type MapEditorLink } from './useWaypoints';

@@ -1,13 +1,13 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { createStore } from 'zustand/vanilla';
 
+import type { Size } from '@/lib/geometry/geometry';
 import {
   fitCamera,
   isClearOfPadding,
   locateInView,
   zoomCamera,
   type Padding,
-  type Size,
 } from '@/lib/map/camera';
 import type { Pin } from '@/lib/map/pins';
 import { projectCoordinate, unprojectPoint } from '@/lib/map/projection';

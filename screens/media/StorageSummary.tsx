@@ -7,8 +7,9 @@ import { useAppStore } from '@/contexts/StoreContext';
 import { useConfirmation } from '@/hooks/useConfirmation';
 import { useSingleFlight } from '@/hooks/useSingleFlight';
 import { spacing } from '@/lib/design/metrics';
+import { sumByteCounts } from '@/lib/files/bytes';
 import { formatByteCount } from '@/lib/files/formatByteCount';
-import { sumByteCounts, type MediaInventory } from '@/lib/media/mediaInventory';
+import type { MediaInventory } from '@/lib/media/mediaInventory';
 import { removeUnusedMedia } from '@/stores/actions/removeUnusedMedia';
 
 export function StorageSummary({ inventory }: { inventory: MediaInventory }) {

@@ -3,7 +3,8 @@ import { Gesture } from 'react-native-gesture-handler';
 import { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { clampPoint, type Point, type PositionLimits } from '@/lib/tablet/windowFrame';
+import type { Point } from '@/lib/geometry/geometry';
+import { clampPoint, type PositionLimits } from '@/lib/tablet/windowFrame';
 
 /** A shorter movement is a tap on one of the title bar's buttons. */
 const MIN_DRAG_DISTANCE = 6;

@@ -3,7 +3,8 @@ import type { StoreApi } from 'zustand/vanilla';
 
 import type { MapColors } from '@/lib/design/mapColors';
 import type { ColorScheme } from '@/lib/design/theme';
-import type { Camera, Size } from '@/lib/map/camera';
+import type { Size } from '@/lib/geometry/geometry';
+import type { Camera } from '@/lib/map/camera';
 import type { Pin } from '@/lib/map/pins';
 import type { Coordinate } from '@/lib/model/values';
 

@@ -1,4 +1,5 @@
 import { createProgressCounter, scaleProgress, type ReportProgress } from '@/lib/async/progress';
+import { sumByteCounts } from '@/lib/files/bytes';
 import { splitFileName } from '@/lib/files/fileNames';
 import { FileRefusedError } from '@/lib/files/fileRefusal';
 import type { ListContents } from '@/lib/files/listContents';
@@ -54,8 +55,7 @@ async function copyAttachments(
   copiesByMediaId: Map<string, Media>,
   reportProgress: ReportProgress,
 ) {
-  const totalByteCount = file.summary.media.reduce((sum, { byteCount }) => sum + byteCount, 0);
-  const countBytes = createProgressCounter(reportProgress, totalByteCount);
+  const countBytes = createProgressCounter(reportProgress, sumByteCounts(file.summary.media));
   for (const media of file.summary.media) {
     const id = createId();
     const fileName = id + splitFileName(media.fileName).extension;

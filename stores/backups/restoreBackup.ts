@@ -1,6 +1,7 @@
 import { createProgressCounter, scaleProgress, type ReportProgress } from '@/lib/async/progress';
 import { readBackupRows, type BackupRows, type OpenedBackup } from '@/lib/backups/backupRows';
 import { DRAFT_KEY_PREFIX } from '@/lib/drafts/draftKey';
+import { sumByteCounts } from '@/lib/files/bytes';
 import { FileRefusedError, type RefusalReason } from '@/lib/files/fileRefusal';
 import { t } from '@/locales/i18n';
 
@@ -63,8 +64,7 @@ async function addMediaFiles(
   reportProgress: ReportProgress,
 ) {
   const { media } = archive.summary;
-  const totalByteCount = media.reduce((sum, { byteCount }) => sum + byteCount, 0);
-  const countBytes = createProgressCounter(reportProgress, totalByteCount);
+  const countBytes = createProgressCounter(reportProgress, sumByteCounts(media));
   for (const { id, fileName } of media) {
     if (await fileStore.getFileInfo('media', fileName)) continue;
     await fileStore.writeChunks('media', fileName, (appendChunk) =>

@@ -1,12 +1,10 @@
 import type { FormatContext } from '@/lib/i18n/formatContext';
+import { MAX_MAGNITUDE } from '@/lib/model/values';
 import { formatNumber, formatPlainNumber } from '@/lib/numbers/formatNumber';
 import { isAmbiguousNumberText, normalizeNumberText } from '@/lib/numbers/normalizeNumberText';
 
 import type { FieldDefinition } from '../fieldDefinition';
 import { acceptValue, isNumber, rejectValue, type FieldKind, type ParseResult } from '../fieldKind';
-
-/** Keeps a value in ten-thousandths, the unit of sums, below `Number.MAX_SAFE_INTEGER`. */
-const MAX_MAGNITUDE = 1e11;
 
 /** Returns the message for a `value` outside the field's range, or undefined. */
 export function getRangeError(

@@ -2,7 +2,8 @@ import { memo, useMemo } from 'react';
 import { Image, Pressable, StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
-import { isInsideView, locateInView, type Camera, type Size } from '@/lib/map/camera';
+import type { Size } from '@/lib/geometry/geometry';
+import { isInsideView, locateInView, type Camera } from '@/lib/map/camera';
 import { createDotsPath, createGridPath, createRoutePath } from '@/lib/map/mapPaths';
 import { PIN_SIZE, selectSpacedPins } from '@/lib/map/pins';
 import { projectCoordinate } from '@/lib/map/projection';

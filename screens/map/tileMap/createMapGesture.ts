@@ -1,9 +1,9 @@
 import { Animated } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
 
+import type { Point } from '@/lib/geometry/geometry';
 import { offsetPoint, panCamera, zoomCamera } from '@/lib/map/camera';
 import { findPinAt, selectSpacedPins, type Pin } from '@/lib/map/pins';
-import type { Point } from '@/lib/map/projection';
 import type { Coordinate } from '@/lib/model/values';
 import type { MapViewProps } from '@/services/map/mapService';
 

@@ -2,7 +2,7 @@ import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { BackHandler, Dimensions } from 'react-native';
 
 import { stackNavigator } from '@/hooks/useNavigator';
-import type { Size } from '@/lib/tablet/splitLayout';
+import type { Size } from '@/lib/geometry/geometry';
 import { buildBundle, buildItems, buildList } from '@/test/builders';
 import { chooseRowAction } from '@/test/itemRows';
 import { advanceTime, renderApp } from '@/test/renderApp';
