@@ -53,7 +53,7 @@ export function useShareActions(entry: Entry): MenuAction[] {
     );
   }
 
-  async function share(fileExport: FileExport) {
+  async function shareExport(fileExport: FileExport) {
     const file = await writeFile(fileExport, 'temporary');
     if (file) await shareStoredFile(store, file);
   }
@@ -66,7 +66,7 @@ export function useShareActions(entry: Entry): MenuAction[] {
     showOverlay((close) => <KeyDialog encryptionKey={key} shareFile={shareFile} onClose={close} />);
   }
 
-  async function save(fileExport: FileExport) {
+  async function saveExport(fileExport: FileExport) {
     const file = await writeFile(fileExport, 'documents');
     if (!file) return;
     showNotice(store, {
@@ -98,7 +98,7 @@ export function useShareActions(entry: Entry): MenuAction[] {
 
   function showShareChoices() {
     const choices: MenuAction[] = [
-      createAppFileChoice(share),
+      createAppFileChoice(shareExport),
       {
         key: 'encryptedFile',
         label: t('files.share.encryptedFile'),
@@ -106,7 +106,7 @@ export function useShareActions(entry: Entry): MenuAction[] {
         icon: 'lock-outline',
         run: () => void shareEncrypted(),
       },
-      ...createTextChoices(share),
+      ...createTextChoices(shareExport),
     ];
     if (isList(entry)) {
       choices.push({
@@ -121,9 +121,9 @@ export function useShareActions(entry: Entry): MenuAction[] {
   }
 
   function showSaveChoices() {
-    const choices = [createAppFileChoice(save), ...createTextChoices(save)];
+    const choices = [createAppFileChoice(saveExport), ...createTextChoices(saveExport)];
     if (choices.length > 1) showActionSheet(t('files.share.saveTitle', { name }), choices);
-    else void save(createAppFile());
+    else void saveExport(createAppFile());
   }
 
   return [

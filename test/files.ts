@@ -7,7 +7,7 @@ import { writeArchive, type ArchiveOptions } from '@/lib/archive/writeArchive';
 import { concatBytes, encodeUtf8, type ByteSource } from '@/lib/files/bytes';
 import { createAppFileExport } from '@/stores/actions/exportFile';
 import type { AppStore } from '@/stores/appStore';
-import { createExportSource } from '@/stores/fileAccess';
+import { createExportSource } from '@/stores/exportSource';
 
 import { TEST_NOW, type TestData } from './builders';
 import { createTestStore } from './createTestStore';

@@ -34,9 +34,9 @@ export function useAttachments(mediaIds: readonly string[]): Attachment[] {
   const getName = (id: string) => mediaById.get(id)?.displayName ?? t('attachments.missing');
   return mediaIds.map((id) => {
     const name = getName(id);
-    const namesakeIds = mediaIds.filter((otherId) => getName(otherId) === name);
-    const count = namesakeIds.length;
-    const position = namesakeIds.indexOf(id) + 1;
+    const sameNameIds = mediaIds.filter((otherId) => getName(otherId) === name);
+    const count = sameNameIds.length;
+    const position = sameNameIds.indexOf(id) + 1;
     return {
       id,
       label: count > 1 ? t('attachments.numberedName', { name, position, count }) : name,

@@ -2,7 +2,7 @@ import Papa from 'papaparse';
 
 import {
   createRowLimitRefusal,
-  ImportRefusal,
+  ImportRefusedError,
   MAX_COLUMN_COUNT,
   MAX_ROW_COUNT,
 } from '@/lib/import/importLimits';
@@ -94,7 +94,7 @@ export async function parseCsvRows(fileText: string, context: ImportContext) {
       rowNumber += 1;
       if (cells.slice(MAX_COLUMN_COUNT).some(Boolean)) {
         const maxCount = MAX_COLUMN_COUNT;
-        throw new ImportRefusal(t('fileImport.refusals.tooManyColumns', { maxCount }));
+        throw new ImportRefusedError(t('fileImport.refusals.tooManyColumns', { maxCount }));
       }
       if (!isBlankRow(cells)) rows.push({ number: rowNumber, cells });
     }
@@ -106,11 +106,11 @@ export async function parseCsvRows(fileText: string, context: ImportContext) {
 
     rowNumber += 1;
     if (batch.errorCodes[0] === 'MissingQuotes' && !hasFinalLineBreak) {
-      throw new ImportRefusal(t('fileImport.refusals.truncatedRow', { row: rowNumber }));
+      throw new ImportRefusedError(t('fileImport.refusals.truncatedRow', { row: rowNumber }));
     }
     errors.push({ row: rowNumber, message: t('fileImport.errors.unbalancedQuote') });
     if (errors.length > MAX_QUOTE_ERROR_COUNT) {
-      throw new ImportRefusal(
+      throw new ImportRefusedError(
         t('fileImport.refusals.unbalancedQuotes', { row: errors[0]?.row ?? rowNumber }),
       );
     }

@@ -1,6 +1,6 @@
 import { withListCurrency } from '@/lib/i18n/createFormatContext';
 import { createExcerpt } from '@/lib/import/cleanText';
-import { ImportRefusal } from '@/lib/import/importLimits';
+import { ImportRefusedError } from '@/lib/import/importLimits';
 import { visitInBatches } from '@/lib/import/importProgress';
 import type {
   FileContents,
@@ -46,7 +46,7 @@ export async function readCsv(
   const file = await parseCsvRows(source.text, context);
   const fileRows = convertTodoistRows(file.rows, formatContext) ?? file.rows;
   if (fileRows.length === 0) {
-    throw new ImportRefusal(file.errors[0]?.message ?? t('fileImport.refusals.empty'));
+    throw new ImportRefusedError(file.errors[0]?.message ?? t('fileImport.refusals.empty'));
   }
 
   const selection = selectDataRows(findTable(fileRows, t, options.hasHeader), file, t);

@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
 
 import { createExcerpt } from '@/lib/import/cleanText';
-import { ImportRefusal } from '@/lib/import/importLimits';
+import { ImportRefusedError } from '@/lib/import/importLimits';
 import type { RowError } from '@/lib/import/importTypes';
 
 import { isMeasurementUnit } from './columnName';
@@ -44,7 +44,7 @@ export function selectDataRows(
   const { header, columns } = table;
   const cutRow = file.hasFinalLineBreak ? undefined : findShortLastRow(table);
   if (cutRow && columns.length >= MIN_EXPORTED_COLUMN_COUNT && !isTotalRow(cutRow)) {
-    throw new ImportRefusal(t('fileImport.refusals.truncatedRow', { row: cutRow.number }));
+    throw new ImportRefusedError(t('fileImport.refusals.truncatedRow', { row: cutRow.number }));
   }
 
   const describeRow = (row: CsvRow) => ({

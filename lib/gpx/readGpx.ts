@@ -2,7 +2,7 @@ import { commonFields } from '@/lib/fields/commonFields';
 import { fieldKinds } from '@/lib/fields/fieldKinds';
 import type { FormatContext } from '@/lib/i18n/formatContext';
 import { joinLines } from '@/lib/import/cleanText';
-import { enforceRowLimit, ImportRefusal } from '@/lib/import/importLimits';
+import { enforceRowLimit, ImportRefusedError } from '@/lib/import/importLimits';
 import { visitInBatches } from '@/lib/import/importProgress';
 import type { FileContents, ImportContext, RowError, TextSource } from '@/lib/import/importTypes';
 import { ListBuilder } from '@/lib/import/listBuilder';
@@ -35,7 +35,9 @@ export async function readGpx(source: TextSource, context: ImportContext): Promi
   const points = [...waypoints, ...routePoints];
   const trackCount = getChildren(gpx, 'trk').length;
   if (points.length === 0) {
-    throw new ImportRefusal(t(`fileImport.refusals.${trackCount ? 'onlyTracks' : 'noWaypoints'}`));
+    throw new ImportRefusedError(
+      t(`fileImport.refusals.${trackCount ? 'onlyTracks' : 'noWaypoints'}`),
+    );
   }
   if (trackCount > 0) builder.notices.add(t('fileImport.notices.tracks', { count: trackCount }));
 

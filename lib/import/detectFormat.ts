@@ -3,7 +3,7 @@ import type { TFunction } from 'i18next';
 import { getTableLikelihood } from '@/lib/csv/detectDelimiter';
 import { isListLine } from '@/lib/markdown/parseLine';
 
-import { ImportRefusal } from './importLimits';
+import { ImportRefusedError } from './importLimits';
 import type { TextFormat } from './importTypes';
 
 const SAMPLE_LENGTH = 8192;
@@ -18,7 +18,7 @@ const BINARY_SIGNATURES = [
 export function refuseBinarySignature(bytes: Uint8Array, t: TFunction): void {
   const signature = String.fromCharCode(...bytes.subarray(0, 16));
   const match = BINARY_SIGNATURES.find(([, pattern]) => pattern.test(signature));
-  if (match) throw new ImportRefusal(t(`fileImport.refusals.${match[0]}`));
+  if (match) throw new ImportRefusedError(t(`fileImport.refusals.${match[0]}`));
 }
 
 /** Text may hold a stray control character, but about one in eight random bytes is one. */
@@ -30,18 +30,18 @@ function isBinary(sample: string): boolean {
 /** Recognizes the format from `text`. The extension only settles what the text leaves open. */
 export function detectFormat(text: string, extension: string, t: TFunction): TextFormat {
   const sample = text.trimStart().slice(0, SAMPLE_LENGTH);
-  if (sample === '') throw new ImportRefusal(t('fileImport.refusals.empty'));
-  if (isBinary(sample)) throw new ImportRefusal(t('fileImport.refusals.notText'));
+  if (sample === '') throw new ImportRefusedError(t('fileImport.refusals.empty'));
+  if (isBinary(sample)) throw new ImportRefusedError(t('fileImport.refusals.notText'));
 
   if (sample.startsWith('<')) {
     if (/<(\w+:)?gpx[\s>]/i.test(sample)) return 'gpx';
     if (/<opml[\s>]/i.test(sample)) return 'opml';
     if (/^<(\?xml|!doctype|html)/i.test(sample) || /^(gpx|opml|xml)$/.test(extension)) {
-      throw new ImportRefusal(t('fileImport.refusals.otherMarkup'));
+      throw new ImportRefusedError(t('fileImport.refusals.otherMarkup'));
     }
   }
   if (/^(\[\s*)?\{\s*"|^\{\\rtf|^BEGIN:V/.test(sample)) {
-    throw new ImportRefusal(t('fileImport.refusals.otherFormat'));
+    throw new ImportRefusedError(t('fileImport.refusals.otherFormat'));
   }
   if (/^(md|markdown)$/.test(extension)) return 'markdown';
 

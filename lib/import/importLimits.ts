@@ -7,10 +7,10 @@ export const MAX_TEXT_FILE_BYTE_COUNT = MAX_TEXT_FILE_MEGABYTES * 1024 * 1024;
 export const MAX_XML_DEPTH = 100;
 
 /** Thrown by a reader to refuse the whole file. `message` is shown to the user. */
-export class ImportRefusal extends Error {}
+export class ImportRefusedError extends Error {}
 
-export function createRowLimitRefusal(t: TFunction): ImportRefusal {
-  return new ImportRefusal(t('fileImport.refusals.tooManyRows', { maxCount: MAX_ROW_COUNT }));
+export function createRowLimitRefusal(t: TFunction): ImportRefusedError {
+  return new ImportRefusedError(t('fileImport.refusals.tooManyRows', { maxCount: MAX_ROW_COUNT }));
 }
 
 /** Refuses `text` before it is parsed if `rowPattern`, which has no groups, matches too often. */

@@ -2,7 +2,7 @@ import { XMLParser } from 'fast-xml-parser';
 import type { TFunction } from 'i18next';
 
 import { cleanText } from './cleanText';
-import { ImportRefusal, MAX_XML_DEPTH } from './importLimits';
+import { ImportRefusedError, MAX_XML_DEPTH } from './importLimits';
 
 /** Maps the lower-case name of a child to its elements, and "@name" to an attribute's text. */
 export type XmlElement = Readonly<Record<string, unknown>>;
@@ -13,9 +13,9 @@ const TEXT_KEY = '#text';
 /** Returns the root element, or refuses a file that is cut off, damaged or out of bounds. */
 export function parseXml(text: string, rootName: string, t: TFunction): XmlElement {
   // GPX and OPML need no entities of their own, and nested ones can expand without bound.
-  if (text.includes('<!ENTITY')) throw new ImportRefusal(t('fileImport.refusals.xmlEntities'));
+  if (text.includes('<!ENTITY')) throw new ImportRefusedError(t('fileImport.refusals.xmlEntities'));
   if (!new RegExp(`</(\\w+:)?${rootName}\\s*>`, 'i').test(text.slice(-4096))) {
-    throw new ImportRefusal(t('fileImport.refusals.truncated'));
+    throw new ImportRefusedError(t('fileImport.refusals.truncated'));
   }
 
   const parser = new XMLParser({
@@ -37,7 +37,7 @@ export function parseXml(text: string, rootName: string, t: TFunction): XmlEleme
   } catch (error) {
     // The validator's messages end in ":line:column". The only other error is the depth limit.
     const line = /:(\d+):\w+$/.exec(String(error))?.[1];
-    throw new ImportRefusal(
+    throw new ImportRefusedError(
       line
         ? t('fileImport.refusals.damagedXml', { line })
         : t('fileImport.refusals.unreadableXml', { maxDepth: MAX_XML_DEPTH }),

@@ -6,7 +6,11 @@ import { readOpml } from '@/lib/opml/readOpml';
 import { cleanText } from './cleanText';
 import { decodeText } from './decodeText';
 import { detectFormat, refuseBinarySignature } from './detectFormat';
-import { ImportRefusal, MAX_TEXT_FILE_BYTE_COUNT, MAX_TEXT_FILE_MEGABYTES } from './importLimits';
+import {
+  ImportRefusedError,
+  MAX_TEXT_FILE_BYTE_COUNT,
+  MAX_TEXT_FILE_MEGABYTES,
+} from './importLimits';
 import type {
   FileContents,
   ImportContext,
@@ -42,7 +46,7 @@ export async function readTextFile(
     return await readOrRefuse(bytes, fileName, options, context);
   } catch (error) {
     if (context.signal?.aborted) return { status: 'cancelled' };
-    if (error instanceof ImportRefusal) return { status: 'refused', message: error.message };
+    if (error instanceof ImportRefusedError) return { status: 'refused', message: error.message };
     throw error;
   }
 }
@@ -61,7 +65,7 @@ async function readOrRefuse(
   const { t } = context.formatContext;
   if (bytes.length > MAX_TEXT_FILE_BYTE_COUNT) {
     const maxSize = MAX_TEXT_FILE_MEGABYTES;
-    throw new ImportRefusal(t('fileImport.refusals.tooLarge', { maxSize }));
+    throw new ImportRefusedError(t('fileImport.refusals.tooLarge', { maxSize }));
   }
   refuseBinarySignature(bytes, t);
 

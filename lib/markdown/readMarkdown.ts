@@ -1,5 +1,5 @@
 import { createExcerpt, joinLines } from '@/lib/import/cleanText';
-import { enforceRowLimit, ImportRefusal } from '@/lib/import/importLimits';
+import { enforceRowLimit, ImportRefusedError } from '@/lib/import/importLimits';
 import { visitInBatches } from '@/lib/import/importProgress';
 import type {
   FileContents,
@@ -34,9 +34,9 @@ export async function readMarkdown(
   enforceRowLimit(source.text, /^[^\s#]/m, t);
   const lines = await parseLines(source.text, context);
   const builder = new ListBuilder(context);
-  const name = takeName(lines) ?? source.defaultName;
+  const name = extractListName(lines) ?? source.defaultName;
   const { entries, skippedTexts } = collectEntries(lines, builder);
-  if (entries.length === 0) throw new ImportRefusal(t('fileImport.refusals.noItems'));
+  if (entries.length === 0) throw new ImportRefusedError(t('fileImport.refusals.noItems'));
 
   const [skippedText] = skippedTexts;
   if (skippedText !== undefined) {
@@ -95,7 +95,7 @@ async function parseLines(text: string, context: ImportContext): Promise<ParsedL
 }
 
 /** Removes and returns the only top-level heading, if it comes before every item and section. */
-function takeName(lines: ParsedLine[]): string | undefined {
+function extractListName(lines: ParsedLine[]): string | undefined {
   const index = lines.findIndex(({ kind }) => kind === 'heading' || kind === 'listItem');
   const line = lines[index];
   const topHeadings = lines.filter((other) => other.kind === 'heading' && other.depth === 1);

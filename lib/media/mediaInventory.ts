@@ -8,7 +8,7 @@ import type { Media } from '@/lib/model/media';
 import type { Instant } from '@/lib/model/values';
 
 /** A newer file without a row may belong to a load that has not stored its rows yet. */
-const MIN_STRAY_FILE_AGE_MS = millisecondsInHour;
+const MIN_ORPHANED_FILE_AGE_MS = millisecondsInHour;
 
 /** What can refer to a media file besides a stored item. */
 export type ReferenceSource = 'draft' | 'trash' | 'backup';
@@ -34,7 +34,7 @@ export interface MediaUsage {
 export interface UnusedFile {
   fileName: string;
   byteCount: number;
-  /** Undefined for a stray file, which has no row. */
+  /** Undefined for an orphaned file, which has no row. */
   media?: Media;
 }
 
@@ -78,18 +78,18 @@ export function buildMediaInventory(
 
   // A file is named after its media id, and a backup can need a file whose row is gone.
   const rowFileNames = new Set(mediaRows.map(({ fileName }) => fileName));
-  const strayFiles = files.filter(
+  const orphanedFiles = files.filter(
     ({ fileName, modifiedAt }) =>
       !rowFileNames.has(fileName) &&
       isUnused(splitFileName(fileName).baseName) &&
-      now.getTime() - Date.parse(modifiedAt) >= MIN_STRAY_FILE_AGE_MS,
+      now.getTime() - Date.parse(modifiedAt) >= MIN_ORPHANED_FILE_AGE_MS,
   );
 
   return {
     usages: usages.sort((first, second) =>
       second.media.createdAt.localeCompare(first.media.createdAt),
     ),
-    unusedFiles: [...unusedRows, ...strayFiles],
+    unusedFiles: [...unusedRows, ...orphanedFiles],
     totalByteCount: sumByteCounts(files),
   };
 }

@@ -1,5 +1,5 @@
 import { joinLines } from '@/lib/import/cleanText';
-import { enforceRowLimit, ImportRefusal } from '@/lib/import/importLimits';
+import { enforceRowLimit, ImportRefusedError } from '@/lib/import/importLimits';
 import { visitInBatches } from '@/lib/import/importProgress';
 import type { FileContents, ImportContext, TextSource } from '@/lib/import/importTypes';
 import { ListBuilder } from '@/lib/import/listBuilder';
@@ -29,7 +29,7 @@ export async function readOpml(source: TextSource, context: ImportContext): Prom
   enforceRowLimit(source.text, /<outline\b/, t);
   const opml = parseXml(source.text, 'opml', t);
   const outlines = getChildren(getChildren(opml, 'body')[0], 'outline');
-  if (outlines.length === 0) throw new ImportRefusal(t('fileImport.refusals.noItems'));
+  if (outlines.length === 0) throw new ImportRefusedError(t('fileImport.refusals.noItems'));
 
   const builder = new ListBuilder(context);
   const rows: OutlineRow[] = [];

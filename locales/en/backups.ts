@@ -61,10 +61,10 @@ export const backups = {
   recovery: {
     backupsTitle: 'Restore a backup',
     noBackups: 'There are no backups on this device.',
-    startAfresh: 'Start with no lists',
-    startAfreshTitle: 'Start with no lists?',
-    startAfreshMessage:
+    resetDatabase: 'Start with no lists',
+    resetDatabaseTitle: 'Start with no lists?',
+    resetDatabaseMessage:
       'The data that can’t be opened is set aside on this device, not deleted. You can still restore a backup later, from Files.',
-    startAfreshFailed: 'Puffling couldn’t start over. Nothing has been removed.',
+    resetDatabaseFailed: 'Puffling couldn’t start over. Nothing has been removed.',
   },
 } as const;

@@ -5,7 +5,7 @@ import { FormGroup } from '@/components/form/FormGroup';
 import { useAppStore } from '@/contexts/StoreContext';
 import { useConfirmation } from '@/hooks/useConfirmation';
 import { useSingleFlight } from '@/hooks/useSingleFlight';
-import { startAfresh } from '@/stores/backups/replaceDatabase';
+import { resetDatabase } from '@/stores/backups/replaceDatabase';
 
 import { BackupRow } from './BackupRow';
 import { useBackups } from './useBackups';
@@ -19,13 +19,13 @@ export function RecoveryOptions() {
   const { backups } = useBackups();
   const { pickBackup } = useRestore();
 
-  const confirmFreshStart = useSingleFlight(async () => {
+  const confirmReset = useSingleFlight(async () => {
     const isConfirmed = await requestConfirmation({
-      title: t('backups.recovery.startAfreshTitle'),
-      message: t('backups.recovery.startAfreshMessage'),
-      confirmLabel: t('backups.recovery.startAfresh'),
+      title: t('backups.recovery.resetDatabaseTitle'),
+      message: t('backups.recovery.resetDatabaseMessage'),
+      confirmLabel: t('backups.recovery.resetDatabase'),
     });
-    if (isConfirmed) await startAfresh(store);
+    if (isConfirmed) await resetDatabase(store);
   });
 
   function getFootnote() {
@@ -47,8 +47,8 @@ export function RecoveryOptions() {
       <FormGroup>
         <ButtonRow
           variant="destructive"
-          label={t('backups.recovery.startAfresh')}
-          onPress={confirmFreshStart}
+          label={t('backups.recovery.resetDatabase')}
+          onPress={confirmReset}
         />
       </FormGroup>
     </>

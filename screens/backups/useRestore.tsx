@@ -21,7 +21,7 @@ export function useRestore() {
   const { showSheet } = useOverlays();
   const runWithProgress = useProgressDialog();
 
-  async function restore(archive: OpenedBackup, { directory, fileName }: FileAddress) {
+  async function runRestore(archive: OpenedBackup, { directory, fileName }: FileAddress) {
     const isRestored = await runWithProgress(t('backups.restore.progress'), (reportProgress) =>
       restoreBackup(store, archive, reportProgress),
     );
@@ -38,7 +38,7 @@ export function useRestore() {
       showSheet(t('backups.restore.title', { moment }), (close) => (
         <RestoreSheet
           archive={archive}
-          onRestore={() => void restore(archive, address)}
+          onRestore={() => void runRestore(archive, address)}
           onDelete={onDelete}
           onClose={close}
         />

@@ -16,7 +16,7 @@ export function useFileLoader(directory: ListedDirectoryName, fileName: string) 
   const { openBundle, openList } = useNavigator();
   const runWithProgress = useProgressDialog();
 
-  function announce({ bundles: [bundle], lists }: LoadedLists) {
+  function showLoadNotice({ bundles: [bundle], lists }: LoadedLists) {
     const [list] = lists;
     const entry = bundle ?? list;
     if (!entry) return;
@@ -37,7 +37,7 @@ export function useFileLoader(directory: ListedDirectoryName, fileName: string) 
     return runWithProgress(t('files.load.progress', { name }), async (reportProgress) => {
       const loadedLists = await loadFile(store, { directory, fileName }, { key, reportProgress });
       if (!loadedLists) return;
-      announce(loadedLists);
+      showLoadNotice(loadedLists);
       if (directory === 'inbox') await deleteStoredFile(store, directory, fileName);
     });
   }

@@ -47,7 +47,7 @@ export function useItemForm(
   const parseValues = (values: ItemFormValues) =>
     parseItemForm(initialItem, list, { initialValues, values }, context);
 
-  function resolver(values: ItemFormValues): ResolverResult<ItemFormValues> {
+  function validateValues(values: ItemFormValues): ResolverResult<ItemFormValues> {
     const errors = Object.entries(parseValues(values).errors);
     if (errors.length === 0) return { values, errors: {} };
     const texts = Object.fromEntries(
@@ -55,7 +55,11 @@ export function useItemForm(
     );
     return { values: {}, errors: { texts } };
   }
-  const form = useForm<ItemFormValues>({ defaultValues, resolver, mode: 'onTouched' });
+  const form = useForm<ItemFormValues>({
+    defaultValues,
+    resolver: validateValues,
+    mode: 'onTouched',
+  });
 
   const handleValuesChange = useEffectEvent((values: ItemFormValues) => {
     if (isClosed.current) return;

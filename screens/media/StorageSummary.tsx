@@ -18,7 +18,7 @@ export function StorageSummary({ inventory }: { inventory: MediaInventory }) {
   const store = useAppStore();
   const requestConfirmation = useConfirmation();
   const { usages, unusedFiles, totalByteCount } = inventory;
-  const strayFileCount = unusedFiles.filter(({ media }) => !media).length;
+  const orphanedFileCount = unusedFiles.filter(({ media }) => !media).length;
   const unused = {
     count: unusedFiles.length,
     size: formatByteCount(sumByteCounts(unusedFiles), context),
@@ -39,7 +39,7 @@ export function StorageSummary({ inventory }: { inventory: MediaInventory }) {
       <View style={styles.texts}>
         <AppText variant="cardTitle">
           {t('media.summary', {
-            count: usages.length + strayFileCount,
+            count: usages.length + orphanedFileCount,
             size: formatByteCount(totalByteCount, context),
           })}
         </AppText>

@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 
 import { useAppStore } from '@/contexts/StoreContext';
 import { useNavigator } from '@/hooks/useNavigator';
-import { recoverPickedImages } from '@/stores/actions/pendingAttachments';
+import { recoverPickedImages } from '@/stores/actions/imagePickRecovery';
 
 /** Returns to the editor, with its photos, if Android ended the app while a picker was open. */
 export function usePhotoRecovery() {

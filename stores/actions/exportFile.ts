@@ -21,7 +21,7 @@ import { t } from '@/locales/i18n';
 import type { FileAddress } from '@/services/fileStore/fileStore';
 
 import type { AppStore } from '../appStore';
-import { createExportSource, type ExportSelection } from '../fileAccess';
+import { createExportSource, type ExportSelection } from '../exportSource';
 import { refreshFileListing } from '../fileListings';
 import { showFileError } from './fileErrors';
 import { findUnusedFileName } from './storedFiles';

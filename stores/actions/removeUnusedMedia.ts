@@ -7,8 +7,8 @@ import { loadMediaInventory } from '../mediaUsage';
 import { showError, showNotice } from './notices';
 
 /**
- * Removes those of `confirmedFileNames` that are still unused. Rows go first, so a failure leaves a
- * stray file and never a row without its file. It never rejects.
+ * Removes those of `confirmedFileNames` that are still unused. Rows go first, so a failure leaves an
+ * orphaned file and never a row without its file. It never rejects.
  */
 export function removeUnusedMedia(store: AppStore, confirmedFileNames: readonly string[]) {
   const confirmedNames = new Set(confirmedFileNames);

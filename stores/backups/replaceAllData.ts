@@ -5,7 +5,7 @@ import { insertRow, updateRow, type ChangeSet } from '@/lib/changes/changeSet';
 
 import type { AppStore } from '../appStore';
 import { commitChangeSet } from '../commitChangeSet';
-import { createExportSource } from '../fileAccess';
+import { createExportSource } from '../exportSource';
 
 /** One ordinary commit, so that reminders, the watch and open screens follow as for any change. */
 export function replaceAllData(store: AppStore, rows: BackupRows, reportProgress: ReportProgress) {

@@ -28,10 +28,10 @@ export async function replaceUnreadableDatabase(
   await startApp(store);
 }
 
-export async function startAfresh(store: AppStore): Promise<void> {
+export async function resetDatabase(store: AppStore): Promise<void> {
   try {
     await replaceUnreadableDatabase(store);
   } catch (error) {
-    showFileError(store, t('backups.recovery.startAfreshFailed'), error);
+    showFileError(store, t('backups.recovery.resetDatabaseFailed'), error);
   }
 }

@@ -7,7 +7,7 @@ import { LISTS_TAB_OWNER_ID } from '@/lib/model/section';
 import type { TrashEntry } from '@/lib/model/trashEntry';
 
 import type { AppStore } from '../appStore';
-import { createExportSource } from '../fileAccess';
+import { createExportSource } from '../exportSource';
 
 const CHANGED_ITEM_PAGE_SIZE = 200;
 

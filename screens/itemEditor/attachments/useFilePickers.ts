@@ -4,7 +4,8 @@ import { useAppStore } from '@/contexts/StoreContext';
 import { useProgressDialog } from '@/hooks/useProgressDialog';
 import { useSingleFlight } from '@/hooks/useSingleFlight';
 import { describeAttachmentError, storeImage, storePdf } from '@/stores/actions/attachFiles';
-import { pickRecoverably, type EditorAddress } from '@/stores/actions/pendingAttachments';
+import { pickRecoverably } from '@/stores/actions/imagePickRecovery';
+import type { EditorAddress } from '@/stores/actions/pendingAttachments';
 import type { AppStore } from '@/stores/appStore';
 
 import type { AttachmentSink } from './attachmentSink';

@@ -6,11 +6,8 @@ import { createFakeServices } from '@/test/fakes/createFakeServices';
 import { ENCODED_IMAGE_TEXT } from '@/test/fakes/fakeMediaServices';
 
 import { storeImage, storePdf } from '../attachFiles';
-import {
-  pickRecoverably,
-  readPendingAttachments,
-  recoverPickedImages,
-} from '../pendingAttachments';
+import { pickRecoverably, recoverPickedImages } from '../imagePickRecovery';
+import { readPendingAttachments } from '../pendingAttachments';
 import { startRecording } from '../recordAudio';
 
 async function setUp() {

@@ -31,7 +31,7 @@ async function createSqliteServices() {
   return { ...createFakeServices(), repository: (await createSqliteRepository()).repository };
 }
 
-function damage(bytes: Uint8Array): Uint8Array {
+function corruptBytes(bytes: Uint8Array): Uint8Array {
   return bytes.slice().fill(0, 20, 24);
 }
 
@@ -110,7 +110,7 @@ test('Cancel near the end leaves the rows and the media directory as they were',
 test('a damaged backup is refused with a message', async () => {
   const store = await createTestStore(currentData);
 
-  await restoreBytes(store, damage(backupBytes));
+  await restoreBytes(store, corruptBytes(backupBytes));
 
   expect(store.getState().notice?.message).toMatch(/backup is damaged/);
 });
@@ -167,7 +167,7 @@ describe('on a database that does not open', () => {
     const { store, services } = await startWith(new Error('not a database'));
     const moveAside = jest.spyOn(services.databaseFiles, 'moveAside');
 
-    await restoreBytes(store, damage(backupBytes));
+    await restoreBytes(store, corruptBytes(backupBytes));
 
     expect(moveAside).not.toHaveBeenCalled();
   });
