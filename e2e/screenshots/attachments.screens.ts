@@ -70,6 +70,7 @@ test('Media, a file’s items and the removal of unused files', async ({ page })
   await openPreview(page, `${BAKERY_URL}/edit?sampleData`);
   await findButton(page, 'Remove Menu.pdf').click();
   await findButton(page, 'Save').click();
+  await findButton(page, 'Save').waitFor({ state: 'hidden' });
   await page.getByRole('tab', { name: 'Files' }).click();
   await page.getByRole('radio', { name: 'Media' }).click();
   await captureScreen(page, 'media');

@@ -47,6 +47,7 @@ test('the map without location, a compass or tiles', async ({ page }) => {
 
 test('the map of an empty list', async ({ page }) => {
   await openPreview(page, '/lists/sample-waypoints?sampleData');
+  await page.getByText('Trailhead').waitFor();
   await pressButton(page, 'List menu');
   await pressButton(page, 'Select and reorder');
   await pressButton(page, 'Select all');

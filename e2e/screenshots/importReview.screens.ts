@@ -91,6 +91,9 @@ test('Printed page', async ({ page }) => {
   await page.getByText('Print or PDF').click();
   const frame = page.locator('iframe[name=print]');
   await expect(frame).toBeAttached();
-  await page.setContent((await frame.getAttribute('srcdoc')) ?? '');
+  const html = (await frame.getAttribute('srcdoc')) ?? '';
+  // The running app would paint its own background onto the page.
+  await page.goto('about:blank');
+  await page.setContent(html);
   await captureScreen(page, 'import-printed-page');
 });

@@ -8,6 +8,8 @@ function getButton(page: Page, name: string | RegExp) {
 }
 
 async function chooseMenuAction(page: Page, name: string) {
+  // The menu offers a selection only once the rows have loaded.
+  await page.getByRole('checkbox').first().waitFor();
   await getButton(page, 'List menu').click();
   await getButton(page, name).click();
 }

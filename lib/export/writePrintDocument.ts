@@ -100,7 +100,7 @@ export function writePrintDocument(contents: ListContents, settingsContext: Form
   const summaryText = joinTexts(summary.text, summary.amountText);
   const name = escapeMarkup(list.name);
   return [
-    '<!DOCTYPE html><html><head><meta charset="utf-8">',
+    `<!DOCTYPE html><html lang="${context.languageTag}"><head><meta charset="utf-8">`,
     '<meta name="viewport" content="width=device-width, initial-scale=1">',
     `<title>${name}</title><style>${STYLE_SHEET}</style></head><body>`,
     `<header><h1>${name}</h1>${writeParagraph('', summaryText)}</header>`,

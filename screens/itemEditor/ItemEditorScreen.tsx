@@ -1,4 +1,4 @@
-import { useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams, useNavigation } from 'expo-router';
 
 import { Screen } from '@/components/screen/Screen';
 import { ScreenHeader } from '@/components/screen/ScreenHeader';
@@ -15,6 +15,11 @@ export function ItemEditorScreen() {
     afterItemId?: string;
   }>();
   const { goBack } = useNavigator();
+  const navigation = useNavigation();
+  // On a tablet, the user can leave through the tab bar or the sidebar while a save is running.
+  const close = () => {
+    if (navigation.isFocused()) goBack();
+  };
   return (
     <Screen>
       <ItemEditorForm
@@ -22,7 +27,7 @@ export function ItemEditorScreen() {
         listId={listId}
         itemId={itemId}
         position={{ sectionId, afterItemId }}
-        onClose={goBack}
+        onClose={close}
         renderHeader={(headerProps) => <ScreenHeader {...headerProps} />}
       />
     </Screen>
