@@ -2,3 +2,8 @@
 textarea {
   field-sizing: content;
 }
+
+/* A text shrinks below the width of its longest word, as it does in React Native's layout. */
+:where([dir='auto']) {
+  min-width: 0;
+}

@@ -44,10 +44,24 @@ test('a link to an item far down a list scrolls to it', async ({ page }) => {
   await expect(page.getByRole('button', { name: '3.2, Trip notes' })).toBeInViewport();
 });
 
+test('a link to the last item below a summary card scrolls to it', async ({ page }) => {
+  await page.setViewportSize({ width: 390, height: 480 });
+
+  await openPreview(page, '/lists/sample-packWeight?sampleData&itemId=sample-packWeight-13');
+
+  await expect(page.getByRole('button', { name: /^Down jacket/ })).toBeInViewport();
+});
+
 test('entering and leaving the select mode keeps the scroll position', async ({ page }) => {
   await page.setViewportSize({ width: 390, height: 480 });
-  await openPreview(page, '/lists/sample-packWeight?sampleData&itemId=sample-packWeight-13');
-  await expect(page.getByRole('button', { name: /^Down jacket/ })).toBeInViewport();
+  await openPreview(page, '/lists/sample-packWeight?sampleData');
+  await page.getByRole('button', { name: /^Two-person tent/ }).hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 600);
+    await expect(page.getByRole('button', { name: /^Down jacket/ })).toBeInViewport({
+      timeout: 500,
+    });
+  }).toPass();
 
   await page.getByRole('button', { name: 'List menu' }).click();
   await page.getByRole('button', { name: 'Select and reorder' }).click();

@@ -58,7 +58,7 @@ export function useItemReveal(
     const rowIndex = rows.findLastIndex(({ id }) => id === itemId);
     if (rowIndex >= 0) {
       scrolledItemId.current = itemId;
-      scrollIntoView(listRef.current, rowIndex, rows.length);
+      void scrollIntoView(listRef.current, rowIndex, rows.length);
       return;
     }
     // Each of these changes the rows, which runs this effect again.
@@ -102,7 +102,7 @@ function findCollapsedHeader(rows: readonly Row[], itemId: string): HeaderRow | 
     .find(({ isCollapsed, entries }) => isCollapsed && entries.some(({ id }) => id === itemId));
 }
 
-function scrollIntoView(list: FlashListRef<Row> | null, index: number, rowCount: number): void {
+async function scrollIntoView(list: FlashListRef<Row> | null, index: number, rowCount: number) {
   if (!list) return;
   // The first and the last visible row may be partly cut off.
   const { startIndex, endIndex } = list.computeVisibleIndices();
@@ -112,5 +112,8 @@ function scrollIntoView(list: FlashListRef<Row> | null, index: number, rowCount:
     index === rowCount - 1
       ? { viewPosition: 1, viewOffset: sizes.addButtonClearance }
       : { viewPosition: 0.5 };
-  void list.scrollToIndex({ index, ...alignment });
+  await list.scrollToIndex({ index, ...alignment });
+  // The first scroll stops short if the rows on its way make the content longer than estimated.
+  if (index > list.computeVisibleIndices().endIndex)
+    await list.scrollToIndex({ index, ...alignment });
 }

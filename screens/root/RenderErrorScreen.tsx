@@ -6,6 +6,7 @@ import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/screen/EmptyState';
 import { useServices } from '@/contexts/ServicesContext';
 import { ThemeContext } from '@/contexts/ThemeContext';
+import { useAppFonts } from '@/hooks/useAppFonts';
 import { themes } from '@/lib/design/theme';
 import { t } from '@/locales/i18n';
 
@@ -13,6 +14,8 @@ import { t } from '@/locales/i18n';
 export function RenderErrorScreen({ retry }: ErrorBoundaryProps) {
   const { colorScheme } = useServices();
   const theme = themes[useSyncExternalStore(colorScheme.subscribe, colorScheme.getColorScheme)];
+  // The error may come before the root layout has loaded the fonts.
+  if (!useAppFonts()) return null;
   return (
     <ThemeContext value={theme}>
       <View style={[styles.screen, { backgroundColor: theme.colors.background }]}>
