@@ -1,15 +1,14 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import Animated, { FadeIn } from 'react-native-reanimated';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { AppText } from '@/components/AppText';
 import { useTheme } from '@/contexts/ThemeContext';
-import { useHardwareBack } from '@/hooks/useHardwareBack';
 import { radii, spacing } from '@/lib/design/metrics';
 
 import { Backdrop } from './Backdrop';
+import { ModalFrame } from './ModalFrame';
 
 interface DialogProps {
   title: string;
@@ -20,17 +19,9 @@ interface DialogProps {
 
 export function Dialog({ title, message, onClose, children }: DialogProps) {
   const { colors, shadows } = useTheme();
-  useHardwareBack(true, onClose);
 
   return (
-    <Animated.View
-      role="dialog"
-      aria-modal
-      aria-label={title}
-      onAccessibilityEscape={onClose}
-      entering={FadeIn.duration(120)}
-      style={StyleSheet.absoluteFill}
-    >
+    <ModalFrame title={title} onClose={onClose}>
       <Backdrop onPress={onClose} />
       <KeyboardAvoidingView behavior="padding" style={styles.frame}>
         <SafeAreaView style={[styles.frame, styles.centered]}>
@@ -52,7 +43,7 @@ export function Dialog({ title, message, onClose, children }: DialogProps) {
           </ScrollView>
         </SafeAreaView>
       </KeyboardAvoidingView>
-    </Animated.View>
+    </ModalFrame>
   );
 }
 

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, { FadeIn } from 'react-native-reanimated';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { ScreenHeader } from '@/components/screen/ScreenHeader';
 import { useTheme } from '@/contexts/ThemeContext';
-import { useHardwareBack } from '@/hooks/useHardwareBack';
 import { sizes } from '@/lib/design/metrics';
+
+import { ModalFrame } from './ModalFrame';
 
 interface PickerOverlayProps {
   title: string;
@@ -18,16 +18,8 @@ interface PickerOverlayProps {
 /** A full-screen choice for `showOverlay`. The screen beneath keeps its unsaved state. */
 export function PickerOverlay({ title, onClose, headerButton, children }: PickerOverlayProps) {
   const { colors } = useTheme();
-  useHardwareBack(true, onClose);
   return (
-    <Animated.View
-      role="dialog"
-      aria-modal
-      aria-label={title}
-      onAccessibilityEscape={onClose}
-      entering={FadeIn.duration(120)}
-      style={[StyleSheet.absoluteFill, { backgroundColor: colors.background }]}
-    >
+    <ModalFrame title={title} onClose={onClose} style={{ backgroundColor: colors.background }}>
       <SafeAreaView style={styles.safeArea}>
         <View style={styles.column}>
           <ScreenHeader title={title} onClose={onClose}>
@@ -36,7 +28,7 @@ export function PickerOverlay({ title, onClose, headerButton, children }: Picker
           {children}
         </View>
       </SafeAreaView>
-    </Animated.View>
+    </ModalFrame>
   );
 }
 

@@ -1,19 +1,17 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '@/components/AppText';
 import { useTheme } from '@/contexts/ThemeContext';
-import { useHardwareBack } from '@/hooks/useHardwareBack';
 import { radii, spacing } from '@/lib/design/metrics';
 
 import { Backdrop } from './Backdrop';
+import { ModalFrame } from './ModalFrame';
 
 const MAX_WIDTH = 560;
 const MAX_HEIGHT_FRACTION = 0.85;
-const FADE_DURATION_MS = 120;
 const SLIDE_ANIMATION = { duration: 220 };
 
 interface SheetProps {
@@ -26,18 +24,9 @@ export function Sheet({ title, onClose, children }: SheetProps) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
-  useHardwareBack(true, onClose);
 
   return (
-    <Animated.View
-      role="dialog"
-      aria-modal
-      aria-label={title}
-      onAccessibilityEscape={onClose}
-      entering={FadeIn.duration(FADE_DURATION_MS)}
-      exiting={FadeOut.duration(FADE_DURATION_MS)}
-      style={StyleSheet.absoluteFill}
-    >
+    <ModalFrame title={title} onClose={onClose} fadesOut>
       <Backdrop onPress={onClose} />
       <View style={styles.column}>
         <BottomSheet
@@ -64,7 +53,7 @@ export function Sheet({ title, onClose, children }: SheetProps) {
           </BottomSheetScrollView>
         </BottomSheet>
       </View>
-    </Animated.View>
+    </ModalFrame>
   );
 }
 

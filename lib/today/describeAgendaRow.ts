@@ -1,7 +1,7 @@
 import { toLocalDay } from '@/lib/dates/localDate';
 import type { FormatContext } from '@/lib/i18n/formatContext';
 import { joinTexts } from '@/lib/i18n/joinTexts';
-import { getItemLabel } from '@/lib/items/itemLabel';
+import { formatItemLabel } from '@/lib/items/itemLabel';
 import type { ItemRowDescription } from '@/lib/listTypes/describeItemRow';
 import { describeRepeatPill } from '@/lib/listTypes/describeRepeatPill';
 import { listTypes } from '@/lib/listTypes/listTypes';
@@ -38,7 +38,7 @@ export function describeAgendaRow(
   pills.push({ text: list.name, tint: 'teal' });
 
   return {
-    title: getItemLabel(item) ?? t('common.untitled'),
+    title: formatItemLabel(item, t),
     pills,
     badge: definition.subitemStyle && definition.describeRow(item, { list }, context).badge,
     isCompact: false,

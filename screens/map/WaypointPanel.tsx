@@ -10,7 +10,7 @@ import { useTheme } from '@/contexts/ThemeContext';
 import { useGps } from '@/hooks/useGps';
 import { useLinks } from '@/hooks/useLinks';
 import { radii, spacing } from '@/lib/design/metrics';
-import { getItemLabel } from '@/lib/items/itemLabel';
+import { formatItemLabel } from '@/lib/items/itemLabel';
 import type { Waypoint } from '@/lib/map/waypoints';
 import type { Coordinate } from '@/lib/model/values';
 
@@ -73,7 +73,7 @@ export function WaypointPanel(props: WaypointPanelProps) {
             numberOfLines={2}
             style={styles.title}
           >
-            {t('map.numberedName', { number, name: getItemLabel(item) ?? t('common.untitled') })}
+            {t('map.numberedName', { number, name: formatItemLabel(item, t) })}
           </AppText>
           {waypoints.length > 1 && renderStepButton(-1)}
           {waypoints.length > 1 && renderStepButton(1)}

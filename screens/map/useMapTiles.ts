@@ -1,7 +1,8 @@
-import { useEffect, useState } from 'react';
+import { useCallback } from 'react';
 
 import { useServices } from '@/contexts/ServicesContext';
 import { useTheme } from '@/contexts/ThemeContext';
+import { useLoadedValue } from '@/hooks/useLoadedValue';
 import type { MapTiles } from '@/services/map/mapService';
 
 /**
@@ -11,20 +12,11 @@ import type { MapTiles } from '@/services/map/mapService';
 export function useMapTiles(): { isLoading: boolean; tiles?: MapTiles } {
   const { map } = useServices();
   const { scheme } = useTheme();
-  const [result, setResult] = useState<{ scheme: string; tiles?: MapTiles }>();
-
-  useEffect(() => {
-    let isCurrent = true;
-    void map
-      .loadTiles(scheme)
-      .catch((error: unknown) => void console.warn('Loading the map tiles failed', error))
-      .then((tiles) => isCurrent && setResult({ scheme, tiles }));
-    return () => {
-      isCurrent = false;
-    };
-  }, [map, scheme]);
-
-  return result?.scheme === scheme
-    ? { isLoading: false, tiles: result.tiles }
-    : { isLoading: true };
+  const loadTiles = useCallback(
+    async () => ({ scheme, tiles: await map.loadTiles(scheme) }),
+    [map, scheme],
+  );
+  const { value, hasFailed } = useLoadedValue(loadTiles, 'Loading the map tiles failed');
+  const tiles = value?.scheme === scheme ? value.tiles : undefined;
+  return { isLoading: !tiles && !hasFailed, tiles };
 }

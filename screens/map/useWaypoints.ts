@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useAppStore } from '@/contexts/StoreContext';
 import { useManualItems } from '@/hooks/useListData';
 import { roundCoordinate } from '@/lib/geo/fix';
-import { getItemLabel } from '@/lib/items/itemLabel';
+import { formatItemLabel } from '@/lib/items/itemLabel';
 import type { Pin } from '@/lib/map/pins';
 import { projectCoordinate } from '@/lib/map/projection';
 import { listWaypoints, type EditedWaypoint } from '@/lib/map/waypoints';
@@ -40,7 +40,7 @@ export function useWaypoints(listId: string, editor: MapEditorLink | undefined) 
       waypoints.flatMap(({ item, number }): Pin | [] => {
         const { id, coordinate } = item;
         if (!coordinate) return [];
-        const name = getItemLabel(item) ?? t('common.untitled');
+        const name = formatItemLabel(item, t);
         const label = t('map.pinLabel', { number, name });
         return { id, number, label, coordinate, point: projectCoordinate(coordinate) };
       }),
@@ -58,7 +58,7 @@ export function useWaypoints(listId: string, editor: MapEditorLink | undefined) 
       const item = waypoints.find((waypoint) => waypoint.item.id === itemId)?.item;
       if (!item) return;
       const coordinate = roundCoordinate(exactCoordinate);
-      const name = getItemLabel(item) ?? t('common.untitled');
+      const name = formatItemLabel(item, t);
       const message = t(item.coordinate ? 'map.pinMoved' : 'map.pinPlaced', { name });
       store.services.haptics.play('drag');
 

@@ -12,7 +12,7 @@ import { useNavigator } from '@/hooks/useNavigator';
 import { useRowLimit } from '@/hooks/useRowLimit';
 import { formatInstant } from '@/lib/dates/formatDate';
 import { spacing } from '@/lib/design/metrics';
-import { getItemLabel } from '@/lib/items/itemLabel';
+import { formatItemLabel } from '@/lib/items/itemLabel';
 import { formatMediaSize, MEDIA_APPEARANCES } from '@/lib/media/describeMedia';
 import type { MediaUsage } from '@/lib/media/mediaInventory';
 
@@ -63,7 +63,7 @@ export function MediaDetails({ usage, onClose }: { usage: MediaUsage; onClose():
         onClose={onClose}
         actions={items.slice(0, rowLimit).map((item) => ({
           key: item.id,
-          label: getItemLabel(item) ?? t('common.untitled'),
+          label: formatItemLabel(item, t),
           detail: lists.get(item.listId)?.name,
           icon: lists.get(item.listId)?.icon ?? 'format-list-bulleted',
           run: () => openQuickLook(item),

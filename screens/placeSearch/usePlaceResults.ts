@@ -1,7 +1,8 @@
-import { useEffect, useState } from 'react';
+import { useCallback, useEffect } from 'react';
 import { useDebounce } from 'use-debounce';
 
 import { useServices } from '@/contexts/ServicesContext';
+import { useLoadedValue } from '@/hooks/useLoadedValue';
 import type { Place } from '@/lib/places/place';
 import { isSearchableQuery } from '@/lib/places/searchWords';
 
@@ -15,23 +16,16 @@ export type PlaceResults =
 export function usePlaceResults(query: string): { results: PlaceResults; retry(): void } {
   const { places: placeSearch } = useServices();
   const [debouncedQuery] = useDebounce(query, DEBOUNCE_MS);
-  const [results, setResults] = useState<PlaceResults>({ status: 'loading' });
-  const [retryCount, setRetryCount] = useState(0);
-
-  useEffect(() => {
-    if (!isSearchableQuery(debouncedQuery)) return;
-    let isCurrent = true;
-    placeSearch.searchPlaces(debouncedQuery).then(
-      (places) => isCurrent && setResults({ status: 'found', query: debouncedQuery, places }),
-      (error: unknown) => {
-        console.warn('Searching the place file failed', error);
-        if (isCurrent) setResults({ status: 'failed' });
-      },
-    );
-    return () => {
-      isCurrent = false;
-    };
-  }, [placeSearch, debouncedQuery, retryCount]);
+  const searchPlaces = useCallback(() => {
+    if (!isSearchableQuery(debouncedQuery)) return undefined;
+    return placeSearch
+      .searchPlaces(debouncedQuery)
+      .then((places) => ({ query: debouncedQuery, places }));
+  }, [placeSearch, debouncedQuery]);
+  const { value, hasFailed, reload } = useLoadedValue(
+    searchPlaces,
+    'Searching the place file failed',
+  );
 
   useEffect(
     () => () => {
@@ -42,11 +36,11 @@ export function usePlaceResults(query: string): { results: PlaceResults; retry()
     [placeSearch],
   );
 
-  return {
-    results: isSearchableQuery(query) ? results : { status: 'idle' },
-    retry() {
-      setResults({ status: 'loading' });
-      setRetryCount((count) => count + 1);
-    },
-  };
+  function getResults(): PlaceResults {
+    if (!isSearchableQuery(query)) return { status: 'idle' };
+    if (value) return { status: 'found', ...value };
+    return { status: hasFailed ? 'failed' : 'loading' };
+  }
+
+  return { results: getResults(), retry: reload };
 }

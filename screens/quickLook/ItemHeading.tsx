@@ -12,7 +12,7 @@ import { formatLocalDate } from '@/lib/dates/formatDate';
 import { sizes, spacing } from '@/lib/design/metrics';
 import type { TextVariant } from '@/lib/design/typography';
 import { isOverdue } from '@/lib/items/dueState';
-import { getItemLabel } from '@/lib/items/itemLabel';
+import { formatItemLabel } from '@/lib/items/itemLabel';
 import { listTypes } from '@/lib/listTypes/listTypes';
 import { DATE_KIND_TINTS } from '@/lib/listTypes/rowDates';
 import type { Item } from '@/lib/model/item';
@@ -33,7 +33,7 @@ export function ItemHeading({ list, item }: { list: List; item: Item }) {
   const { t } = useTranslation();
   const store = useAppStore();
   const context = useFormatContext(list);
-  const label = getItemLabel(item) ?? t('common.untitled');
+  const label = formatItemLabel(item, t);
   const dateKind = listTypes[list.type].hasLogDates ? undefined : item.dateKind;
   const dateText = item.date && formatLocalDate(item.date, context);
   const isLate = dateKind !== undefined && isOverdue(item, context.now);

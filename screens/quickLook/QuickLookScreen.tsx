@@ -10,7 +10,7 @@ import { useOverlays } from '@/contexts/OverlayContext';
 import { useItemActions } from '@/hooks/useItemActions';
 import { useItem, useItemLoading, useList } from '@/hooks/useListData';
 import { useNavigator } from '@/hooks/useNavigator';
-import { getItemLabel } from '@/lib/items/itemLabel';
+import { formatItemLabel } from '@/lib/items/itemLabel';
 import type { Item } from '@/lib/model/item';
 import type { List } from '@/lib/model/list';
 
@@ -62,7 +62,7 @@ function HeaderButtons({ list, item, onRemove }: { list: List; item: Item; onRem
         isRaised
         icon="dots-horizontal"
         label={t('common.moreActions')}
-        onPress={() => showActionSheet(getItemLabel(item) ?? t('common.untitled'), actions)}
+        onPress={() => showActionSheet(formatItemLabel(item, t), actions)}
       />
     </>
   );
