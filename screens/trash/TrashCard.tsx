@@ -93,5 +93,5 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   pill: { alignItems: 'flex-start', marginTop: spacing.xs },
   buttons: { flexWrap: 'wrap' },
-  button: { flexGrow: 1 },
+  button: { flexGrow: 1, paddingHorizontal: spacing.md },
 });

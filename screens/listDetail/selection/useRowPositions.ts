@@ -15,9 +15,11 @@ export function useRowPositions(
   const { height, fontScale } = useWindowDimensions();
   const textHeight = LINES_PER_ROW * textStyles.body.lineHeight * Math.max(fontScale, 1);
   const rowHeight = Math.ceil(textHeight) + spacing.sm;
-  // FlatList renders the rows above its initial index only if it can scroll that far.
-  const maxRowIndex = rowCount - Math.floor(height / rowHeight);
-  const [initialScrollIndex] = useState(Math.max(Math.min(initialRowIndex, maxRowIndex), 0));
+  // FlatList renders the rows above its initial index only after a scroll, which needs overflow.
+  const isScrollable = rowCount * rowHeight > height;
+  const [initialScrollIndex] = useState(
+    isScrollable ? Math.min(Math.max(initialRowIndex, 0), rowCount - 1) : 0,
+  );
 
   const onViewableItemsChanged = useCallback(
     ({ viewableItems }: { viewableItems: ViewToken[] }) =>
