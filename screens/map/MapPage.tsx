@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Button } from '@/components/Button';
+import { HelpLink } from '@/components/HelpLink';
 import { EmptyState } from '@/components/screen/EmptyState';
 import { ItemUnavailableState } from '@/components/screen/ItemUnavailableState';
 import { Screen } from '@/components/screen/Screen';
@@ -65,6 +66,7 @@ function LoadedMapPage({ list, editor, onClose }: Omit<MapPageProps, 'listId'> &
         <ScreenHeader title={list.name} onClose={onClose} />
         <EmptyState scene="map" title={t('map.emptyTitle')} message={t('map.emptyMessage')}>
           <Button icon="plus" label={t('map.addWaypoint')} onPress={() => createItem(list.id)} />
+          <HelpLink topicId="places" />
         </EmptyState>
       </Screen>
     );

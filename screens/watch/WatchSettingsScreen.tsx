@@ -5,6 +5,7 @@ import { Button } from '@/components/Button';
 import { ButtonRow } from '@/components/form/ButtonRow';
 import { FormGroup } from '@/components/form/FormGroup';
 import { FormScrollView } from '@/components/form/FormScrollView';
+import { HelpLink } from '@/components/HelpLink';
 import { EmptyState } from '@/components/screen/EmptyState';
 import { LoadingState } from '@/components/screen/LoadingState';
 import { Screen } from '@/components/screen/Screen';
@@ -32,7 +33,9 @@ export function WatchSettingsScreen() {
           scene="watch"
           title={t('watch.unsupported.title')}
           message={t('watch.unsupported.message')}
-        />
+        >
+          <HelpLink topicId="watch" />
+        </EmptyState>
       )}
     </Screen>
   );
@@ -59,6 +62,7 @@ function WatchSettings() {
     return (
       <EmptyState scene="watch" title={t('watch.intro.title')} message={t('watch.intro.message')}>
         <Button label={t('watch.intro.choose')} icon="watch" onPress={pickWatch} />
+        <HelpLink topicId="watch" />
       </EmptyState>
     );
   }
@@ -76,6 +80,7 @@ function WatchSettings() {
           />
         </FormGroup>
       )}
+      <HelpLink topicId="watch" />
     </FormScrollView>
   );
 }
