@@ -1,5 +1,6 @@
 import { insertRow } from '@/lib/changes/changeSet';
 import type { Services } from '@/services/services';
+import { updateSettings } from '@/stores/actions/settings';
 import { startApp } from '@/stores/actions/startApp';
 import { createAppStore } from '@/stores/appStore';
 import { runOperation } from '@/stores/runOperation';
@@ -14,6 +15,8 @@ export async function storeGeneratedLists(
 ): Promise<void> {
   const store = createAppStore(services);
   await startApp(store);
+  // The first daily backup would run during the measurements. It has its own benchmark.
+  await updateSettings(store, { dailyBackups: false });
   for (const type of types) {
     await runOperation(store, {
       computeChanges({ lists, now }) {
