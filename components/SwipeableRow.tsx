@@ -1,22 +1,19 @@
-import { useLayoutEffect, useRef, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
-import Swipeable, {
-  SwipeDirection,
-  type SwipeableMethods,
-} from 'react-native-gesture-handler/ReanimatedSwipeable';
+import type { ReactNode } from 'react';
+import { Pressable, StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import Animated from 'react-native-reanimated';
 
+import { useFormatContext } from '@/contexts/FormatContext';
 import { useIsLargeText } from '@/contexts/LargeTextContext';
 import { useOverlays, type MenuAction } from '@/contexts/OverlayContext';
 import { useTheme } from '@/contexts/ThemeContext';
+import { useRowSwipe } from '@/hooks/useRowSwipe';
 
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
 const BUTTON_WIDTH = 68;
-/** A swipe from the left edge belongs to the back gesture of iOS, which a row would take. */
-const SWIPE_HIT_SLOP = { left: -20 };
 
 /** Spread these on the row's main pressable element. */
 export interface RowActionProps {
@@ -44,19 +41,8 @@ export function SwipeableRow({
   borderRadius,
   children,
 }: SwipeableRowProps) {
-  const { t } = useTranslation();
+  const { t } = useFormatContext();
   const { showActionSheet } = useOverlays();
-  const swipeable = useRef<SwipeableMethods>(null);
-  // Mounting the buttons of every row slows scrolling, so they mount when a swipe starts.
-  const [swipedId, setSwipedId] = useState<string>();
-  const isSwiped = swipedId === subjectId;
-  // Swipeable lays its invisible right panel over the left one, where on Android it takes the
-  // touches. So the left buttons move above the Swipeable while they are open.
-  const [isLeftPanelOpen, setIsLeftPanelOpen] = useState(false);
-
-  useLayoutEffect(() => {
-    if (swipedId !== undefined && !isSwiped) swipeable.current?.reset();
-  }, [swipedId, isSwiped]);
 
   const showAllActions = () => showActionSheet(title, actions);
   const directActions = actions.filter((action) => action.swipeTint);
@@ -71,62 +57,44 @@ export function SwipeableRow({
     ...(directActions.length < actions.length ? [moreAction] : []),
     ...directActions.filter((action) => action.isDestructive),
   ];
-
-  const renderButtons = (isMounted: boolean) => (
-    <View style={[styles.buttons, { width: swipeActions.length * BUTTON_WIDTH }]}>
-      {isMounted &&
-        swipeActions.map((action) => (
-          <SwipeButton
-            key={action.key}
-            action={action}
-            onPress={() => {
-              swipeable.current?.close();
-              action.run();
-            }}
-          />
-        ))}
-    </View>
-  );
-
-  const renderPanel = () => renderButtons(isSwiped && !isLeftPanelOpen);
+  const panelWidth = swipeActions.length * BUTTON_WIDTH;
+  const { gesture, rowStyle, uncoveredSide, close } = useRowSwipe(subjectId, panelWidth);
 
   return (
-    <View>
-      <Swipeable
-        ref={swipeable}
-        hitSlop={SWIPE_HIT_SLOP}
-        overshootLeft={false}
-        overshootRight={false}
-        renderLeftActions={renderPanel}
-        renderRightActions={renderPanel}
-        onSwipeableOpenStartDrag={() => {
-          setSwipedId(subjectId);
-          setIsLeftPanelOpen(false);
-        }}
-        onSwipeableWillOpen={(direction) => setIsLeftPanelOpen(direction === SwipeDirection.RIGHT)}
-        onSwipeableCloseStartDrag={() => setIsLeftPanelOpen(false)}
-        onSwipeableWillClose={() => setIsLeftPanelOpen(false)}
-        onSwipeableClose={() => setSwipedId(undefined)}
-        containerStyle={{ borderRadius }}
-      >
-        {children({
-          onLongPress: showAllActions,
-          accessibilityActions: actions.map(({ key, label }) => ({ name: key, label })),
-          onAccessibilityAction: ({ nativeEvent }) =>
-            actions.find(({ key }) => key === nativeEvent.actionName)?.run(),
-        })}
-      </Swipeable>
-      {isSwiped && isLeftPanelOpen && (
-        <View
-          style={[
-            styles.leftPanel,
-            { borderTopLeftRadius: borderRadius, borderBottomLeftRadius: borderRadius },
-          ]}
-        >
-          {renderButtons(true)}
-        </View>
-      )}
-    </View>
+    <GestureDetector gesture={gesture} touchAction="pan-y">
+      <View style={[styles.frame, { borderRadius }]}>
+        {uncoveredSide && (
+          <View style={[styles.panel, { [uncoveredSide]: 0 }]}>
+            {swipeActions.map((action) => (
+              <SwipeButton
+                key={action.key}
+                action={action}
+                onPress={() => {
+                  close();
+                  action.run();
+                }}
+              />
+            ))}
+          </View>
+        )}
+        <Animated.View style={rowStyle}>
+          {children({
+            onLongPress: showAllActions,
+            accessibilityActions: actions.map(({ key, label }) => ({ name: key, label })),
+            onAccessibilityAction: ({ nativeEvent }) =>
+              actions.find(({ key }) => key === nativeEvent.actionName)?.run(),
+          })}
+          {uncoveredSide && (
+            <Pressable
+              role="button"
+              aria-label={t('common.close')}
+              onPress={close}
+              style={StyleSheet.absoluteFill}
+            />
+          )}
+        </Animated.View>
+      </View>
+    </GestureDetector>
   );
 }
 
@@ -152,14 +120,7 @@ function SwipeButton({ action, onPress }: { action: MenuAction; onPress(): void 
 }
 
 const styles = StyleSheet.create({
-  leftPanel: {
-    position: 'absolute',
-    top: 0,
-    bottom: 0,
-    left: 0,
-    flexDirection: 'row',
-    overflow: 'hidden',
-  },
-  buttons: { flexDirection: 'row' },
+  frame: { overflow: 'hidden' },
+  panel: { position: 'absolute', top: 0, bottom: 0, flexDirection: 'row' },
   button: { width: BUTTON_WIDTH, alignItems: 'center', justifyContent: 'center', gap: 2 },
 });

@@ -1,5 +1,4 @@
-import { useTranslation } from 'react-i18next';
-
+import { useFormatContext } from '@/contexts/FormatContext';
 import { useOverlays, type MenuAction } from '@/contexts/OverlayContext';
 import { useAppState, useAppStore } from '@/contexts/StoreContext';
 import { getOwnedSections } from '@/lib/changes/operationContext';
@@ -33,7 +32,7 @@ export function useItemActions(
   item: Item,
   { onAddBelow, onRemove }: ItemActionOptions = {},
 ): MenuAction[] {
-  const { t } = useTranslation();
+  const { t } = useFormatContext();
   const store = useAppStore();
   const { editItem, createItem } = useNavigator();
   const { showActionSheet } = useOverlays();

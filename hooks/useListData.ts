@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useState } from 'react';
+import { useEffect, useState } from 'react';
 
 import { useAppState, useAppStore } from '@/contexts/StoreContext';
 import { getOrderedItems, type ItemIndex } from '@/lib/items/itemIndex';
@@ -38,16 +38,19 @@ export function useItemLoading(listId: string): ItemLoading {
   const hasFailed = failedListId === listId;
   const listExists = useAppState((state) => state.lists.has(listId));
   const isComplete = useAppState((state) => state.itemIndexesByListId.get(listId)?.isComplete);
+  const needsLoading = listExists && !isComplete && !hasFailed;
 
   useEffect(() => retainItems(store, listId), [store, listId]);
 
   useEffect(() => {
-    if (!listExists || isComplete || hasFailed) return;
-    openList(store, listId).catch((error: unknown) => {
+    if (!needsLoading) return;
+    const controller = new AbortController();
+    openList(store, listId, controller.signal).catch((error: unknown) => {
       console.warn(`Loading the items of list ${listId} failed`, error);
       setFailedListId(listId);
     });
-  }, [store, listId, listExists, isComplete, hasFailed]);
+    return () => controller.abort();
+  }, [store, listId, needsLoading]);
 
   const retry = () => setFailedListId(undefined);
   if (isComplete) return { status: 'complete', retry };
@@ -55,12 +58,19 @@ export function useItemLoading(listId: string): ItemLoading {
   return { status: isComplete === false ? 'partial' : 'loading', retry };
 }
 
+const NO_ITEMS: readonly Item[] = [];
+const manualItemsByOrderedIds = new WeakMap<readonly string[], readonly Item[]>();
+
+/** Several components of a screen need the same array, so they share one. */
+function getManualItems(index: Omit<ItemIndex, 'isComplete'>): readonly Item[] {
+  const items = manualItemsByOrderedIds.get(index.orderedIds) ?? getOrderedItems(index);
+  manualItemsByOrderedIds.set(index.orderedIds, items);
+  return items;
+}
+
 /** The items in manual order. A tick does not update them, so their completion may be stale. */
 export function useManualItems(listId: string): readonly Item[] {
   const orderedIds = useAppState((state) => state.itemIndexesByListId.get(listId)?.orderedIds);
   const itemsById = useAppState((state) => state.itemIndexesByListId.get(listId)?.itemsById);
-  return useMemo(
-    () => (orderedIds && itemsById ? getOrderedItems({ orderedIds, itemsById }) : []),
-    [orderedIds, itemsById],
-  );
+  return orderedIds && itemsById ? getManualItems({ orderedIds, itemsById }) : NO_ITEMS;
 }

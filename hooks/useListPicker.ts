@@ -1,3 +1,4 @@
+import { useFormatContext } from '@/contexts/FormatContext';
 import { useOverlays } from '@/contexts/OverlayContext';
 import { useAppStore } from '@/contexts/StoreContext';
 import { getMoveWarnings } from '@/lib/items/moveWarnings';

@@ -1,11 +1,10 @@
-import { useTranslation } from 'react-i18next';
-
+import { useFormatContext } from '@/contexts/FormatContext';
 import { useOverlays, type PromptOptions } from '@/contexts/OverlayContext';
 import { getNameError } from '@/lib/lists/names';
 
 /** Returns a function that asks for the name of a section or a bundle, and validates it. */
 export function useNamePrompt() {
-  const { t } = useTranslation();
+  const { t } = useFormatContext();
   const { showPrompt } = useOverlays();
   return (options: Pick<PromptOptions, 'title' | 'initialText' | 'submit'>) =>
     showPrompt({

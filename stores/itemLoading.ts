@@ -9,13 +9,23 @@ export const MAX_SINGLE_LOAD_ITEM_COUNT = 200;
 export const OPENING_ITEM_COUNT = 30;
 const PAGE_SIZE = 1000;
 
+const OPENING_ITEMS_KEY_PREFIX = 'openingItems:';
+
 function getOpeningItemsKey(listId: string): string {
-  return `openingItems:${listId}`;
+  return OPENING_ITEMS_KEY_PREFIX + listId;
 }
 
 /** Remembers which items a long list shows first, which SQL cannot derive for every sort. */
 export function saveOpeningItemIds(store: AppStore, listId: string, itemIds: readonly string[]) {
   return store.services.repository.writeValue(getOpeningItemsKey(listId), itemIds);
+}
+
+export async function removeOpeningItemIdsOfDeletedLists(store: AppStore): Promise<void> {
+  const { repository } = store.services;
+  for (const key of (await repository.readValues(OPENING_ITEMS_KEY_PREFIX)).keys()) {
+    const listId = key.slice(OPENING_ITEMS_KEY_PREFIX.length);
+    if (!store.getState().lists.has(listId)) await repository.writeValue(key, undefined);
+  }
 }
 
 /** Keeps the list's items in memory until the returned function is called. */
@@ -27,8 +37,11 @@ export function retainItems({ retainCountsByListId }: AppStore, listId: string):
   return () => changeRetainCount(-1);
 }
 
-/** Loads a list for display, in a time to the first rows that does not depend on its length. */
-export function openList(store: AppStore, listId: string): Promise<void> {
+/**
+ * Loads a list for display, in a time to the first rows that does not depend on its length.
+ * `signal` stops the loading of the remaining items, which every other queued task waits for.
+ */
+export function openList(store: AppStore, listId: string, signal?: AbortSignal): Promise<void> {
   return store.enqueue(async () => {
     const { itemIndexesByListId, totalsByListId } = store.getState();
     const itemCount = totalsByListId.get(listId)?.itemCount ?? 0;
@@ -37,16 +50,21 @@ export function openList(store: AppStore, listId: string): Promise<void> {
       publishItemIndex(store, listId, openingIndex, [listId]);
       await yieldToEventLoop();
     }
-    await ensureItemsLoaded(store, [listId]);
+    await ensureItemsLoaded(store, [listId], signal);
   });
 }
 
 /** Loads all items of those lists that exist. Call it only from a queued task. */
-export async function ensureItemsLoaded(store: AppStore, listIds: readonly string[]) {
+export async function ensureItemsLoaded(
+  store: AppStore,
+  listIds: readonly string[],
+  signal?: AbortSignal,
+) {
   for (const listId of listIds) {
     const { lists, itemIndexesByListId } = store.getState();
     if (!lists.has(listId) || itemIndexesByListId.get(listId)?.isComplete) continue;
-    publishItemIndex(store, listId, createItemIndex(await loadAllItems(store, listId)), listIds);
+    const items = await loadAllItems(store, listId, signal);
+    if (items) publishItemIndex(store, listId, createItemIndex(items), listIds);
   }
 }
 
@@ -57,11 +75,16 @@ async function loadOpeningItems({ services: { repository } }: AppStore, listId: 
   return items.length > 0 ? items : repository.loadItems(listId, { limit: OPENING_ITEM_COUNT });
 }
 
-/** Reads in pages, so that no single step blocks input. */
-async function loadAllItems({ services: { repository } }: AppStore, listId: string) {
+/** Reads in pages, so that no single step blocks input. Resolves to undefined once aborted. */
+async function loadAllItems(
+  { services: { repository } }: AppStore,
+  listId: string,
+  signal?: AbortSignal,
+) {
   const items: Item[] = [];
   let page: Item[];
   do {
+    if (signal?.aborted) return undefined;
     page = await repository.loadItems(listId, { limit: PAGE_SIZE, after: items.at(-1) });
     items.push(...page);
   } while (page.length === PAGE_SIZE);

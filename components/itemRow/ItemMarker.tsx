@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useFormatContext } from '@/contexts/FormatContext';
 import { useAppStore } from '@/contexts/StoreContext';
 import { useTheme } from '@/contexts/ThemeContext';
 import { radii, spacing } from '@/lib/design/metrics';
@@ -28,7 +28,7 @@ export function isMarkerVisible({ marker }: Pick<List, 'marker'>, { state }: Ite
 }
 
 export function ItemMarker({ list, item, number, isReadOnly }: ItemMarkerProps) {
-  const { t } = useTranslation();
+  const { t } = useFormatContext();
   const store = useAppStore();
   if (!isMarkerVisible(list, item)) return null;
 

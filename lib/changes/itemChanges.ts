@@ -20,6 +20,19 @@ export function isToggleChange(change: RowChange<Item>): boolean {
   );
 }
 
+/** True when an item or its subitems are only completed or reopened. */
+export function isTickChange({ id, before, after }: RowChange<Item>): boolean {
+  if (!before || !after) return false;
+  const { subitems } = before;
+  const hasSameSubitems =
+    subitems.length === after.subitems.length &&
+    after.subitems.every(
+      (subitem, index) =>
+        subitem.id === subitems[index]?.id && subitem.text === subitems[index].text,
+    );
+  return hasSameSubitems && isToggleChange({ id, before, after: { ...after, subitems } });
+}
+
 /** Raises the revision with every state change and never lowers it, not even for an undo. */
 export function assignRevision(change: RowChange<Item>): RowChange<Item> {
   const { before, after } = change;

@@ -1,5 +1,5 @@
 import type { RowChange } from '@/lib/changes/changeSet';
-import { isToggleChange } from '@/lib/changes/itemChanges';
+import { isTickChange } from '@/lib/changes/itemChanges';
 import type { Item } from '@/lib/model/item';
 import { compareOrder, sortByOrder } from '@/lib/ordering/order';
 
@@ -15,7 +15,7 @@ export interface ItemIndex {
   readonly itemsById: Map<string, Item>;
   /**
    * Ids in manual order, across all sections. The array is replaced on every change except a
-   * tick, so it is the memoization key for whatever does not depend on completion.
+   * tick of an item or subitem, so it is the memoization key for whatever does not depend on completion.
    */
   readonly orderedIds: readonly string[];
   /** False while only the first screenful of a long list is loaded. */
@@ -54,7 +54,7 @@ export function updateItemIndex(
   );
   if (listChanges.length === 0) return index;
 
-  if (listChanges.every((change) => itemsById.has(change.id) && isToggleChange(change))) {
+  if (listChanges.every((change) => itemsById.has(change.id) && isTickChange(change))) {
     for (const { id, after } of listChanges) if (after) itemsById.set(id, after);
     return { ...index };
   }

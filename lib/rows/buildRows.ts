@@ -47,7 +47,8 @@ function separateCompleted(groups: readonly EntryGroup[], { itemsById }: ItemInd
     entries.forEach((entry, index) => {
       if (entry.level === 1) {
         const isSubtreeCompleted =
-          isCompleted(entry) && getSubtree(entries, index).every(isCompleted);
+          isCompleted(entry) &&
+          (entry.descendantCount === 0 || getSubtree(entries, index).every(isCompleted));
         destination = isSubtreeCompleted ? completedEntries : openEntries;
       }
       destination.push(entry);

@@ -1,9 +1,9 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ItemRow } from '@/components/itemRow/ItemRow';
 import { OutlineRow } from '@/components/itemRow/OutlineRow';
 import { SwipeableRow } from '@/components/SwipeableRow';
+import { useFormatContext } from '@/contexts/FormatContext';
 import { useItemActions } from '@/hooks/useItemActions';
 import { useItem } from '@/hooks/useListData';
 import { useNavigator } from '@/hooks/useNavigator';
@@ -35,7 +35,7 @@ function SwipeableEntry({
   onAddBelow,
   ...entry
 }: EntryRowViewProps & { item: Item }) {
-  const { t } = useTranslation();
+  const { t } = useFormatContext();
   const { openQuickLook } = useNavigator();
   const actions = useItemActions(list, item, {
     onAddBelow: onAddBelow && (() => onAddBelow(item.id)),

@@ -15,6 +15,8 @@ import type { ItemReveal } from './useItemReveal';
 
 /** With this on, ticking the first visible row would scroll along with it to Completed. */
 const CONTENT_POSITION_OPTIONS = { disabled: true };
+/** By default the first screen fills two rows at a time, with a layout pass after each batch. */
+const FIRST_RENDER_OPTIONS = { initialDrawBatchSize: 12 };
 
 interface RowListProps {
   list: List;
@@ -61,6 +63,7 @@ export function RowList({ list, rows, query, showsCounts, reveal, onAddBelow }: 
         <ListSummaryCard hidesChart={query !== ''} list={list} derived={derived} />
       }
       getItemType={getRowKind}
+      overrideProps={FIRST_RENDER_OPTIONS}
       onLoad={onListLoad}
       maintainVisibleContentPosition={CONTENT_POSITION_OPTIONS}
       keyboardDismissMode="interactive"

@@ -3,7 +3,6 @@ import { useCallback, useEffect, useRef, useState, type RefObject } from 'react'
 import { useTranslation } from 'react-i18next';
 
 import { useAppState, useAppStore } from '@/contexts/StoreContext';
-import { sizes } from '@/lib/design/metrics';
 import type { List } from '@/lib/model/list';
 import type { HeaderRow, Row } from '@/lib/rows/row';
 import { setGroupCollapsed } from '@/stores/actions/listView';
@@ -11,6 +10,7 @@ import { showNotice } from '@/stores/actions/notices';
 import { expandAncestors } from '@/stores/actions/outline';
 
 import { HIGHLIGHT_DURATION_MS } from './RowHighlight';
+import { scrollIntoView } from './scrollIntoView';
 import type { ListRows } from './useListRows';
 
 export interface ItemReveal {
@@ -58,7 +58,7 @@ export function useItemReveal(
     const rowIndex = rows.findLastIndex(({ id }) => id === itemId);
     if (rowIndex >= 0) {
       scrolledItemId.current = itemId;
-      void scrollIntoView(listRef.current, rowIndex, rows.length);
+      scrollIntoView(listRef, rowIndex);
       return;
     }
     // Each of these changes the rows, which runs this effect again.
@@ -100,20 +100,4 @@ function findCollapsedHeader(rows: readonly Row[], itemId: string): HeaderRow | 
   return rows
     .filter((row) => row.kind === 'header')
     .find(({ isCollapsed, entries }) => isCollapsed && entries.some(({ id }) => id === itemId));
-}
-
-async function scrollIntoView(list: FlashListRef<Row> | null, index: number, rowCount: number) {
-  if (!list) return;
-  // The first and the last visible row may be partly cut off.
-  const { startIndex, endIndex } = list.computeVisibleIndices();
-  if (index > startIndex && index < endIndex) return;
-  // Centering the last row would aim past the end, and recycle rows that then stay on screen.
-  const alignment =
-    index === rowCount - 1
-      ? { viewPosition: 1, viewOffset: sizes.addButtonClearance }
-      : { viewPosition: 0.5 };
-  await list.scrollToIndex({ index, ...alignment });
-  // The first scroll stops short if the rows on its way make the content longer than estimated.
-  if (index > list.computeVisibleIndices().endIndex)
-    await list.scrollToIndex({ index, ...alignment });
 }

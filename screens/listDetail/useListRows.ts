@@ -1,7 +1,7 @@
-import { useEffect, useMemo, useRef } from 'react';
+import { useMemo } from 'react';
 
 import { useServices } from '@/contexts/ServicesContext';
-import { useAppState, useAppStore } from '@/contexts/StoreContext';
+import { useAppState } from '@/contexts/StoreContext';
 import { useItemLoading, useManualItems, type ItemLoading } from '@/hooks/useListData';
 import { getOwnedSections } from '@/lib/changes/operationContext';
 import type { List } from '@/lib/model/list';
@@ -10,11 +10,9 @@ import { groupItems } from '@/lib/rows/groupItems';
 import { createItemMatcher } from '@/lib/rows/itemMatcher';
 import type { EntryGroup, Row } from '@/lib/rows/row';
 import { createItemSorter } from '@/lib/rows/sortItems';
-import {
-  MAX_SINGLE_LOAD_ITEM_COUNT,
-  OPENING_ITEM_COUNT,
-  saveOpeningItemIds,
-} from '@/stores/itemLoading';
+import { MAX_SINGLE_LOAD_ITEM_COUNT } from '@/stores/itemLoading';
+
+import { useOpeningItemsSaving } from './useOpeningItemsSaving';
 
 export interface ListRows {
   loading: ItemLoading;
@@ -59,23 +57,4 @@ export function useListRows(list: List, query: string, revealedItemId?: string):
   const itemCount = manualItems.length;
   useOpeningItemsSaving(listId, rows, !query && itemCount > MAX_SINGLE_LOAD_ITEM_COUNT);
   return { loading, groups, rows, itemCount };
-}
-
-function useOpeningItemsSaving(listId: string, rows: readonly Row[], isEnabled: boolean) {
-  const store = useAppStore();
-  const savedKey = useRef<string>(undefined);
-
-  useEffect(() => {
-    if (!isEnabled) return;
-    // One item of a collapsed group is enough to show its header.
-    const itemIds = rows.slice(0, OPENING_ITEM_COUNT).flatMap((row) => {
-      if (row.kind === 'entry') return [row.id];
-      return row.isCollapsed ? row.entries.slice(0, 1).map(({ id }) => id) : [];
-    });
-    if (savedKey.current === itemIds.join()) return;
-    savedKey.current = itemIds.join();
-    saveOpeningItemIds(store, listId, itemIds).catch((error: unknown) => {
-      console.warn(`Saving the opening items of list ${listId} failed`, error);
-    });
-  }, [store, listId, rows, isEnabled]);
 }

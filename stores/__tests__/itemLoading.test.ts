@@ -2,7 +2,13 @@ import { buildItem, buildList } from '@/test/builders';
 import { createTestStore } from '@/test/createTestStore';
 
 import type { AppStore } from '../appStore';
-import { OPENING_ITEM_COUNT, openList, retainItems, saveOpeningItemIds } from '../itemLoading';
+import {
+  OPENING_ITEM_COUNT,
+  openList,
+  removeOpeningItemIdsOfDeletedLists,
+  retainItems,
+  saveOpeningItemIds,
+} from '../itemLoading';
 
 const list = buildList();
 const otherList = buildList();
@@ -37,6 +43,25 @@ test('a long list opens with the items that it last showed first', async () => {
   await openList(store, list.id);
 
   expect(loadedIds[0]).toEqual([items[2000].id]);
+});
+
+test('an aborted opening loads only the opening items', async () => {
+  const store = await createTestStore({ lists: [list], items });
+  const loadedIds = recordLoadedIds(store);
+
+  await openList(store, list.id, AbortSignal.abort());
+
+  expect(loadedIds.map(({ length }) => length)).toEqual([OPENING_ITEM_COUNT]);
+});
+
+test('removing the opening items of deleted lists keeps those of an existing list', async () => {
+  const store = await createTestStore({ lists: [list] });
+  await saveOpeningItemIds(store, list.id, ['kept']);
+  await saveOpeningItemIds(store, 'deleted-list', ['removed']);
+
+  await removeOpeningItemIdsOfDeletedLists(store);
+
+  expect([...(await store.services.repository.readValues('')).values()]).toEqual([['kept']]);
 });
 
 test('opening another list unloads a list that is not on screen', async () => {

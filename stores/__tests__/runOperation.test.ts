@@ -1,3 +1,4 @@
+import { yieldToEventLoop } from '@/lib/async/yieldToEventLoop';
 import { updateRow } from '@/lib/changes/changeSet';
 import { getItem } from '@/lib/items/itemIndex';
 import { changeItemStates } from '@/lib/items/itemState';
@@ -7,6 +8,7 @@ import { createTestStore } from '@/test/createTestStore';
 import { createFakeServices } from '@/test/fakes/createFakeServices';
 import { createSqliteRepository } from '@/test/fakes/createSqliteRepository';
 
+import { addItems } from '../actions/items';
 import { toggleItem } from '../actions/itemState';
 import type { AppStore } from '../appStore';
 import { runOperation, undoChangeSet } from '../runOperation';
@@ -58,6 +60,39 @@ test('a failed commit shows an error and leaves the item in the store unchanged'
   const { notice, itemIndexesByListId } = store.getState();
   expect(notice?.isError).toBe(true);
   expect(itemIndexesByListId.get(list.id)?.itemsById.get(item.id)).toEqual(item);
+});
+
+test('a tick is published before its commit has finished', async () => {
+  const store = await createTestStore({ lists: [list], items: [item] });
+  jest.spyOn(store.services.repository, 'commit').mockReturnValue(new Promise(() => undefined));
+
+  void toggleItem(store, item);
+  await yieldToEventLoop();
+
+  expect(store.getState().totalsByListId.get(list.id)?.completedCount).toBe(1);
+});
+
+test('a tick whose commit fails leaves the totals unchanged', async () => {
+  jest.spyOn(console, 'warn').mockImplementationOnce(() => undefined);
+  const services = createFakeServices();
+  const store = await createTestStore({ lists: [list], items: [item] }, services);
+  const { totalsByListId } = store.getState();
+  services.repository.commitError = new Error('Disk full');
+
+  await toggleItem(store, item);
+
+  expect(store.getState().totalsByListId).toEqual(totalsByListId);
+});
+
+test('an added item whose commit fails leaves the store again', async () => {
+  jest.spyOn(console, 'warn').mockImplementationOnce(() => undefined);
+  const services = createFakeServices();
+  const store = await createTestStore({ lists: [list], items: [item] }, services);
+  services.repository.commitError = new Error('Disk full');
+
+  await addItems(store, list.id, [{ title: 'Stove' }]);
+
+  expect(store.getState().itemIndexesByListId.get(list.id)?.orderedIds).toEqual([item.id]);
 });
 
 test('undoing an edit keeps a tick that was made after it', async () => {

@@ -16,6 +16,20 @@ test('a tick keeps the identity of orderedIds', () => {
   expect(nextIndex.orderedIds).toBe(index.orderedIds);
 });
 
+test.each([
+  { changedValues: { done: true }, isKept: true },
+  { changedValues: { text: 'Poles' }, isKept: false },
+])('a subitem change of $changedValues keeps orderedIds: $isKept', ({ changedValues, isKept }) => {
+  const subitem = { id: 'subitem', text: 'Pegs', done: false };
+  const item = buildItem(list, { subitems: [subitem] });
+  const index = createItemIndex([item]);
+  const change = updateRow(item, { subitems: [{ ...subitem, ...changedValues }] });
+
+  const nextIndex = updateItemIndex(index, list.id, [change]);
+
+  expect(nextIndex.orderedIds === index.orderedIds).toBe(isKept);
+});
+
 test('marking an item inactive replaces orderedIds', () => {
   const items = buildItems(list, ['Tent']);
   const index = createItemIndex(items);

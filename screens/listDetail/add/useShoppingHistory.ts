@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useState } from 'react';
+import { useDeferredValue, useEffect, useMemo, useState } from 'react';
 
 import { useAppStore } from '@/contexts/StoreContext';
 import { useCommitListener } from '@/hooks/useCommitListener';
@@ -10,7 +10,8 @@ import { loadDeletedItems } from '@/stores/actions/shopping';
 /** The list's items and its recently deleted ones. */
 export function useShoppingHistory(listId: string): ShoppingHistory {
   const store = useAppStore();
-  const items = useManualItems(listId);
+  // Indexing the titles of a long list must not delay the row that was just added.
+  const items = useDeferredValue(useManualItems(listId));
   const [deletedItems, setDeletedItems] = useState<readonly Item[]>([]);
   const [trashVersion, setTrashVersion] = useState(0);
 
