@@ -17,6 +17,7 @@ const pressButton = (page: Page, name: string | RegExp) =>
 
 async function openListActions(page: Page) {
   await page.getByRole('tab', { name: 'Lists' }).click();
+  await page.getByRole('tab', { name: 'Lists', selected: true }).waitFor();
   await longPress(page.getByRole('button', { name: /^Groceries/ }));
 }
 

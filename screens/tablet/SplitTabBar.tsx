@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, type Href } from 'expo-router';
 import { useRef } from 'react';
 
 import { useAppStore } from '@/contexts/StoreContext';
@@ -12,10 +12,16 @@ import {
 } from '@/lib/tablet/stackRoutes';
 import { TabBar, type TabName } from '@/screens/root/TabBar';
 
+/** `router.dismissTo` cannot do this: with no screen above the tabs, it switches no tab. */
+function openTab(href: Href) {
+  if (router.canDismiss()) router.dismissAll();
+  router.navigate(href);
+}
+
 /** The tab bar beneath both panes. Returning to Lists reopens the bundle and list that were open. */
 export function SplitTabBar({ routes }: { routes: readonly StackRoute[] }) {
   const store = useAppStore();
-  const { goToLists, openBundle, openList } = useNavigator();
+  const { openBundle, openList } = useNavigator();
   const listsTabRoutes = useRef<readonly StackRoute[]>([]);
   const selectedTabName = getSelectedTabName(routes);
 
@@ -25,14 +31,13 @@ export function SplitTabBar({ routes }: { routes: readonly StackRoute[] }) {
     const list = lists.get(getOpenListId(listsTabRoutes.current) ?? '');
     if (list) openList(list.id);
     if (bundle) openBundle(bundle.id);
-    if (!list && !bundle) goToLists();
+    if (!list && !bundle) openTab('/');
   }
 
   function selectTab(tabName: TabName) {
     if (selectedTabName === LISTS_TAB_NAME) listsTabRoutes.current = routes;
     if (tabName === LISTS_TAB_NAME) return returnToLists();
-    if (router.canDismiss()) router.dismissAll();
-    router.navigate(`/${tabName}`);
+    openTab(`/${tabName}`);
   }
 
   return <TabBar selectedTabName={selectedTabName} onSelect={selectTab} />;

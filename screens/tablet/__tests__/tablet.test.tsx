@@ -79,6 +79,15 @@ describe('the sidebar', () => {
     expect(await screen.findByText('Tent')).toBeOnTheScreen();
   });
 
+  test('returning from another tab with no list open shows the sidebar', async () => {
+    const { user } = await openTablet('/');
+    await user.press(screen.getByRole('tab', { name: 'Settings' }));
+
+    await user.press(screen.getByRole('tab', { name: 'Lists' }));
+
+    expect(await getSidebar().findByRole('button', { name: /^Packing/ })).toBeVisible();
+  });
+
   test('a search result opens Quick Look beside it', async () => {
     const { user, pressButton } = await openTablet('/');
     await user.paste(screen.getByLabelText('Search everything'), 'stove');
