@@ -32,7 +32,8 @@ test('Review of a statement', async ({ page }) => {
   await captureScreen(page, 'import-review-column-choices');
   await page.getByText('Leave out').click();
   await page.getByRole('button', { name: 'Load 6 items' }).click();
-  await page.getByRole('button', { name: 'Back' }).last().click();
+  await page.getByRole('button', { name: 'List menu' }).waitFor();
+  await openPreview(page, '/files');
 
   await openReview(
     page,
