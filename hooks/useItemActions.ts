@@ -15,6 +15,7 @@ import {
 import { addSectionAbove } from '@/stores/actions/itemSections';
 import { shiftItemLevel } from '@/stores/actions/outline';
 
+import { createDeleteAction } from './createDeleteAction';
 import { useListPicker } from './useListPicker';
 import { useNamePrompt } from './useNamePrompt';
 import { useNavigator } from './useNavigator';
@@ -124,17 +125,10 @@ export function useItemActions(
           void moveItemsToList(store, list.id, [item.id], targetList);
         }),
     },
-    {
-      key: 'delete',
-      label: t('common.delete'),
-      icon: 'trash-can-outline',
-      swipeTint: 'red',
-      isDestructive: true,
-      run: () => {
-        onRemove?.();
-        void deleteItems(store, list.id, [item.id]);
-      },
-    },
+    createDeleteAction(t, () => {
+      onRemove?.();
+      void deleteItems(store, list.id, [item.id]);
+    }),
   ];
   return actions.filter((action) => action !== false);
 }

@@ -4,7 +4,7 @@ import { useFormatContext } from '@/contexts/FormatContext';
 import { useAppStore } from '@/contexts/StoreContext';
 import { useTheme } from '@/contexts/ThemeContext';
 import { radii, spacing } from '@/lib/design/metrics';
-import { getItemLabel } from '@/lib/items/itemLabel';
+import { formatItemLabel } from '@/lib/items/itemLabel';
 import type { Item } from '@/lib/model/item';
 import type { List } from '@/lib/model/list';
 import { toggleItem } from '@/stores/actions/itemState';
@@ -32,7 +32,7 @@ export function ItemMarker({ list, item, number, isReadOnly }: ItemMarkerProps) 
   const store = useAppStore();
   if (!isMarkerVisible(list, item)) return null;
 
-  const label = getItemLabel(item) ?? t('common.untitled');
+  const label = formatItemLabel(item, t);
   return (
     <RowControl
       isReadOnly={isReadOnly}
