@@ -6,6 +6,7 @@ import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { FieldErrorText } from '@/components/form/FieldErrorText';
 import { Dialog } from '@/components/overlays/Dialog';
+import { useIsLargeText } from '@/contexts/LargeTextContext';
 import { useServices } from '@/contexts/ServicesContext';
 import { useTheme } from '@/contexts/ThemeContext';
 import { useSingleFlight } from '@/hooks/useSingleFlight';
@@ -23,6 +24,7 @@ interface KeyDialogProps {
 export function KeyDialog({ encryptionKey, shareFile, onClose }: KeyDialogProps) {
   const { t } = useTranslation();
   const { tints } = useTheme();
+  const isLargeText = useIsLargeText();
   const { clipboard } = useServices();
   const [copyStatus, setCopyStatus] = useState<'copied' | 'failed'>();
   const [isShared, setIsShared] = useState(false);
@@ -45,7 +47,12 @@ export function KeyDialog({ encryptionKey, shareFile, onClose }: KeyDialogProps)
         style={[styles.key, { backgroundColor: tints.yellow.fill }]}
       >
         {groups.map((group, index) => (
-          <AppText key={index} variant="amount" tint="yellow" style={styles.group}>
+          <AppText
+            key={index}
+            variant="amount"
+            tint="yellow"
+            style={[styles.group, isLargeText && styles.largeGroup]}
+          >
             {group}
           </AppText>
         ))}
@@ -78,4 +85,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.input,
   },
   group: { minWidth: '25%', flexGrow: 1, textAlign: 'center' },
+  largeGroup: { minWidth: '50%' },
 });

@@ -23,9 +23,10 @@ export function ScaleBar({ cameraStore }: Pick<MapViewProps, 'cameraStore'>) {
       accessible
       role="img"
       aria-label={context.t('map.scale', { distance: label })}
-      style={[styles.scale, { backgroundColor: mapColors[scheme].land }]}
+      style={styles.scale}
     >
-      <AppText variant="captionStrong" style={styles.label}>
+      <View style={[styles.backdrop, { backgroundColor: mapColors[scheme].land }]} />
+      <AppText variant="captionStrong" maxFontSizeMultiplier={1.3} style={styles.label}>
         {label}
       </AppText>
       <View style={[styles.bar, { width, borderColor: colors.text }]} />
@@ -34,13 +35,9 @@ export function ScaleBar({ cameraStore }: Pick<MapViewProps, 'cameraStore'>) {
 }
 
 const styles = StyleSheet.create({
-  // The fill keeps the label apart from the town names beneath it.
-  scale: {
-    margin: -spacing.xs,
-    padding: spacing.xs,
-    borderRadius: radii.pill,
-    pointerEvents: 'none',
-  },
+  scale: { pointerEvents: 'none' },
+  // It fades the town names beneath the label, and still lets a pin show through.
+  backdrop: { position: 'absolute', inset: -spacing.xs, borderRadius: radii.pill, opacity: 0.7 },
   label: { marginLeft: spacing.xs },
   bar: { height: 6, borderWidth: 1.5, borderTopWidth: 0 },
 });
