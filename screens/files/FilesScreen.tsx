@@ -1,7 +1,7 @@
 import { router, useFocusEffect, useLocalSearchParams } from 'expo-router';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { ChipGroup } from '@/components/ChipGroup';
 import { IconButton } from '@/components/IconButton';
@@ -52,7 +52,12 @@ export function FilesScreen() {
           onPress={importFile}
         />
       </TabHeader>
-      <View style={styles.chips}>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        style={styles.chipStrip}
+        contentContainerStyle={styles.chips}
+      >
         <ChipGroup
           label={t('files.areaGroup')}
           isRound
@@ -66,7 +71,7 @@ export function FilesScreen() {
                 : t(`files.areas.${id}`),
           }))}
         />
-      </View>
+      </ScrollView>
       {area ? <area.Area /> : <LoadingState />}
     </Screen>
   );
@@ -86,6 +91,7 @@ function useSelectedArea(waitingCount: number | undefined) {
 }
 
 const styles = StyleSheet.create({
+  chipStrip: { flexGrow: 0, flexShrink: 0 },
   // Each chip has 2 points of padding around it.
   chips: { paddingHorizontal: spacing.gutter - 2 },
 });
