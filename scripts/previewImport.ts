@@ -47,7 +47,10 @@ function describeList(contents: ListContents) {
   return { name: list.name, type: list.type, rows: rows.map(describeRow) };
 }
 
-async function readAppFile(source: ByteSource, format: 'appFile' | 'archive'): Promise<FileContents> {
+async function readAppFile(
+  source: ByteSource,
+  format: 'appFile' | 'archive',
+): Promise<FileContents> {
   const openFile = format === 'archive' ? openArchive : openAppFile;
   const { summary, readLists } = await openFile(source, webCryptography);
   const lists = (await readLists(ignoreProgress)).map((contents) => ({
@@ -86,6 +89,8 @@ async function previewImport(filePath: string | undefined) {
 }
 
 previewImport(process.argv[2]).catch((error: Error) => {
-  console.error(error instanceof FileRefusedError ? t(`files.refusals.${error.reason}`) : error.message);
+  console.error(
+    error instanceof FileRefusedError ? t(`files.refusals.${error.reason}`) : error.message,
+  );
   process.exitCode = 1;
 });

@@ -14,7 +14,11 @@ interface ImportSetup extends ImportOptions {
 let idCount = 0;
 
 export function buildImportContext(values: Partial<ImportContext> = {}): ImportContext {
-  return { formatContext: buildFormatContext(), createId: () => `imported-${++idCount}`, ...values };
+  return {
+    formatContext: buildFormatContext(),
+    createId: () => `imported-${++idCount}`,
+    ...values,
+  };
 }
 
 export function readFileContent(content: string | Uint8Array, setup: ImportSetup = {}) {
@@ -36,6 +40,8 @@ export async function importFile(content: string | Uint8Array, setup: ImportSetu
   }));
   const listContext = withListCurrency(buildFormatContext(), contents.list.currency);
   const { header, rows: cellRows } = createCsvTable(contents, exportRows, listContext);
-  const rows = cellRows.map((cells) => Object.fromEntries(header.map((name, index) => [name, cells[index]])));
+  const rows = cellRows.map((cells) =>
+    Object.fromEntries(header.map((name, index) => [name, cells[index]])),
+  );
   return { ...result, ...contents, rows, openQuestions: getOpenQuestionMessages(result) };
 }

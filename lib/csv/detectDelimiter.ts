@@ -52,6 +52,6 @@ export function getTableLikelihood(text: string): 'namedColumns' | 'regularColum
   if (delimiter === '\t' && !/\S *\t/.test(text)) return 'none';
   if (knownNameCount > 1 && regularRowCount * 2 >= rowCount) return 'namedColumns';
   // Sentences have a space after their commas.
- if (delimiter === ',' && text.includes(', ')) return 'none';
- return rowCount > 1 && regularRowCount >= rowCount * 0.9 ? 'regularColumns' : 'none';
+  if (delimiter === ',' && text.includes(', ')) return 'none';
+  return rowCount > 1 && regularRowCount >= rowCount * 0.9 ? 'regularColumns' : 'none';
 }

@@ -48,7 +48,7 @@ export function mapColumns(
     ({ key, dataColumn }) => !dataColumn && profile?.targetKeysByName[key] !== null,
   );
   const hasNoValues = columns.every(({ samples }) => samples.length === 0);
- const mapping: ColumnMapping = new Map();
+  const mapping: ColumnMapping = new Map();
   const usedTargets = new Set<ColumnTarget>();
 
   function assignColumns(target: ColumnTarget, name: string, isExactName: boolean) {
@@ -57,7 +57,11 @@ export function mapColumns(
       if (usedTargets.has(target) && !REPEATABLE_TARGET_KEYS.has(target.field.key)) return;
       // One bad value under a field's own name is a row error, not a different kind of column.
       const isTrusted = isExactName && column.samples.length <= (target.parseKeyword ? 0 : 1);
-      if (isTrusted || hasNoValues || (column.samples.length > 0 && fitsValues(target, column, context))) {
+      if (
+        isTrusted ||
+        hasNoValues ||
+        (column.samples.length > 0 && fitsValues(target, column, context))
+      ) {
         mapping.set(column, target);
         usedTargets.add(target);
       }

@@ -15,8 +15,13 @@ export function writeGpx(contents: ListContents, context: FormatContext): string
   function writeWaypoint(item: Item): string | undefined {
     const { coordinate, url, category } = item;
     if (!coordinate) return undefined;
-    const remainingValues = { ...item, coordinate: undefined, url: undefined, category: NO_CATEGORY };
- const detailLines = getDetailLines(remainingValues, contents.list, context);
+    const remainingValues = {
+      ...item,
+      coordinate: undefined,
+      url: undefined,
+      category: NO_CATEGORY,
+    };
+    const detailLines = getDetailLines(remainingValues, contents.list, context);
     // The schema fixes the order of these elements.
     return joinLines([
       `  <wpt lat="${formatPlainNumber(coordinate.latitude)}" lon="${formatPlainNumber(coordinate.longitude)}">`,

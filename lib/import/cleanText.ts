@@ -8,7 +8,7 @@ export function cleanText(text: string): string {
   if (!/[^ -~]/.test(text)) return text.trim();
   return text
     .replace(TERMINAL_STYLE_PATTERN, '')
-.replace(/[^\P{Cc}\t\n\r]|\uFEFF/gu, '')
+    .replace(/[^\P{Cc}\t\n\r]|\uFEFF/gu, '')
     .replaceAll('\u00A0', ' ')
     .normalize('NFC')
     .trim();

@@ -21,8 +21,7 @@ import {
 export type LevelRefusal = 'minLevel' | 'maxLevel' | 'noParent' | 'childrenTooDeep';
 
 export type LevelChange =
-  | { refusal: LevelRefusal; changeSet?: undefined }
-  | { refusal?: undefined; changeSet: ChangeSet };
+  { refusal: LevelRefusal; changeSet?: undefined } | { refusal?: undefined; changeSet: ChangeSet };
 
 /** Why a row without children cannot have `level` after `previousRow`, or undefined if it can. */
 export function getNewRowRefusal(

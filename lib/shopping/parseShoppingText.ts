@@ -51,7 +51,7 @@ interface QuantityReading {
 }
 
 function isProductName(text: string): boolean {
-return /\p{L}/u.test(text) && !isWeightOrVolumeUnit(text);
+  return /\p{L}/u.test(text) && !isWeightOrVolumeUnit(text);
 }
 
 function readLeadingQuantity(text: string): QuantityReading | undefined {

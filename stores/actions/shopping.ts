@@ -9,7 +9,12 @@ import { runOperation } from '../runOperation';
 
 const MAX_HISTORY_DELETION_COUNT = 50;
 
-export function addShoppingItems(store: AppStore, listId: string, entries: readonly ShoppingEntry[], history: ShoppingHistory) {
+export function addShoppingItems(
+  store: AppStore,
+  listId: string,
+  entries: readonly ShoppingEntry[],
+  history: ShoppingHistory,
+) {
   store.services.haptics.play('add');
   const count = entries.length;
   return runOperation(store, {
@@ -23,7 +28,10 @@ export function addShoppingItems(store: AppStore, listId: string, entries: reado
 }
 
 /** The list's items in Recently deleted, oldest deletion first. */
-export async function loadDeletedItems({ services: { repository } }: AppStore, listId: string): Promise<Item[]> {
+export async function loadDeletedItems(
+  { services: { repository } }: AppStore,
+  listId: string,
+): Promise<Item[]> {
   const summaries = (await repository.loadTrashSummaries())
     .filter(({ sourceList }) => sourceList?.id === listId)
     .slice(0, MAX_HISTORY_DELETION_COUNT)

@@ -19,7 +19,9 @@ test('check 6: a ten-item list exported as CSV imports as a new list with the sa
   await user.press(await screen.findByText('CSV'));
   await act(() => jest.advanceTimersByTimeAsync(1000));
   const [{ fileName, bytes }] = services.sharing.sharedFiles;
-  await act(() => services.incomingFiles.deliver(services.fileStore.addExternalFile(fileName, bytes)));
+  await act(() =>
+    services.incomingFiles.deliver(services.fileStore.addExternalFile(fileName, bytes)),
+  );
   await user.press(await screen.findByRole('button', { name: 'Review Groceries.csv' }));
   await user.press(await screen.findByRole('button', { name: 'Load 10 items' }));
 

@@ -13,7 +13,10 @@ test('a negative value has no bar', () => {
 });
 
 test('a balance that goes from 10 to -10 crosses zero at half height', () => {
-  expect(createStepChartPaths([10, -10], 100, 40, 0)).toMatchObject({ line: 'M0 0H50V40H100', zeroY: 20 });
+  expect(createStepChartPaths([10, -10], 100, 40, 0)).toMatchObject({
+    line: 'M0 0H50V40H100',
+    zeroY: 20,
+  });
 });
 
 test('balances of zero draw a flat line at the bottom', () => {

@@ -38,15 +38,23 @@ describe('bank statements', () => {
   });
 
   test('debits that are already negative stay negative', async () => {
-    const content = 'Date,Details,Debit,Credit\n2026-01-20,Tea,-3.00,0.00\n2026-01-21,Pay,0.00,9.00\n';
+    const content =
+      'Date,Details,Debit,Credit\n2026-01-20,Tea,-3.00,0.00\n2026-01-21,Pay,0.00,9.00\n';
 
-    expect((await importFile(content)).rows).toMatchObject([{ amount: '-3.00' }, { amount: '9.00' }]);
+    expect((await importFile(content)).rows).toMatchObject([
+      { amount: '-3.00' },
+      { amount: '9.00' },
+    ]);
   });
 
   test('a "Transaction Type" column gives the sign', async () => {
-    const content = 'Date,Description,Amount,Transaction Type\r6/20/26,Rent,"1,100.00",debit\r6/21/26,Pay,50.00,credit\r';
+    const content =
+      'Date,Description,Amount,Transaction Type\r6/20/26,Rent,"1,100.00",debit\r6/21/26,Pay,50.00,credit\r';
 
-    expect((await importFile(content)).rows).toMatchObject([{ amount: '-1100.00' }, { amount: '50.00' }]);
+    expect((await importFile(content)).rows).toMatchObject([
+      { amount: '-1100.00' },
+      { amount: '50.00' },
+    ]);
   });
 
   test('a German statement keeps its currency and its other columns', async () => {
@@ -54,7 +62,13 @@ describe('bank statements', () => {
       'Buchungstag;Auftraggeber/Empfänger;VWZ1;Betrag;Kontostand;Währung\n02.02.2026;Stadtwerke;Strom;-45,10;2.000,00;EUR';
 
     expect((await importFile(Buffer.from(content, 'latin1'))).rows).toMatchObject([
-      { title: 'Stadtwerke', amount: '-45.10', currency: 'EUR', content: 'VWZ1: Strom', openingBalance: '2045.10' },
+      {
+        title: 'Stadtwerke',
+        amount: '-45.10',
+        currency: 'EUR',
+        content: 'VWZ1: Strom',
+        openingBalance: '2045.10',
+      },
     ]);
   });
 
@@ -66,20 +80,27 @@ describe('bank statements', () => {
 });
 
 test('LighterPack gives a pack weight list with each row’s own unit and flags', async () => {
-  const { list, items } = await importFile(`Item Name,Category,desc,qty,weight,unit,url,price,worn,consumable
+  const { list, items } =
+    await importFile(`Item Name,Category,desc,qty,weight,unit,url,price,worn,consumable
 Jacket,Clothing,Rain shell,1,0.5,pound,https://example.com,120,Worn,
 Dinner,Food,,4,160,gram,,0,,Consumable
 `);
 
   expect(list).toMatchObject({ type: 'packWeight', categories: ['Clothing', 'Food', 'None'] });
   expect(items).toMatchObject([
-    { title: 'Jacket', content: 'Rain shell', url: 'https://example.com', fields: { weight: 226.796185, worn: true } },
+    {
+      title: 'Jacket',
+      content: 'Rain shell',
+      url: 'https://example.com',
+      fields: { weight: 226.796185, worn: true },
+    },
     { title: 'Dinner', fields: { weight: 160, quantity: 4, consumable: true } },
   ]);
 });
 
 describe('Todoist', () => {
-  const HEADER = 'TYPE,CONTENT,DESCRIPTION,PRIORITY,INDENT,AUTHOR,RESPONSIBLE,DATE,DATE_LANG,TIMEZONE\n';
+  const HEADER =
+    'TYPE,CONTENT,DESCRIPTION,PRIORITY,INDENT,AUTHOR,RESPONSIBLE,DATE,DATE_LANG,TIMEZONE\n';
 
   test('sections, comments and subtasks keep their place', async () => {
     const { list, rows } = await importFile(

@@ -52,7 +52,8 @@ test('a chosen encoding replaces the detected one', async () => {
 });
 
 test('row numbers count the title, empty rows and a multi-line cell as a spreadsheet does', async () => {
-  const content = 'Report\n\ntitle,amount,date\n"Two\nlines",1,2026-01-01\n\nBad,12..40,2026-01-02\n';
+  const content =
+    'Report\n\ntitle,amount,date\n"Two\nlines",1,2026-01-01\n\nBad,12..40,2026-01-02\n';
 
   const { errors, items } = await importFile(content);
 
@@ -68,7 +69,9 @@ test('a row with an unclosed quote fails alone', async () => {
 });
 
 test('a row with an unquoted thousands separator fails instead of shifting its cells', async () => {
-  const { errors } = await importFile('title,amount,date\nRent,1,200.00,2026-01-01\nTea,3.50,2026-01-02\n');
+  const { errors } = await importFile(
+    'title,amount,date\nRent,1,200.00,2026-01-01\nTea,3.50,2026-01-02\n',
+  );
 
   expect(errors).toEqual([{ row: 2, message: expect.stringContaining('4 cells') }]);
 });
@@ -91,12 +94,17 @@ test('an unknown first row of text is read as the header, with a notice', async 
 });
 
 test('turning the header off loads the first row', async () => {
-  expect((await importFile('Gannet,Islands\nPuffin,Cliffs\n', { hasHeader: false })).items).toHaveLength(2);
+  expect(
+    (await importFile('Gannet,Islands\nPuffin,Cliffs\n', { hasHeader: false })).items,
+  ).toHaveLength(2);
 });
 
 test.each([
   ['inside quotes', 'title,content\nTent,"Two-per'],
   ['between cells', 'date,title,amount,memo\n2026-01-01,Tea,1,\n2026-01-02,Jam,2,\n2026-01-03,Br'],
 ])('a file that is cut off %s is refused', async (_position, content) => {
-  expect(await readFileContent(content)).toEqual({ status: 'refused', message: expect.stringContaining('cut off') });
+  expect(await readFileContent(content)).toEqual({
+    status: 'refused',
+    message: expect.stringContaining('cut off'),
+  });
 });

@@ -7,7 +7,13 @@ import type { ListContents } from '@/lib/files/listContents';
 import { withListCurrency } from '@/lib/i18n/createFormatContext';
 import { parseCategories } from '@/lib/lists/categories';
 import { getItemFields, listTypes } from '@/lib/listTypes/listTypes';
-import { DATE_KINDS, ITEM_STATES, OUTLINE_LEVELS, REPEAT_FREQUENCIES, type Item } from '@/lib/model/item';
+import {
+  DATE_KINDS,
+  ITEM_STATES,
+  OUTLINE_LEVELS,
+  REPEAT_FREQUENCIES,
+  type Item,
+} from '@/lib/model/item';
 import { LIST_TYPE_IDS, type List, type ListTypeId } from '@/lib/model/list';
 import type { FieldValue } from '@/lib/model/values';
 import { getCurrencyExponent } from '@/lib/money/money';
@@ -16,10 +22,35 @@ import { importFile } from '@/test/importFile';
 
 import { writeCsv } from '../writeCsv';
 
-const FRAGMENTS = ['a', 'Zoë', ' ', ' | ', '|', '\\', '"', "'", ',', ';', '\t', '\n', '\r\n', '=', '+', '-', '@', '1', '🐧', 'Total', ' ::: ', '(g)'];
+const FRAGMENTS = [
+  'a',
+  'Zoë',
+  ' ',
+  ' | ',
+  '|',
+  '\\',
+  '"',
+  "'",
+  ',',
+  ';',
+  '\t',
+  '\n',
+  '\r\n',
+  '=',
+  '+',
+  '-',
+  '@',
+  '1',
+  '🐧',
+  'Total',
+  ' ::: ',
+  '(g)',
+];
 
 const joinFragments = (fragments: readonly string[]) =>
-  fc.array(fc.constantFrom(...fragments), { minLength: 1, maxLength: 6 }).map((parts) => parts.join(''));
+  fc
+    .array(fc.constantFrom(...fragments), { minLength: 1, maxLength: 6 })
+    .map((parts) => parts.join(''));
 const text = joinFragments(FRAGMENTS).filter((value) => value.trim() !== '');
 const name = joinFragments(FRAGMENTS.filter((fragment) => !/[\t\n]/.test(fragment)))
   .map((value) => value.trim())
@@ -28,11 +59,18 @@ const instant = fc
   .date({ min: new Date(0), max: new Date('2100-01-01'), noInvalidDate: true })
   .map((date) => date.toISOString());
 const day = instant.map((value) => value.slice(0, 10));
-const optional = <Value>(arbitrary: fc.Arbitrary<Value>) => fc.option(arbitrary, { nil: undefined, freq: 2 });
+const optional = <Value>(arbitrary: fc.Arbitrary<Value>) =>
+  fc.option(arbitrary, { nil: undefined, freq: 2 });
 
-function generateValue(field: FieldDefinition, { currency = 'USD' }: List): fc.Arbitrary<FieldValue> {
-  const generateNumber = (scale: number, min = field.minimum ?? -5000, max = field.maximum ?? 5000) =>
-    fc.integer({ min: min * scale, max: max * scale }).map((value) => value / scale);
+function generateValue(
+  field: FieldDefinition,
+  { currency = 'USD' }: List,
+): fc.Arbitrary<FieldValue> {
+  const generateNumber = (
+    scale: number,
+    min = field.minimum ?? -5000,
+    max = field.maximum ?? 5000,
+  ) => fc.integer({ min: min * scale, max: max * scale }).map((value) => value / scale);
   switch (field.kind) {
     case 'integer':
       return generateNumber(1);
@@ -42,15 +80,26 @@ function generateValue(field: FieldDefinition, { currency = 'USD' }: List): fc.A
     case 'distance':
       return generateNumber(1000, 0);
     case 'money':
-      return generateNumber(1).map((minorUnits) => ({ minorUnits, exponent: getCurrencyExponent(currency) }));
+      return generateNumber(1).map((minorUnits) => ({
+        minorUnits,
+        exponent: getCurrencyExponent(currency),
+      }));
     case 'date':
-      return field.isDayOnly ? day : fc.oneof(day, instant.map((value) => value.slice(0, 16)));
+      return field.isDayOnly
+        ? day
+        : fc.oneof(
+            day,
+            instant.map((value) => value.slice(0, 16)),
+          );
     case 'boolean':
       return fc.boolean();
     case 'choice':
       return fc.constantFrom(...(field.choices ?? []).map(({ value }) => value));
     case 'coordinate':
-      return fc.record({ latitude: generateNumber(1000, -90, 90), longitude: generateNumber(1000, -180, 180) });
+      return fc.record({
+        latitude: generateNumber(1000, -90, 90),
+        longitude: generateNumber(1000, -180, 180),
+      });
     default:
       return text;
   }
@@ -68,13 +117,20 @@ function generateItem(list: List, sectionIds: readonly string[]): fc.Arbitrary<I
     completedAt: optional(instant),
     dateKind: optional(fc.constantFrom(...DATE_KINDS)),
     reminderLeadMinutes: optional(fc.nat(10_080)),
-    repeat: optional(fc.record({ frequency: fc.constantFrom(...REPEAT_FREQUENCIES), anchorDate: day })),
-    subitems: fc.array(fc.record({ id: fc.uuid(), text, done: fc.boolean() }), { maxLength: subitemStyle ? 3 : 0 }),
+    repeat: optional(
+      fc.record({ frequency: fc.constantFrom(...REPEAT_FREQUENCIES), anchorDate: day }),
+    ),
+    subitems: fc.array(fc.record({ id: fc.uuid(), text, done: fc.boolean() }), {
+      maxLength: subitemStyle ? 3 : 0,
+    }),
   });
   return fc
     .tuple(properties, ...fields.map((field) => optional(generateValue(field, list))))
     .map(([values, ...fieldValues]) =>
-      fields.reduce((item, field, index) => setFieldValue(item, field, fieldValues[index]), buildItem(list, values)),
+      fields.reduce(
+        (item, field, index) => setFieldValue(item, field, fieldValues[index]),
+        buildItem(list, values),
+      ),
     )
     .filter((item) => !validateItem?.(item, buildFormatContext()));
 }
@@ -86,13 +142,25 @@ function generateContents(type: ListTypeId): fc.Arbitrary<ListContents> {
   const listValues = fc.record({
     currency: fc.constantFrom(undefined, 'EUR', 'JPY', 'KWD'),
     categories: fc.array(name, { maxLength: 3 }).map((names) => parseCategories(names.join(','))),
-    columns: fc.array(fc.record({ id: fc.uuid(), name: columnName, kind }), { maxLength: hasColumns ? 4 : 0 }),
+    columns: fc.array(fc.record({ id: fc.uuid(), name: columnName, kind }), {
+      maxLength: hasColumns ? 4 : 0,
+    }),
   });
   return fc.tuple(listValues, fc.array(name, { maxLength: 3 })).chain(([values, titles]) => {
     const list = buildList({ type, ...values });
     const sections = titles.map((title) => buildSection(list.id, { title }));
-    const fields = fc.record(Object.fromEntries(listFields.map((field) => [field.key, optional(generateValue(field, list))])));
-    const items = fc.array(generateItem(list, sections.map(({ id }) => id)), { maxLength: 5 });
+    const fields = fc.record(
+      Object.fromEntries(
+        listFields.map((field) => [field.key, optional(generateValue(field, list))]),
+      ),
+    );
+    const items = fc.array(
+      generateItem(
+        list,
+        sections.map(({ id }) => id),
+      ),
+      { maxLength: 5 },
+    );
     return fc.tuple(fields, items).map(([fieldValues, generatedItems]) => ({
       list: { ...list, fields: fieldValues },
       sections,
@@ -118,8 +186,12 @@ function describeContents(contents: ListContents) {
     currency: list.currency ?? 'USD',
     categories: list.categories,
     listFields: { ...list.fields },
-    columns: listTypes[list.type].hasColumns && list.columns.map((column) => [column.name, column.kind]),
-    groups: getSectionGroups(contents).map(({ section, items }) => [section?.title, items.map(describeItem)]),
+    columns:
+      listTypes[list.type].hasColumns && list.columns.map((column) => [column.name, column.kind]),
+    groups: getSectionGroups(contents).map(({ section, items }) => [
+      section?.title,
+      items.map(describeItem),
+    ]),
   };
 }
 

@@ -6,12 +6,18 @@ import { writeCsv } from '../writeCsv';
 
 function exportLines(type: ListTypeId, values: Partial<Item>): string[] {
   const list = buildList({ type });
-  const context = buildFormatContext({ languageTag: 'de-DE', decimalSeparator: ',', currency: 'EUR' });
+  const context = buildFormatContext({
+    languageTag: 'de-DE',
+    decimalSeparator: ',',
+    currency: 'EUR',
+  });
   return writeCsv({ list, sections: [], items: [buildItem(list, values)] }, context).split('\r\n');
 }
 
 test('the file starts with a byte order mark and the field names', () => {
-  expect(exportLines('todo', { title: 'Call' })[0]).toBe('\uFEFFtask,note,date,dueDone,state,createdAt');
+  expect(exportLines('todo', { title: 'Call' })[0]).toBe(
+    '\uFEFFtask,note,date,dueDone,state,createdAt',
+  );
 });
 
 test.each(['=1+1', '+1', '-1', '@SUM(A1)'])('the title %s gets an apostrophe', (title) => {
@@ -32,5 +38,7 @@ test('subitems are joined with a pipe, and a pipe inside one is escaped', () => 
     { id: 'b', text: 'Milk', done: false },
   ];
 
-  expect(exportLines('miniList', { subitems })[1]).toContain('Tea \\| coffee | Milk,completed | normal');
+  expect(exportLines('miniList', { subitems })[1]).toContain(
+    'Tea \\| coffee | Milk,completed | normal',
+  );
 });

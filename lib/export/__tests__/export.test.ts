@@ -1,4 +1,10 @@
-import { buildFormatContext, buildItem, buildItems, buildList, buildSection } from '@/test/builders';
+import {
+  buildFormatContext,
+  buildItem,
+  buildItems,
+  buildList,
+  buildSection,
+} from '@/test/builders';
 
 import { getExportFormats } from '../exportFormats';
 import { writePrintDocument } from '../writePrintDocument';
@@ -10,14 +16,18 @@ test.each([
   ['waypoints', ['csv', 'gpx', 'md', 'txt']],
   ['outline', ['csv', 'opml', 'md', 'txt']],
 ] as const)('a list of type %s exports as %j', (type, extensions) => {
-  expect(getExportFormats(buildList({ type }), context).map(({ extension }) => extension)).toEqual(extensions);
+  expect(getExportFormats(buildList({ type }), context).map(({ extension }) => extension)).toEqual(
+    extensions,
+  );
 });
 
 test('an export uses the list’s own currency', () => {
   const list = buildList({ type: 'shopping', currency: 'EUR' });
   const items = [buildItem(list, { fields: { price: { minorUnits: 250, exponent: 2 } } })];
 
-  expect(getExportFormats(list, context).at(-1)?.writeText({ list, sections: [], items })).toContain('€2.50');
+  expect(
+    getExportFormats(list, context).at(-1)?.writeText({ list, sections: [], items }),
+  ).toContain('€2.50');
 });
 
 test('the printed page escapes every text of the user', () => {
@@ -27,7 +37,10 @@ test('the printed page escapes every text of the user', () => {
   const subitems = [{ id: 'a', text, done: false }];
   const values = { title: text, content: text, address: text, category: text, subitems };
 
-  const html = writePrintDocument({ list, sections: [section], items: [buildItem(list, values)] }, context);
+  const html = writePrintDocument(
+    { list, sections: [section], items: [buildItem(list, values)] },
+    context,
+  );
 
   expect(html).not.toContain('<img');
   expect(html).toContain('&lt;img src=x&gt;');
@@ -36,7 +49,10 @@ test('the printed page escapes every text of the user', () => {
 test('the printed page follows the list’s sort', () => {
   const list = buildList({ sortMode: 'title' });
 
-  const html = writePrintDocument({ list, sections: [], items: buildItems(list, ['Tent', 'Map']) }, context);
+  const html = writePrintDocument(
+    { list, sections: [], items: buildItems(list, ['Tent', 'Map']) },
+    context,
+  );
 
   expect(html.indexOf('Map')).toBeLessThan(html.indexOf('Tent'));
 });

@@ -4,7 +4,8 @@ import { importFile, readFileContent } from '@/test/importFile';
 import { writeGpx } from '../writeGpx';
 
 const TRACK = '<trk><trkseg><trkpt lat="1" lon="2"/></trkseg></trk>';
-const importGpx = (body: string) => importFile(`<?xml version="1.0"?>\n<gpx>${body}</gpx>`, { fileName: 'trip' });
+const importGpx = (body: string) =>
+  importFile(`<?xml version="1.0"?>\n<gpx>${body}</gpx>`, { fileName: 'trip' });
 
 test('a waypoint keeps its name, description and elevation', async () => {
   const { list, items } = await importGpx(
@@ -13,7 +14,11 @@ test('a waypoint keeps its name, description and elevation', async () => {
 
   expect(list.type).toBe('waypoints');
   expect(items).toMatchObject([
-    { title: 'Škocjan', content: 'Caves\nElevation: 12 m', coordinate: { latitude: 45.5, longitude: -14.25 } },
+    {
+      title: 'Škocjan',
+      content: 'Caves\nElevation: 12 m',
+      coordinate: { latitude: 45.5, longitude: -14.25 },
+    },
   ]);
 });
 
@@ -31,11 +36,15 @@ test('a route becomes a section', async () => {
 });
 
 test('a track beside waypoints is left out with a notice', async () => {
-  expect((await importGpx(`<wpt lat="1" lon="2"/>${TRACK}`)).notices).toEqual([expect.stringContaining('track')]);
+  expect((await importGpx(`<wpt lat="1" lon="2"/>${TRACK}`)).notices).toEqual([
+    expect.stringContaining('track'),
+  ]);
 });
 
 test('a file with only a track is refused', async () => {
-  expect(await readFileContent(`<gpx>${TRACK}</gpx>`)).toMatchObject({ message: expect.stringContaining('track') });
+  expect(await readFileContent(`<gpx>${TRACK}</gpx>`)).toMatchObject({
+    message: expect.stringContaining('track'),
+  });
 });
 
 test('export then import keeps the names, notes, links and categories', async () => {
@@ -48,7 +57,9 @@ test('export then import keeps the names, notes, links and categories', async ()
     coordinate: { latitude: -0.0000001, longitude: 151.2 },
   };
 
-  const imported = await importFile(writeGpx({ list, sections: [], items: [buildItem(list, values)] }, buildFormatContext()));
+  const imported = await importFile(
+    writeGpx({ list, sections: [], items: [buildItem(list, values)] }, buildFormatContext()),
+  );
 
   expect(imported.list.name).toBe(list.name);
   expect(imported.items).toMatchObject([values]);

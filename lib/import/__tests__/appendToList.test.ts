@@ -4,7 +4,10 @@ import { importFile } from '@/test/importFile';
 import { appendToList, findDuplicateItemIds } from '../appendToList';
 
 const HEADER = 'date,title,amount,balance\n';
-const account = buildList({ type: 'account', fields: { openingBalance: { minorUnits: 100, exponent: 2 } } });
+const account = buildList({
+  type: 'account',
+  fields: { openingBalance: { minorUnits: 100, exponent: 2 } },
+});
 const storedTea = buildItem(account, {
   title: 'Tea',
   date: '2026-02-01',
@@ -56,7 +59,11 @@ test('sections and categories are matched by name', async () => {
   const section = buildSection(list.id, { title: 'Day 1' });
   const file = await importFile('title,section,category\nTea,Day 1,food\nMap,Day 2,Gear\n');
 
-  const changes = appendToList(buildOperationContext({ lists: [list], sections: [section] }), list.id, file);
+  const changes = appendToList(
+    buildOperationContext({ lists: [list], sections: [section] }),
+    list.id,
+    file,
+  );
 
   expect(changes.items?.[0]?.after).toMatchObject({ sectionId: section.id, category: 'Food' });
   expect(changes.sections).toMatchObject([{ after: { title: 'Day 2', ownerId: list.id } }]);
@@ -64,7 +71,10 @@ test('sections and categories are matched by name', async () => {
 });
 
 test('Data columns are matched by name and kind, and the others are added', async () => {
-  const list = buildList({ type: 'data', columns: [{ id: 'height', name: 'Height', kind: 'decimal' }] });
+  const list = buildList({
+    type: 'data',
+    columns: [{ id: 'height', name: 'Height', kind: 'decimal' }],
+  });
   const file = await importFile('title,height (decimal),Site (text)\nOak,21.5,Park\n');
 
   const changes = appendToList(buildOperationContext({ lists: [list] }), list.id, file);

@@ -15,7 +15,11 @@ export function buildCents(minorUnits: number): Money {
 }
 
 /** A list of the given items, and everything that its type's definition says about it. */
-export function buildListOfItems(listValues: Partial<List>, itemValues: readonly Partial<Item>[], contextValues?: Partial<FormatContext>) {
+export function buildListOfItems(
+  listValues: Partial<List>,
+  itemValues: readonly Partial<Item>[],
+  contextValues?: Partial<FormatContext>,
+) {
   const list = buildList(listValues);
   const items = itemValues.map((values) => buildItem(list, values));
   const context = buildFormatContext(contextValues);
@@ -29,9 +33,15 @@ export function buildListOfItems(listValues: Partial<List>, itemValues: readonly
     card,
     summary: definition.summarize(totals, list, context),
     chartText: card?.chart && describeChartAsText(card.chart),
-    figureTexts: card?.figures?.flatMap((figure) => figure ? `${figure.label} ${figure.text}` : []),
+    figureTexts: card?.figures?.flatMap((figure) =>
+      figure ? `${figure.label} ${figure.text}` : [],
+    ),
     rows: items.map((item) =>
-      describeItemRow(item, { list, derived: derived?.rowValuesByItemId.get(item.id), isGrouped: true }, context),
+      describeItemRow(
+        item,
+        { list, derived: derived?.rowValuesByItemId.get(item.id), isGrouped: true },
+        context,
+      ),
     ),
   };
 }

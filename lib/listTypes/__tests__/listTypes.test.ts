@@ -19,7 +19,14 @@ describe.each(LIST_TYPE_IDS)('the %s type', (type) => {
   });
 
   test('ignores values that another type stored as another kind', () => {
-    const fields = { amount: 'text', price: 3, quantity: 'two', weight: true, odometerEnd: 'far', mood: 7 };
+    const fields = {
+      amount: 'text',
+      price: 3,
+      quantity: 'two',
+      weight: true,
+      odometerEnd: 'far',
+      mood: 7,
+    };
 
     const { summary, rows, card } = buildListOfItems({ type }, [{ fields }]);
 
@@ -28,9 +35,18 @@ describe.each(LIST_TYPE_IDS)('the %s type', (type) => {
 
   test('leaves an inactive item out of its summary', () => {
     const money = { minorUnits: 500, exponent: 2 };
-    const fields = { amount: money, price: money, unitValue: money, weight: 9, odometerStart: 0, odometerEnd: 900 };
+    const fields = {
+      amount: money,
+      price: money,
+      unitValue: money,
+      weight: 9,
+      odometerStart: 0,
+      odometerEnd: 900,
+    };
 
-    const { summary } = buildListOfItems({ type }, [{ state: 'inactive', date: '2027-01-01', fields }]);
+    const { summary } = buildListOfItems({ type }, [
+      { state: 'inactive', date: '2027-01-01', fields },
+    ]);
 
     expect(summary).toEqual(buildListOfItems({ type }, []).summary);
   });
@@ -86,13 +102,19 @@ describe('a data list', () => {
   ] as const;
 
   test('sums a numeric column, and leaves an empty cell out of the mean', () => {
-    const { card } = buildListOfItems({ type: 'data', columns }, [{ fields: { jars: 0.1 } }, { fields: { jars: 0.2 } }, {}]);
+    const { card } = buildListOfItems({ type: 'data', columns }, [
+      { fields: { jars: 0.1 } },
+      { fields: { jars: 0.2 } },
+      {},
+    ]);
 
     expect(card?.statistics).toEqual([{ label: 'Jars', sumText: '0.3', meanText: '0.15' }]);
   });
 
   test('shows a pair for each filled column', () => {
-    const { rows } = buildListOfItems({ type: 'data', columns }, [{ fields: { flavor: 'Clover' } }]);
+    const { rows } = buildListOfItems({ type: 'data', columns }, [
+      { fields: { flavor: 'Clover' } },
+    ]);
 
     expect(rows[0]?.pairs).toEqual([{ label: 'Flavor', text: 'Clover' }]);
   });

@@ -43,7 +43,9 @@ test('sentences with commas are items, not a table', async () => {
 });
 
 test('a chosen type replaces the inferred one', async () => {
-  expect((await importFile('Milk\nEggs', { fileName: 'a.txt', listType: 'shopping' })).list.type).toBe('shopping');
+  expect(
+    (await importFile('Milk\nEggs', { fileName: 'a.txt', listType: 'shopping' })).list.type,
+  ).toBe('shopping');
 });
 
 test.each([
@@ -52,10 +54,20 @@ test.each([
 ])('export as %s then import keeps text that looks like syntax', async (_format, write) => {
   const list = buildList({ name: 'Hike' });
   const section = buildSection(list.id, { title: 'Gear' });
-  const values = { title: '[x] marks the spot', content: '- one\n1. two\n# three\n---', state: 'completed' as const };
+  const values = {
+    title: '[x] marks the spot',
+    content: '- one\n1. two\n# three\n---',
+    state: 'completed' as const,
+  };
   const items = [buildItem(list, { ...values, sectionId: section.id })];
 
-  const imported = await importText(write({ list, sections: [section], items }, buildFormatContext()));
+  const imported = await importText(
+    write({ list, sections: [section], items }, buildFormatContext()),
+  );
 
-  expect(imported).toMatchObject({ list: { name: 'Hike' }, sections: [{ title: 'Gear' }], items: [values] });
+  expect(imported).toMatchObject({
+    list: { name: 'Hike' },
+    sections: [{ title: 'Gear' }],
+    items: [values],
+  });
 });

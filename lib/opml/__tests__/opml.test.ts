@@ -6,14 +6,18 @@ import { writeOpml } from '../writeOpml';
 const importOpml = (body: string) => importFile(`<opml version="2.0"><body>${body}</body></opml>`);
 
 test('levels below the third are clamped, with a notice', async () => {
-  const { items, notices } = await importOpml(`${'<outline text="Row">'.repeat(5)}${'</outline>'.repeat(5)}`);
+  const { items, notices } = await importOpml(
+    `${'<outline text="Row">'.repeat(5)}${'</outline>'.repeat(5)}`,
+  );
 
   expect(items.map(({ level }) => level)).toEqual([1, 2, 3, 3, 3]);
   expect(notices).toEqual([expect.stringContaining('level 3')]);
 });
 
 test('an unknown attribute goes into the content with its name', async () => {
-  expect((await importOpml('<outline text="News" xmlUrl="feed.xml"/>')).items[0]?.content).toBe('xmlUrl: feed.xml');
+  expect((await importOpml('<outline text="News" xmlUrl="feed.xml"/>')).items[0]?.content).toBe(
+    'xmlUrl: feed.xml',
+  );
 });
 
 test('2,000 escaped ampersands are within the expansion limit', async () => {
@@ -32,7 +36,9 @@ test('export then import keeps the levels, notes, states and sections', async ()
     buildItem(list, { title: 'End', sectionId: section.id }),
   ];
 
-  const { rows } = await importFile(writeOpml({ list, sections: [section], items }, buildFormatContext()));
+  const { rows } = await importFile(
+    writeOpml({ list, sections: [section], items }, buildFormatContext()),
+  );
 
   expect(rows).toMatchObject([
     { title: 'Intro "A" & B', content: 'First\nSecond', level: '1', section: '' },

@@ -18,19 +18,28 @@ test.each([
   expect(parseShoppingText(text, '.')).toEqual([expected]);
 });
 
-test.each(['2% milk', '7up', 'Vitamin B12', '42', '500 g', '0 calorie soda', '1/0 apples', '4006381333931 pen'])(
-  '"%s" stays as typed',
+test.each([
+  '2% milk',
+  '7up',
+  'Vitamin B12',
+  '42',
+  '500 g',
+  '0 calorie soda',
+  '1/0 apples',
+  '4006381333931 pen',
+])('"%s" stays as typed', (text) => {
+  expect(parseShoppingText(text, '.')).toEqual([{ title: text }]);
+});
+
+test.each(['3 oranges, 500 g rice', '3 oranges,500 g rice', '3 oranges; 500 g rice,'])(
+  '"%s" is two entries',
   (text) => {
-    expect(parseShoppingText(text, '.')).toEqual([{ title: text }]);
+    expect(parseShoppingText(text, '.')).toEqual([
+      { title: 'oranges', quantity: 3 },
+      { title: 'rice', quantity: 500, unit: 'g' },
+    ]);
   },
 );
-
-test.each(['3 oranges, 500 g rice', '3 oranges,500 g rice', '3 oranges; 500 g rice,'])('"%s" is two entries', (text) => {
-  expect(parseShoppingText(text, '.')).toEqual([
-    { title: 'oranges', quantity: 3 },
-    { title: 'rice', quantity: 500, unit: 'g' },
-  ]);
-});
 
 test('"1.500 kg Mehl" stays as typed where the decimal separator is a comma', () => {
   expect(parseShoppingText('1.500 kg Mehl', ',')).toEqual([{ title: '1.500 kg Mehl' }]);

@@ -23,7 +23,12 @@ test('"cre" suggests title matches before word matches, each title once', () => 
 });
 
 test('the title of a completed item reopens it with the new quantity', () => {
-  const eggs = buildItem(list, { title: 'Eggs', state: 'completed', completedAt: '2027-01-09T10:00:00Z', fields: { price } });
+  const eggs = buildItem(list, {
+    title: 'Eggs',
+    state: 'completed',
+    completedAt: '2027-01-09T10:00:00Z',
+    fields: { price },
+  });
 
   expect(addEntry({ title: 'eggs', quantity: 2 }, [eggs])).toMatchObject([
     { id: eggs.id, state: 'normal', completedAt: undefined, fields: { quantity: 2, price } },
@@ -31,15 +36,28 @@ test('the title of a completed item reopens it with the new quantity', () => {
 });
 
 test('another weight drops the price, which was for the whole amount', () => {
-  const rice = buildItem(list, { title: 'Rice', state: 'completed', fields: { quantity: 500, unit: 'g', price } });
+  const rice = buildItem(list, {
+    title: 'Rice',
+    state: 'completed',
+    fields: { quantity: 500, unit: 'g', price },
+  });
 
-  expect(addEntry({ title: 'Rice', quantity: 900, unit: 'g' }, [rice])?.[0]?.fields.price).toBeUndefined();
+  expect(
+    addEntry({ title: 'Rice', quantity: 900, unit: 'g' }, [rice])?.[0]?.fields.price,
+  ).toBeUndefined();
 });
 
 test('the title of a deleted item gives a new item its category and price', () => {
-  const eggs = buildItem(list, { title: 'Eggs', state: 'completed', category: 'Fridge', fields: { price } });
+  const eggs = buildItem(list, {
+    title: 'Eggs',
+    state: 'completed',
+    category: 'Fridge',
+    fields: { price },
+  });
 
-  expect(addEntry({ title: 'Eggs' }, [], [eggs])).toMatchObject([{ state: 'normal', category: 'Fridge', fields: { price } }]);
+  expect(addEntry({ title: 'Eggs' }, [], [eggs])).toMatchObject([
+    { state: 'normal', category: 'Fridge', fields: { price } },
+  ]);
 });
 
 test('a category that the list no longer has is not copied', () => {
