@@ -1,4 +1,3 @@
-import { useFormatContext } from '@/contexts/FormatContext';
 import { useOverlays } from '@/contexts/OverlayContext';
 import { useAppStore } from '@/contexts/StoreContext';
 import { getMoveWarnings } from '@/lib/items/moveWarnings';

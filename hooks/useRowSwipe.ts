@@ -64,13 +64,14 @@ export function useRowSwipe(subjectId: string, panelWidth: number) {
   );
   const rowStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
 
+  const close = () => settleRow(offset, 0, setUncoveredSide);
   const reset = useEffectEvent(() => {
     if (!uncoveredSide) return;
     offset.set(0);
-    setUncoveredSide(undefined);
+    close();
   });
   // A recycled row must not stay open for its next subject.
   useLayoutEffect(() => reset(), [subjectId]);
 
-  return { gesture, rowStyle, uncoveredSide, close: () => settleRow(offset, 0, setUncoveredSide) };
+  return { gesture, rowStyle, uncoveredSide, close };
 }

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useIsLargeText } from '@/contexts/LargeTextContext';
 import { PaneContext } from '@/contexts/PaneContext';
 import { useTheme } from '@/contexts/ThemeContext';
 import { sizes, spacing } from '@/lib/design/metrics';
@@ -25,6 +26,7 @@ export function Screen({ isTab, floatingButton, bottomBar, children }: ScreenPro
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
   const { hasSnackbar, tabBarHeight } = use(PaneContext);
+  const isLargeText = useIsLargeText();
   const bottomInset = isTab ? 0 : insets.bottom;
   const stickyProps = { enabled: !isTab, offset: { opened: bottomInset + tabBarHeight } };
 
@@ -44,8 +46,10 @@ export function Screen({ isTab, floatingButton, bottomBar, children }: ScreenPro
         <View style={[styles.screen, styles.column]}>{children}</View>
         {/* It stays inside its parent's bounds, because TalkBack's touch exploration ends there. */}
         <KeyboardStickyView {...stickyProps} pointerEvents="box-none" style={styles.floatingLayer}>
-          <View style={[styles.floatingRow, styles.column]}>
-            <View style={styles.snackbarSlot}>{isFocused && hasSnackbar && <Snackbar />}</View>
+          <View style={[styles.floatingRow, isLargeText && styles.stacked, styles.column]}>
+            <View style={isLargeText ? styles.wideSnackbarSlot : styles.snackbarSlot}>
+              {isFocused && hasSnackbar && <Snackbar />}
+            </View>
             {floatingButton}
           </View>
         </KeyboardStickyView>
@@ -83,6 +87,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.gutter,
     pointerEvents: 'box-none',
   },
+  stacked: { flexDirection: 'column' },
   snackbarSlot: { flex: 1, pointerEvents: 'box-none' },
+  wideSnackbarSlot: { alignSelf: 'stretch', pointerEvents: 'box-none' },
   bar: { borderTopWidth: StyleSheet.hairlineWidth },
 });
