@@ -7,3 +7,12 @@ textarea {
 :where([dir='auto']) {
   min-width: 0;
 }
+
+/*
+ * On a phone, a covered screen keeps its layout. With display: none its rows measure 0 points, and
+ * FlashList then renders every one of them.
+ */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
