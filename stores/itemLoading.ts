@@ -1,4 +1,3 @@
-import { yieldToEventLoop } from '@/lib/async/yieldToEventLoop';
 import { createItemIndex, type ItemIndex } from '@/lib/items/itemIndex';
 import type { Item } from '@/lib/model/item';
 
@@ -8,6 +7,8 @@ import type { AppStore } from './appStore';
 export const MAX_SINGLE_LOAD_ITEM_COUNT = 200;
 export const OPENING_ITEM_COUNT = 30;
 const PAGE_SIZE = 1000;
+/** Parsing the remaining items sooner would delay the first rows, which take several frames. */
+const FIRST_PAINT_DURATION_MS = 150;
 
 const OPENING_ITEMS_KEY_PREFIX = 'openingItems:';
 
@@ -48,7 +49,7 @@ export function openList(store: AppStore, listId: string, signal?: AbortSignal):
     if (!itemIndexesByListId.has(listId) && itemCount > MAX_SINGLE_LOAD_ITEM_COUNT) {
       const openingIndex = createItemIndex(await loadOpeningItems(store, listId), false);
       publishItemIndex(store, listId, openingIndex, [listId]);
-      await yieldToEventLoop();
+      await new Promise((resolve) => setTimeout(resolve, FIRST_PAINT_DURATION_MS));
     }
     await ensureItemsLoaded(store, [listId], signal);
   });

@@ -9,7 +9,7 @@ export function Backdrop({ onPress }: { onPress(): void }) {
   return (
     <Pressable
       role="button"
-      aria-label={t('common.close')}
+      aria-label={t('common.dismiss')}
       onPress={onPress}
       style={[StyleSheet.absoluteFill, { backgroundColor: colors.backdrop }]}
     />
