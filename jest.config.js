@@ -1,4 +1,5 @@
 const SCREEN_TEST_PATTERN = '<rootDir>/**/*.test.tsx';
+const ACCEPTANCE_TEST_PATTERN = '<rootDir>/test/acceptance/*.test.tsx';
 const ADAPTER_TEST_PATTERN = '<rootDir>/services/**/*.device.test.ts';
 
 const TRANSFORMED_PACKAGE_PREFIXES = [
@@ -23,12 +24,12 @@ const sharedConfig = {
   },
 };
 
-function createPlatformProject(platform) {
+function createPlatformProject(platform, screenTestPattern) {
   return {
     ...sharedConfig,
     displayName: platform,
     preset: `jest-expo/${platform}`,
-    testMatch: [SCREEN_TEST_PATTERN, ADAPTER_TEST_PATTERN],
+    testMatch: [screenTestPattern, ADAPTER_TEST_PATTERN],
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/test/setUpNativeModules.ts'],
     transformIgnorePatterns: [
@@ -61,7 +62,8 @@ module.exports = {
       testMatch: ['<rootDir>/**/*.test.ts'],
       testPathIgnorePatterns: ['/node_modules/', '\\.device\\.test\\.ts$'],
     },
-    createPlatformProject('ios'),
-    createPlatformProject('android'),
+    createPlatformProject('ios', SCREEN_TEST_PATTERN),
+    // Only adapters branch on the platform, so the other screen tests would repeat the iOS run.
+    createPlatformProject('android', ACCEPTANCE_TEST_PATTERN),
   ],
 };
