@@ -6,6 +6,8 @@ import { longPress, openPreview } from './preview';
 async function shareSampleBundle(page: Page, formatName: string) {
   await openPreview(page, '/?sampleData');
   await page.getByRole('searchbox').fill('Iceland trip');
+  // The debounced results replace the cards, which would end a press that began before them.
+  await page.getByRole('button', { name: /^Groceries/ }).waitFor({ state: 'hidden' });
   await longPress(page.getByRole('button', { name: /^Iceland trip/ }).first());
   await page.getByRole('button', { name: 'Share', exact: true }).click();
   await page.getByRole('button', { name: formatName, exact: true }).click();
