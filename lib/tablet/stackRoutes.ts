@@ -10,6 +10,7 @@ export const LIST_ROUTE_NAME = 'lists/[listId]/index';
 export const BUNDLE_ROUTE_NAME = 'bundles/[bundleId]';
 export const LISTS_TAB_NAME = 'index';
 const TABS_ROUTE_NAME = '(tabs)';
+const TAB_NAMES_WITH_ROUTES = ['files', 'settings', 'help'];
 
 /** The routes and tabs from which an item can be edited. */
 const WINDOW_HOST_NAMES = [
@@ -31,7 +32,13 @@ export function getSelectedTabName(routes: readonly StackRoute[]): string {
     return LISTS_TAB_NAME;
   }
   const tabState = findRoute(routes, TABS_ROUTE_NAME)?.state;
-  return tabState?.routes.at(tabState.index ?? -1)?.name ?? LISTS_TAB_NAME;
+  return tabState?.routes.at(tabState.index ?? -1)?.name ?? getLinkedTabName(routes);
+}
+
+/** A screen that a link opened has no tab state beneath it, but its path starts with its tab. */
+function getLinkedTabName(routes: readonly StackRoute[]): string {
+  const firstSegment = routes.at(1)?.name.split('/')[0];
+  return TAB_NAMES_WITH_ROUTES.find((name) => name === firstSegment) ?? LISTS_TAB_NAME;
 }
 
 export function getOpenBundleId(routes: readonly StackRoute[]): string | undefined {
