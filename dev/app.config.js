@@ -1,3 +1,10 @@
 const { name, slug, scheme, version, userInterfaceStyle } = require('../app.json').expo;
 
-module.exports = { name, slug, scheme, version, userInterfaceStyle, web: { output: 'single' } };
+module.exports = {
+  name,
+  slug,
+  scheme,
+  version,
+  userInterfaceStyle,
+  web: { output: 'single', favicon: '../assets/images/icon.png' },
+};

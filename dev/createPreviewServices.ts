@@ -1,6 +1,5 @@
 import { deviceClipboard } from '@/services/clipboard/deviceClipboard';
 import { deviceColorSchemeSource } from '@/services/colorScheme/deviceColorSchemeSource';
-import { deviceLocaleSource } from '@/services/locale/deviceLocaleSource';
 import type { Services } from '@/services/services';
 import { createStreamWatchLink } from '@/services/watch/streamWatchLink';
 
@@ -14,6 +13,7 @@ import { previewDatePicker } from './previewDatePicker';
 import { createPreviewDrive } from './previewDrive';
 import { createPreviewGeoServices } from './previewGeoServices';
 import { previewLinkOpener } from './previewLinkOpener';
+import { previewLocaleSource } from './previewLocaleSource';
 import { createPreviewNotifier } from './previewNotifier';
 import { createTabConnector } from './watch/tabStreams';
 import { webCryptography } from './webCryptography';
@@ -34,7 +34,7 @@ export async function createPreviewServices(parameters: URLSearchParams): Promis
     datePicker: previewDatePicker,
     links: previewLinkOpener,
     haptics: { play: () => undefined },
-    locale: deviceLocaleSource,
+    locale: previewLocaleSource,
     notifier: createPreviewNotifier(parameters.get('notifications') === 'denied', getNow),
     clipboard: deviceClipboard,
     cryptography: webCryptography,

@@ -16,3 +16,8 @@ textarea {
   display: flex !important;
   visibility: hidden;
 }
+
+/* Reanimated hides an entering view while it mounts, so a dialog's input could not take the focus. */
+[role='dialog'][style*='visibility: hidden'] {
+  visibility: visible !important;
+}

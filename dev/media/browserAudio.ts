@@ -3,18 +3,20 @@ import type { AudioRecorder } from '@/services/audioRecorder/audioRecorder';
 
 import { getHumLevel, synthesizeHum } from './synthesizeHum';
 
+const INTERRUPTION_DELAY_MS = 2000;
+
 /** Records a synthesized hum, so the preview needs no microphone. */
-export function createSyntheticRecorder(isDenied: boolean): AudioRecorder {
+export function createSyntheticRecorder(microphoneState: string | null): AudioRecorder {
   return {
     async start() {
-      if (isDenied) return 'denied';
+      if (microphoneState === 'denied') return 'denied';
       const startTimeMs = Date.now();
       const getDurationMs = () => Date.now() - startTimeMs;
       return {
         getStatus: () => ({
           durationMs: getDurationMs(),
           level: getHumLevel(getDurationMs()),
-          isRecording: true,
+          isRecording: microphoneState !== 'interrupted' || getDurationMs() < INTERRUPTION_DELAY_MS,
         }),
         stop: async () => ({
           uri: URL.createObjectURL(synthesizeHum(getDurationMs())),

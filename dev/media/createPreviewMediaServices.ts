@@ -5,11 +5,11 @@ import { createSyntheticRecorder, startBrowserPlayback } from './browserAudio';
 import { browserImageEncoder, createBrowserImagePicker } from './browserImages';
 import { BrowserImageView, BrowserPdfView } from './browserViewers';
 
-/** `?camera=denied` and `?microphone=denied` refuse those permissions. */
+/** States: `?camera=denied`, and `?microphone=denied` or `interrupted`. */
 export function createPreviewMediaServices(parameters: URLSearchParams): MediaServices {
   return {
     audioPlayer: createAudioPlayer(startBrowserPlayback),
-    audioRecorder: createSyntheticRecorder(parameters.get('microphone') === 'denied'),
+    audioRecorder: createSyntheticRecorder(parameters.get('microphone')),
     imageEncoder: browserImageEncoder,
     imagePicker: createBrowserImagePicker(parameters.get('camera') === 'denied'),
     imageViewer: { View: BrowserImageView },

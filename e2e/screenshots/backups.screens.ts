@@ -1,10 +1,8 @@
 import { test, type Page } from '@playwright/test';
 
 import { openPreview } from '../preview';
+import { pressButton } from './buttons';
 import { captureScreen } from './captureScreen';
-
-const pressButton = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true }).last().click();
 
 async function turnOnCloudSave(page: Page, parameters: string) {
   await openPreview(page, `/files/cloud?sampleData&${parameters}`);
@@ -32,13 +30,13 @@ test('Backups and a restore', async ({ page }) => {
   await captureScreen(page, 'backups-confirm-save');
   await pressButton(page, 'Yes, I saved it');
   await captureScreen(page, 'backups-saved');
+  await pressButton(page, /Before restore/);
+  await pressButton(page, 'Delete backup');
+  await captureScreen(page, 'backups-delete');
 });
 
 test('a failed daily backup', async ({ page }) => {
-  await openPreview(page, '/files/backups?sampleData');
-  await page.evaluate(() => {
-    Cache.prototype.put = () => Promise.reject(new DOMException('Full', 'QuotaExceededError'));
-  });
+  await openPreview(page, '/files/backups?sampleData&fault=diskFull');
   await page.getByText('Today’s backup failed').waitFor();
   await captureScreen(page, 'backups-failed');
 });

@@ -4,6 +4,7 @@ import { test, type Page } from '@playwright/test';
 
 import { importFiles } from '../importFiles';
 import { longPress, openPreview } from '../preview';
+import { pressButton } from './buttons';
 import { captureScreen } from './captureScreen';
 
 const readFixture = (fileName: string) => readFileSync(`test/fixtures/${fileName}`);
@@ -11,9 +12,6 @@ const readFixture = (fileName: string) => readFileSync(`test/fixtures/${fileName
 function createFile(name: string, content: Buffer | string) {
   return { name, mimeType: 'application/octet-stream', buffer: Buffer.from(content) };
 }
-
-const pressButton = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true }).last().click();
 
 async function openListActions(page: Page) {
   await page.getByRole('tab', { name: 'Lists' }).click();
@@ -90,6 +88,20 @@ test('Documents', async ({ page }) => {
   await captureScreen(page, 'files-documents');
   await pressButton(page, /^Groceries, Puffling file/);
   await captureScreen(page, 'files-document-preview');
+  await pressButton(page, 'Rename');
+  await captureScreen(page, 'files-document-rename');
+  await pressButton(page, 'Cancel');
+  await pressButton(page, /^Groceries, Puffling file/);
   await pressButton(page, 'Delete');
   await captureScreen(page, 'files-document-delete');
+});
+
+test('saving a document on a full disk', async ({ page }) => {
+  await openPreview(page, '/?sampleData&fault=diskFull');
+  await openListActions(page);
+  await pressButton(page, 'Save to Documents');
+  await captureScreen(page, 'files-save-formats');
+  await pressButton(page, 'CSV');
+  await page.getByText(/out of storage/).waitFor();
+  await captureScreen(page, 'files-disk-full');
 });

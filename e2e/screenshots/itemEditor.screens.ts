@@ -3,14 +3,11 @@ import { test, type Page } from '@playwright/test';
 import { LIST_TYPE_IDS, type ListTypeId } from '@/lib/model/list';
 
 import { openPreview } from '../preview';
+import { pressButton } from './buttons';
 import { captureScreen } from './captureScreen';
 
 function openFirstItem(page: Page, type: ListTypeId) {
   return openPreview(page, `/lists/sample-${type}/items/sample-${type}-1?sampleData`);
-}
-
-function pressButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true }).last().click();
 }
 
 for (const type of LIST_TYPE_IDS) {
@@ -39,7 +36,9 @@ test('a new item with all fields, its pickers and its draft', async ({ page }) =
   await pressButton(page, 'Done');
   await pressButton(page, 'Category, None');
   await captureScreen(page, 'editor-state-categories');
-  await page.getByRole('radio', { name: 'None' }).click();
+  await pressButton(page, 'New category…');
+  await captureScreen(page, 'editor-state-new-category');
+  await pressButton(page, 'Cancel');
   await page.getByRole('textbox', { name: 'Location' }).fill('95, 10');
   await pressButton(page, 'Save');
   await captureScreen(page, 'editor-state-invalid');
@@ -73,4 +72,13 @@ test('a refused outline level', async ({ page }) => {
 test('a deleted item', async ({ page }) => {
   await openPreview(page, '/lists/sample-standard/items/deleted?sampleData');
   await captureScreen(page, 'quick-look-state-not-found');
+});
+
+test('the menus of an item and of a step', async ({ page }) => {
+  await openFirstItem(page, 'multiList');
+  await pressButton(page, 'More actions');
+  await captureScreen(page, 'quick-look-state-menu');
+  await pressButton(page, 'Edit');
+  await pressButton(page, /^Move .*Sand the walls|^Move Step 2/);
+  await captureScreen(page, 'editor-state-step-menu');
 });

@@ -1,30 +1,27 @@
 import { test, type Page } from '@playwright/test';
 
 import { dragBy, longPress, openPreview } from '../preview';
+import { getButton, pressButton } from './buttons';
 import { captureScreen } from './captureScreen';
-
-function getButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true });
-}
 
 async function chooseMenuAction(page: Page, name: string) {
   // The menu offers a selection only once the rows have loaded.
   await page.getByRole('checkbox').first().waitFor();
-  await getButton(page, 'List menu').click();
-  await getButton(page, name).click();
+  await pressButton(page, 'List menu');
+  await pressButton(page, name);
 }
 
 test('a checklist with its menus', async ({ page }) => {
   await openPreview(page, '/lists/sample-standard?sampleData');
   await captureScreen(page, 'list-detail-checklist');
 
-  await getButton(page, /^Sort by/).click();
+  await pressButton(page, /^Sort by/);
   await captureScreen(page, 'list-detail-sort');
   await page.getByRole('radio', { name: 'Title' }).click();
 
-  await getButton(page, 'List menu').click();
+  await pressButton(page, 'List menu');
   await captureScreen(page, 'list-detail-menu');
-  await getButton(page, 'Select and reorder').click();
+  await pressButton(page, 'Select and reorder');
   await captureScreen(page, 'list-detail-select-sorted');
 });
 
@@ -34,12 +31,12 @@ test('an outline with its row actions', async ({ page }) => {
 
   await dragBy(getButton(page, '1.1, Permits and fees'), -160);
   await captureScreen(page, 'list-detail-swipe');
-  await getButton(page, 'Indent').last().click();
+  await pressButton(page, 'Indent').last();
   await captureScreen(page, 'list-detail-refused-indent');
 
   await longPress(getButton(page, '1.2, Weather windows'));
   await captureScreen(page, 'list-detail-row-actions');
-  await getButton(page, 'Add row below').click();
+  await pressButton(page, 'Add row below');
   await page.getByRole('textbox', { name: 'Add a row' }).fill('Road closures');
   await captureScreen(page, 'list-detail-add-below');
 });
@@ -48,7 +45,7 @@ test('an outline with bullets and a long row', async ({ page }) => {
   await openPreview(page, '/lists/sample-outline?sampleData');
   await chooseMenuAction(page, 'Edit list');
   await page.getByRole('radio', { name: 'Bullets' }).click();
-  await getButton(page, 'Save').click();
+  await pressButton(page, 'Save');
   await page.getByRole('checkbox', { name: 'Wildlife, not completed' }).click();
   await page
     .getByRole('textbox', { name: 'Add a row' })
@@ -59,7 +56,7 @@ test('an outline with bullets and a long row', async ({ page }) => {
 
 test('search', async ({ page }) => {
   await openPreview(page, '/lists/sample-outline?sampleData');
-  await getButton(page, 'Search').click();
+  await pressButton(page, 'Search');
   await page.getByLabel('Search this list').fill('spring');
   await captureScreen(page, 'list-detail-search');
 
@@ -74,7 +71,44 @@ test('selecting and deleting', async ({ page }) => {
   await page.getByRole('checkbox', { name: 'Weather windows' }).click();
   await captureScreen(page, 'list-detail-select');
 
-  await getButton(page, 'Select all').click();
-  await getButton(page, 'Delete').click();
+  await pressButton(page, 'Select all');
+  await pressButton(page, 'Delete');
   await captureScreen(page, 'list-detail-empty');
+});
+
+test('moving an item to a list that hides its values', async ({ page }) => {
+  await openPreview(page, '/lists/sample-shopping?sampleData');
+  await longPress(getButton(page, /^Avocados/));
+  await pressButton(page, 'Move to list');
+  await captureScreen(page, 'list-detail-move-destinations');
+  await pressButton(page, 'Camping trip');
+  await captureScreen(page, 'list-detail-move-warning');
+});
+
+test('the menu of a section', async ({ page }) => {
+  await openPreview(page, '/lists/sample-standard?sampleData');
+  await pressButton(page, 'Actions for Gear');
+  await captureScreen(page, 'list-detail-section-menu');
+  await pressButton(page, 'Rename');
+  await captureScreen(page, 'list-detail-section-rename');
+});
+
+test('a new shopping list', async ({ page }) => {
+  await openPreview(page, '/lists/new?type=shopping');
+  await page.getByLabel('List name').fill('Farmers market');
+  await pressButton(page, 'Save');
+  await getButton(page, 'List menu').waitFor();
+  await captureScreen(page, 'list-detail-new');
+});
+
+test('a list whose only item is inactive and hidden', async ({ page }) => {
+  await openPreview(page, '/lists/new');
+  await page.getByLabel('List name').fill('Winter gear');
+  await page.getByRole('switch', { name: 'Three states' }).click();
+  await page.getByRole('switch', { name: 'Hide inactive items' }).click();
+  await pressButton(page, 'Save');
+  await page.getByRole('textbox', { name: 'Add an item' }).fill('Snowshoes\n');
+  await longPress(getButton(page, /^Snowshoes/));
+  await pressButton(page, 'Mark inactive');
+  await captureScreen(page, 'list-detail-all-hidden');
 });

@@ -1,6 +1,7 @@
 import { test } from '@playwright/test';
 
 import { openPreview } from '../preview';
+import { pressButton } from './buttons';
 import { captureScreen } from './captureScreen';
 
 test('a new list', async ({ page }) => {
@@ -38,4 +39,20 @@ test('changing the kind of a column', async ({ page }) => {
   await captureScreen(page, 'list-editor-column-kinds');
   await page.getByRole('radio', { name: 'Email' }).click();
   await captureScreen(page, 'list-editor-columns');
+});
+
+test('removing a column', async ({ page }) => {
+  await openPreview(page, '/lists/sample-data/edit?sampleData');
+  await pressButton(page, /^Remove /);
+  await captureScreen(page, 'list-editor-column-remove');
+});
+
+test('the currency of a list', async ({ page }) => {
+  await openPreview(page, '/lists/sample-account/edit?sampleData');
+  await pressButton(page, /^Currency/);
+  await page.getByRole('searchbox').fill('euro');
+  await page.getByRole('radio').first().click();
+  await captureScreen(page, 'list-editor-money');
+  await pressButton(page, /^Currency/);
+  await captureScreen(page, 'list-editor-currency');
 });

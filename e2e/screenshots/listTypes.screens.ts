@@ -29,6 +29,18 @@ test('the to-do add field with a date chip', async ({ page }) => {
   await captureScreen(page, 'types-todo-entry');
 });
 
+test('the pack weight add field with its categories and a preview', async ({ page }) => {
+  await openPreview(page, '/lists/sample-packWeight?sampleData');
+  await page.getByRole('textbox').fill('Socks 1.6 oz x2 worn');
+  await captureScreen(page, 'types-packWeight-entry');
+});
+
+test('the waypoint add field with a preview', async ({ page }) => {
+  await openPreview(page, '/lists/sample-waypoints?sampleData');
+  await page.getByRole('textbox').fill('Dream Lake 40.3093, -105.6590');
+  await captureScreen(page, 'types-waypoints-entry');
+});
+
 test('a search that matches a field which the row does not show', async ({ page }) => {
   await openPreview(page, '/lists/sample-packWeight?sampleData');
   await page.getByRole('button', { name: 'Search' }).click();

@@ -1,23 +1,21 @@
-import { test, type Page } from '@playwright/test';
+import { test } from '@playwright/test';
 
-import { dragBy, openPreview } from '../preview';
+import { dragBy, longPress, openPreview } from '../preview';
+import { getButton, pressButton } from './buttons';
 import { captureScreen } from './captureScreen';
-
-const getButton = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true });
 
 test('an empty Lists tab and a new bundle', async ({ page }) => {
   await openPreview(page);
   await captureScreen(page, 'lists-empty');
-  await getButton(page, 'Create a list or bundle').click();
+  await pressButton(page, 'Create a list or bundle');
   await captureScreen(page, 'lists-create');
-  await getButton(page, 'New bundle').click();
-  await getButton(page, 'Create').click();
+  await pressButton(page, 'New bundle');
+  await pressButton(page, 'Create');
   await captureScreen(page, 'lists-name-refused');
   await page
     .getByRole('textbox', { name: 'Name' })
     .fill('Everything for the long summer road trip');
-  await getButton(page, 'Create').click();
+  await pressButton(page, 'Create');
   await captureScreen(page, 'lists-bundle-empty');
 });
 
@@ -28,18 +26,32 @@ test('the Lists tab and the actions of a list', async ({ page }) => {
   await captureScreen(page, 'lists');
   await dragBy(card, 150);
   await captureScreen(page, 'lists-swipe');
-  await getButton(page, 'More').click();
+  await pressButton(page, 'More');
   await captureScreen(page, 'lists-actions');
-  await getButton(page, 'Move to section').click();
+  await pressButton(page, 'Move to section');
   await captureScreen(page, 'lists-move');
 });
 
+for (const [name, actionLabel] of Object.entries({
+  duplicate: 'Duplicate',
+  'move-to-bundle': 'Move to bundle',
+  delete: 'Delete',
+})) {
+  test(`the question after ${actionLabel} on a list`, async ({ page }) => {
+    await openPreview(page, '/?sampleData');
+    await longPress(getButton(page, /^Groceries/));
+    await pressButton(page, actionLabel);
+    await captureScreen(page, `lists-${name}`);
+  });
+}
+
 test('reordering and searching', async ({ page }) => {
   await openPreview(page, '/?sampleData');
-  await getButton(page, 'More actions').click();
-  await getButton(page, 'Reorder').click();
+  await pressButton(page, 'More actions');
+  await captureScreen(page, 'lists-menu');
+  await pressButton(page, 'Reorder');
   await captureScreen(page, 'lists-reorder');
-  await getButton(page, 'Done').click();
+  await pressButton(page, 'Done');
   await page.getByRole('searchbox').fill('ice');
   await captureScreen(page, 'lists-search');
   await page.getByRole('searchbox').fill('zeppelin');
@@ -49,14 +61,14 @@ test('reordering and searching', async ({ page }) => {
 test('a bundle', async ({ page }) => {
   await openPreview(page, '/?sampleData');
   await page.getByRole('searchbox').fill('Iceland trip');
-  await getButton(page, /^Iceland trip, Bundle/).click();
+  await pressButton(page, /^Iceland trip, Bundle/);
   await captureScreen(page, 'lists-bundle');
-  await getButton(page, 'Add to this bundle').click();
-  await getButton(page, 'Add existing lists').click();
+  await pressButton(page, 'Add to this bundle');
+  await pressButton(page, 'Add existing lists');
   await page.getByRole('checkbox', { name: 'Groceries' }).click();
   await captureScreen(page, 'lists-bundle-picker');
-  await getButton(page, 'Add').click();
-  await getButton(page, 'More actions').click();
-  await getButton(page, 'Delete').click();
+  await pressButton(page, 'Add');
+  await pressButton(page, 'More actions');
+  await pressButton(page, 'Delete');
   await captureScreen(page, 'lists-bundle-delete');
 });

@@ -42,3 +42,10 @@ test('the celebration of a finished list', async ({ page }) => {
   await openCheckBoxes.click();
   await captureScreen(page, 'root-celebration');
 });
+
+for (const subject of ['list', 'bundle']) {
+  test(`a link to a deleted ${subject}`, async ({ page }) => {
+    await openPreview(page, `/${subject}s/deleted`);
+    await captureScreen(page, `root-${subject}-not-found`);
+  });
+}

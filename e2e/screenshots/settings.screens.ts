@@ -13,3 +13,9 @@ test('Settings and the currency picker', async ({ page }) => {
   await page.getByRole('searchbox').fill('doubloon');
   await captureScreen(page, 'settings-currency-empty');
 });
+
+test('the end of Settings', async ({ page }) => {
+  await openPreview(page, '/settings');
+  await page.getByRole('button', { name: 'Open-source licenses' }).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'settings-about');
+});
