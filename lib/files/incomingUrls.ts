@@ -1,6 +1,6 @@
-/** The URL with which "Open in" passes a document. */
+/** The URL with which another app passes a document. Java writes "file:/" with one slash. */
 export function isFileUrl(url: string): boolean {
-  return /^(file|content):\/\//i.test(url);
+  return /^(file:\/|content:\/\/)/i.test(url);
 }
 
 /** The URL with which expo-sharing opens the app after a share. */

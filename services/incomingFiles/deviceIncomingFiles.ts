@@ -4,6 +4,7 @@ import {
   clearSharedPayloads,
   getResolvedSharedPayloadsAsync,
   getSharedPayloads,
+  type SharePayload,
 } from 'expo-sharing';
 
 import { createTaskQueue } from '@/lib/async/createTaskQueue';
@@ -20,12 +21,16 @@ async function deliverOpenedFile(uri: string, listener: IncomingFileListener) {
   if (IOS_INBOX_PATTERN.test(uri) && file.exists) file.delete();
 }
 
+/** On Android, a file of any text/* type also has the share type `text`, and its URI as the value. */
+function isTextPayload({ shareType, value }: SharePayload): boolean {
+  return (shareType === 'text' || shareType === 'url') && !isFileUrl(value);
+}
+
 async function readSharedPayloads(): Promise<IncomingFile[]> {
   const payloads = getSharedPayloads();
-  // On Android, expo-sharing drops a file that is shared with the type text/plain.
   if (payloads.length === 0) throw new Error('The share has no payload');
   // Resolving a web address would fetch it, so text is passed on unresolved.
-  if (payloads.every(({ shareType }) => shareType === 'text' || shareType === 'url')) {
+  if (payloads.every(isTextPayload)) {
     return payloads.map(({ value }) => ({ text: value }));
   }
   return (await getResolvedSharedPayloadsAsync()).flatMap(({ contentUri, originalName }) =>

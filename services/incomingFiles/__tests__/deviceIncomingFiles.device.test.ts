@@ -64,6 +64,20 @@ test('a shared file is delivered before the payloads are cleared', async () => {
   );
 });
 
+test('a CSV file that Android shares with the type "text" is delivered as a file', async () => {
+  const payload = { value: 'content://a/1', shareType: 'text', mimeType: 'text/csv' } as const;
+  jest.mocked(getSharedPayloads).mockReturnValue([payload]);
+  jest
+    .mocked(getResolvedSharedPayloadsAsync)
+    .mockResolvedValue([
+      { ...payload, contentUri: 'file:/cache/1', originalName: 'a.csv' } as ResolvedSharePayload,
+    ]);
+
+  const { onFiles } = await launchWith(SHARE_URL);
+
+  expect(onFiles).toHaveBeenCalledWith([{ name: 'a.csv', uri: 'file:/cache/1' }]);
+});
+
 test('a shared web address is delivered as text and is not resolved', async () => {
   jest.mocked(getSharedPayloads).mockReturnValue([{ value: 'example.com', shareType: 'url' }]);
 
