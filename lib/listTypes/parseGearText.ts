@@ -2,15 +2,16 @@ import { weightKind } from '@/lib/fields/kinds/measurementKinds';
 import type { FormatContext } from '@/lib/i18n/formatContext';
 import type { Item } from '@/lib/model/item';
 import type { FieldValue } from '@/lib/model/values';
+import { FRACTION_SOURCE } from '@/lib/numbers/fractions';
 
 import { defineField } from './defineField';
 
 /** A longer text is prose. The limit also bounds the backtracking of the patterns below. */
 const MAX_TEXT_LENGTH = 160;
 
-const NUMBER = String.raw`(?:\d+(?:[.,]\d+)*|[.,]\d+)`;
+const NUMBER = String.raw`(?:${FRACTION_SOURCE}|\d+(?:[.,]\d+)*|[.,]\d+)`;
 /** Only pounds take a second term, so the capacity in "Bottle 32 oz 6 oz" stays in the title. */
-const WEIGHT = `${NUMBER} ?lbs? ?${NUMBER} ?oz|${NUMBER} ?(?:k?g|grams?|oz|lbs?)`;
+const WEIGHT = `${NUMBER} ?lbs?,? ?${NUMBER} ?oz|${NUMBER} ?(?:k?g|grams?|oz|ounces?|lbs?|pounds?)`;
 const SEPARATOR = '(?:,? | [-–] |: )';
 
 const TRAILING_WEIGHT_PATTERN = new RegExp(`^(.+?)${SEPARATOR}(${WEIGHT})$`, 'i');

@@ -34,8 +34,13 @@ export function toDecimalText({ minorUnits, exponent }: Money): string {
 
 /** Reads digits with a decimal point, without floating-point arithmetic. */
 export function fromDecimalText(decimalText: string, minExponent: number): Money {
-  const [integerDigits = '', fractionDigits = ''] = decimalText.split('.');
-  const exponent = Math.max(minExponent, fractionDigits.replace(/0+$/, '').length);
+  const pointIndex = decimalText.indexOf('.');
+  const integerDigits = pointIndex < 0 ? decimalText : decimalText.slice(0, pointIndex);
+  const fractionDigits = decimalText.slice(integerDigits.length + 1);
+  const exponent =
+    fractionDigits.length > minExponent
+      ? Math.max(minExponent, fractionDigits.replace(/0+$/, '').length)
+      : minExponent;
   const digits = integerDigits + fractionDigits.padEnd(exponent, '0').slice(0, exponent);
   // `|| 0` turns "-0" and a bare sign into 0.
   return { minorUnits: Number(digits) || 0, exponent };

@@ -22,6 +22,7 @@ export function isAmbiguousNumberText(text: string, decimalSeparator: string): b
  * number or is ambiguous. Accepts `decimalSeparator`, the point and well-formed digit grouping.
  */
 export function normalizeNumberText(text: string, decimalSeparator: string): string | undefined {
+  if (decimalSeparator === '.' && PLAIN_NUMBER_PATTERN.test(text)) return text;
   if (isAmbiguousNumberText(text, decimalSeparator)) return undefined;
 
   let digits = toAsciiDigits(text)

@@ -1,4 +1,6 @@
+import { FRACTION_SOURCE, parseFraction } from '@/lib/numbers/fractions';
 import { isAmbiguousNumberText, normalizeNumberText } from '@/lib/numbers/normalizeNumberText';
+import { convertPoundsAndOunces } from '@/lib/units/convertPoundsAndOunces';
 
 import { isShoppingUnit, isWeightOrVolumeUnit } from './shoppingUnits';
 
@@ -12,10 +14,9 @@ export interface ShoppingEntry {
 const MAX_QUANTITY = 99_999;
 /** A longer text is prose. The limit also bounds the backtracking of the patterns below. */
 const MAX_ENTRY_LENGTH = 120;
-const FRACTION_VALUES: Record<string, number> = { '¼': 0.25, '½': 0.5, '¾': 0.75 };
 
 /** "1 1/2", "1/2", "1½", "1,5" or "3". */
-const NUMBER = '(?:\\d+ )?\\d+/\\d+|\\d*[¼½¾]|\\d*[.,]?\\d+';
+const NUMBER = String.raw`${FRACTION_SOURCE}|\d*[.,]?\d+`;
 const LEADING_NUMBER_PATTERN = new RegExp(`^(${NUMBER})(.+)$`);
 const TRAILING_COUNT_PATTERN = /^(.+) [x×] ?(\d+)$/i;
 const TRAILING_MEASURE_PATTERN = new RegExp(`^(.+?) (${NUMBER}) ?([a-z]+)$`, 'i');
@@ -37,7 +38,8 @@ export function parseShoppingText(
     .filter(Boolean)
     .map((title) => {
       if (title.length > MAX_ENTRY_LENGTH || isKnownTitle(title)) return { title };
-      const reading = readLeadingQuantity(title) ?? readTrailingQuantity(title);
+      const entryText = convertPoundsAndOunces(title);
+      const reading = readLeadingQuantity(entryText) ?? readTrailingQuantity(entryText);
       const quantity = reading && parseQuantity(reading.numberText, decimalSeparator);
       const isUsable = quantity && quantity <= MAX_QUANTITY && isProductName(reading.title);
       return isUsable ? { title: reading.title, quantity, unit: reading.unit } : { title };
@@ -73,12 +75,8 @@ function readTrailingQuantity(text: string): QuantityReading | undefined {
 }
 
 function parseQuantity(text: string, decimalSeparator: string): number | undefined {
-  const fractionValue = FRACTION_VALUES[text.slice(-1)];
-  if (fractionValue) return Number(text.slice(0, -1)) + fractionValue;
-
-  const [, whole = 0, numerator, denominator] = /^(?:(\d+) )?(\d+)\/(\d+)$/.exec(text) ?? [];
-  if (numerator) return Number(whole) + Number(numerator) / Number(denominator);
-
+  const fraction = parseFraction(text);
+  if (fraction !== undefined) return fraction;
   if (isAmbiguousNumberText(text, decimalSeparator)) return undefined;
   // A decimal comma is accepted in every locale, unless it can be a thousands separator.
   return Number(normalizeNumberText(text, decimalSeparator) ?? text.replace(',', '.'));

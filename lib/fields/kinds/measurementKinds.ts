@@ -1,5 +1,6 @@
 import type { FormatContext } from '@/lib/i18n/formatContext';
 import { formatPlainNumber } from '@/lib/numbers/formatNumber';
+import { parseFraction } from '@/lib/numbers/fractions';
 import { isAmbiguousNumberText, normalizeNumberText } from '@/lib/numbers/normalizeNumberText';
 import { formatDistance, formatWeight } from '@/lib/units/formatMeasurement';
 import { GRAMS_PER_UNIT, METERS_PER_UNIT } from '@/lib/units/units';
@@ -18,7 +19,7 @@ interface Measure<Unit extends string> {
 }
 
 /** A number and its optional unit. "2 lb 3 oz" has two terms. */
-const TERM_PATTERN = /([^a-z]+)(?:([a-z]+)\.?)?/gi;
+const TERM_PATTERN = /([^a-z]+)(?:([a-z]+)\.?(?:, )?)?/gi;
 
 /** Removes floating-point noise, so that 1.1 kg is 1100 g and not 1100.0000000000002 g. */
 function roundOffNoise(value: number): number {
@@ -42,7 +43,8 @@ function createMeasurementKind<Unit extends string>(measure: Measure<Unit>): Fie
       if (isAmbiguousNumberText(numberText, decimalSeparator)) {
         return rejectValue(t('fields.errors.ambiguousNumber', { text }));
       }
-      const amount = Number(normalizeNumberText(numberText, decimalSeparator));
+      const amount =
+        parseFraction(numberText) ?? Number(normalizeNumberText(numberText, decimalSeparator));
       const unit = unitText
         ? measure.unitPatterns.find(([, pattern]) => pattern.test(unitText))?.[0]
         : measure.getDisplayUnit(context);

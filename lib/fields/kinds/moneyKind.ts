@@ -17,9 +17,10 @@ function parseMoney(
   text: string,
   field: FieldDefinition,
   context: FormatContext,
+  decimalSeparator: string,
   maxExponent: number,
 ): ParseResult<Money> {
-  const { t, currency, decimalSeparator } = context;
+  const { t, currency } = context;
   const numberText = text
     .toUpperCase()
     .replace(currency, '')
@@ -42,13 +43,18 @@ function parseMoney(
 export const moneyKind: FieldKind<Money> = {
   isValue: (value) => typeof value === 'object' && 'minorUnits' in value,
   parse: (text, field, context) =>
-    parseMoney(text, field, context, getCurrencyExponent(context.currency)),
+    parseMoney(
+      text,
+      field,
+      context,
+      context.decimalSeparator,
+      getCurrencyExponent(context.currency),
+    ),
   format: (value, _field, context) => formatMoney(value, context),
   formatForEditing: (value, _field, context) =>
     toDecimalText(value).replace('.', context.decimalSeparator),
   formatCsv: (value, _field, context) => `${toDecimalText(value)} ${context.currency}`,
   // An amount keeps its decimals when the currency changes, so a file may hold "12.50 JPY".
-  parseCsv: (text, field, context) =>
-    parseMoney(text, field, { ...context, decimalSeparator: '.' }, MAX_MONEY_EXPONENT),
+  parseCsv: (text, field, context) => parseMoney(text, field, context, '.', MAX_MONEY_EXPONENT),
   getSearchText: toDecimalText,
 };

@@ -1,6 +1,7 @@
 import type { FormatContext } from '@/lib/i18n/formatContext';
 import { MAX_MAGNITUDE } from '@/lib/model/values';
 import { formatNumber, formatPlainNumber } from '@/lib/numbers/formatNumber';
+import { parseFraction } from '@/lib/numbers/fractions';
 import { isAmbiguousNumberText, normalizeNumberText } from '@/lib/numbers/normalizeNumberText';
 
 import type { FieldDefinition } from '../fieldDefinition';
@@ -29,10 +30,10 @@ function createNumberKind(isInteger: boolean): FieldKind<number> {
     if (isAmbiguousNumberText(text, decimalSeparator)) {
       return rejectValue(t('fields.errors.ambiguousNumber', { text }));
     }
-    const digits = normalizeNumberText(text, decimalSeparator);
-    if (digits === undefined) return rejectValue(t('fields.errors.notNumber', { text }));
+    const number = normalizeNumberText(text, decimalSeparator) ?? parseFraction(text);
+    if (number === undefined) return rejectValue(t('fields.errors.notNumber', { text }));
 
-    const value = Number(digits) || 0;
+    const value = Number(number) || 0;
     if (isInteger && !Number.isInteger(value)) {
       return rejectValue(t('fields.errors.notWholeNumber', { text }));
     }

@@ -10,6 +10,8 @@ describe('parseGearText', () => {
     ['Tent 540 g', 'Tent', { weight: 540 }],
     ['Tent\t1.2kg', 'Tent', { weight: 1200 }],
     ['Quilt, 1 lb 16 oz', 'Quilt', { weight: 907.18474 }],
+    ['Pad 1/2 lb', 'Pad', { weight: 226.796185 }],
+    ['Stove 1 ½ kg', 'Stove', { weight: 1500 }],
     ['Socks 45 g x2 worn', 'Socks', { weight: 45, quantity: 2, worn: true }],
     ['8x Stakes 9g', 'Stakes', { weight: 9, quantity: 8 }],
     ['Fuel 100 g 212 g consumable', 'Fuel 100 g', { weight: 212, consumable: true }],

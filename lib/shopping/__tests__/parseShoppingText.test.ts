@@ -54,3 +54,11 @@ test('a 100,000-digit text is not read as a quantity', () => {
 
   expect(parseShoppingText(title, '.')).toEqual([{ title }]);
 });
+
+test.each([
+  ['1 lb 4 oz cheese', { title: 'cheese', quantity: 20, unit: 'oz' }],
+  ['1 ½ lb apples', { title: 'apples', quantity: 1.5, unit: 'lb' }],
+  ['⅛ lb ham', { title: 'ham', quantity: 0.125, unit: 'lb' }],
+])('the US measure in "%s" gives %j', (text, entry) => {
+  expect(parseShoppingText(text, '.')).toEqual([entry]);
+});
