@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 
 import { useAppState, useAppStore } from '@/contexts/StoreContext';
-import { getOrderedItems, type ItemIndex } from '@/lib/items/itemIndex';
+import type { ItemIndex } from '@/lib/items/itemIndex';
 import type { Item } from '@/lib/model/item';
 import type { List } from '@/lib/model/list';
 import { EMPTY_TOTALS, type Totals } from '@/lib/totals/totals';
@@ -59,18 +59,8 @@ export function useItemLoading(listId: string): ItemLoading {
 }
 
 const NO_ITEMS: readonly Item[] = [];
-const manualItemsByOrderedIds = new WeakMap<readonly string[], readonly Item[]>();
 
-/** Several components of a screen need the same array, so they share one. */
-function getManualItems(index: Omit<ItemIndex, 'isComplete'>): readonly Item[] {
-  const items = manualItemsByOrderedIds.get(index.orderedIds) ?? getOrderedItems(index);
-  manualItemsByOrderedIds.set(index.orderedIds, items);
-  return items;
-}
-
-/** The items in manual order. A tick does not update them, so their completion may be stale. */
+/** The items in manual order. A tick neither renders the caller again nor replaces the array. */
 export function useManualItems(listId: string): readonly Item[] {
-  const orderedIds = useAppState((state) => state.itemIndexesByListId.get(listId)?.orderedIds);
-  const itemsById = useAppState((state) => state.itemIndexesByListId.get(listId)?.itemsById);
-  return orderedIds && itemsById ? getManualItems({ orderedIds, itemsById }) : NO_ITEMS;
+  return useAppState((state) => state.itemIndexesByListId.get(listId)?.orderedItems ?? NO_ITEMS);
 }

@@ -3,9 +3,9 @@ import { getOwnedSections, type OperationContext } from '@/lib/changes/operation
 import { createItem, type Item, type OutlineLevel } from '@/lib/model/item';
 import { closeLevelGaps, getMaxLevelAfter } from '@/lib/outline/levels';
 
-import { getItem } from './itemIndex';
 import {
   diffSectionItems,
+  getSubtreeBefore,
   hasLevels,
   locateItem,
   resolveSectionId,
@@ -79,17 +79,8 @@ function findEndSectionId(source: ItemSource, listId: string, { sectionId }: Ite
   return getOwnedSections(source.sections, listId).at(-1)?.id;
 }
 
-/** Reads backwards and stops early, so that appending does not depend on the item count. */
 function getLastSubtree(source: ItemSource, listId: string, sectionId?: string): Item[] {
-  const index = source.getItemIndex(listId);
-  const isOutline = hasLevels(source, listId);
-  const items: Item[] = [];
-  for (let orderIndex = index.orderedIds.length - 1; orderIndex >= 0; orderIndex--) {
-    const item = getItem(index, index.orderedIds[orderIndex] ?? '');
-    if (resolveSectionId(source, listId, item.sectionId) !== sectionId) continue;
-    if (!isOutline) return [item];
-    items.push(item);
-    if (item.level === 1) break;
-  }
-  return closeLevelGaps(items.reverse());
+  const itemCount = source.getItemIndex(listId).orderedItems.length;
+  const items = getSubtreeBefore(source, listId, sectionId, itemCount);
+  return hasLevels(source, listId) ? closeLevelGaps(items) : items;
 }

@@ -1,7 +1,8 @@
 import type { RowChange } from '@/lib/changes/changeSet';
 import { isTickChange } from '@/lib/changes/itemChanges';
+import { indexById } from '@/lib/collections/indexById';
 import type { Item } from '@/lib/model/item';
-import { compareOrder, sortByOrder } from '@/lib/ordering/order';
+import { findOrderIndex, sortByOrder } from '@/lib/ordering/order';
 
 /** Up to this many changes are applied one by one. More are cheaper to sort from scratch. */
 const MAX_INCREMENTAL_CHANGE_COUNT = 50;
@@ -14,32 +15,29 @@ export interface ItemIndex {
    */
   readonly itemsById: Map<string, Item>;
   /**
-   * Ids in manual order, across all sections. The array is replaced on every change except a
-   * tick of an item or subitem, so it is the memoization key for whatever does not depend on completion.
+   * In manual order, across all sections. A tick of an item or subitem updates the array in place
+   * and any other change replaces it, so it is the memoization key for whatever does not depend on
+   * completion.
    */
-  readonly orderedIds: readonly string[];
+  readonly orderedItems: Item[];
   /** False while only the first screenful of a long list is loaded. */
   readonly isComplete: boolean;
 }
 
 export function createItemIndex(items: Iterable<Item>, isComplete = true): ItemIndex {
-  const itemsById = new Map<string, Item>();
-  const orderedIds: string[] = [];
-  for (const item of sortByOrder(items)) {
-    itemsById.set(item.id, item);
-    orderedIds.push(item.id);
-  }
-  return { itemsById, orderedIds, isComplete };
+  const orderedItems = sortByOrder(items);
+  return { itemsById: indexById(orderedItems), orderedItems, isComplete };
 }
 
-export function getItem({ itemsById }: Pick<ItemIndex, 'itemsById'>, itemId: string): Item {
+export function getItem({ itemsById }: ItemIndex, itemId: string): Item {
   const item = itemsById.get(itemId);
   if (!item) throw new Error(`Item ${itemId} is not in the index`);
   return item;
 }
 
-export function getOrderedItems(index: Omit<ItemIndex, 'isComplete'>): Item[] {
-  return index.orderedIds.map((itemId) => getItem(index, itemId));
+/** A copy of `orderedItems`, which a later tick does not change. */
+export function getOrderedItems({ orderedItems }: ItemIndex): Item[] {
+  return orderedItems.slice();
 }
 
 /** Returns the index after `changes`. The given `index` must not be used again. */
@@ -55,7 +53,11 @@ export function updateItemIndex(
   if (listChanges.length === 0) return index;
 
   if (listChanges.every((change) => itemsById.has(change.id) && isTickChange(change))) {
-    for (const { id, after } of listChanges) if (after) itemsById.set(id, after);
+    for (const { id, after } of listChanges) {
+      if (!after) continue;
+      index.orderedItems[findOrderIndex(index.orderedItems, getItem(index, id))] = after;
+      itemsById.set(id, after);
+    }
     return { ...index };
   }
 
@@ -64,32 +66,19 @@ export function updateItemIndex(
       if (after?.listId === listId) itemsById.set(id, after);
       else itemsById.delete(id);
     }
-    return { ...index, orderedIds: sortByOrder(itemsById.values()).map(({ id }) => id) };
+    return { ...index, orderedItems: sortByOrder(itemsById.values()) };
   }
 
-  const orderedIds = index.orderedIds.slice();
-  const nextIndex = { ...index, orderedIds };
+  const orderedItems = getOrderedItems(index);
   for (const { id, after } of listChanges) {
     const indexedItem = itemsById.get(id);
-    if (indexedItem) orderedIds.splice(findOrderIndex(nextIndex, indexedItem), 1);
+    if (indexedItem) orderedItems.splice(findOrderIndex(orderedItems, indexedItem), 1);
     if (after?.listId === listId) {
-      orderedIds.splice(findOrderIndex(nextIndex, after), 0, id);
+      orderedItems.splice(findOrderIndex(orderedItems, after), 0, after);
       itemsById.set(id, after);
     } else {
       itemsById.delete(id);
     }
   }
-  return nextIndex;
-}
-
-/** Binary search for the position of `item` in `orderedIds`, or the position where it belongs. */
-function findOrderIndex(index: ItemIndex, item: Item): number {
-  let low = 0;
-  let high = index.orderedIds.length;
-  while (low < high) {
-    const middle = (low + high) >>> 1;
-    if (compareOrder(getItem(index, index.orderedIds[middle] ?? ''), item) < 0) low = middle + 1;
-    else high = middle;
-  }
-  return low;
+  return { ...index, orderedItems };
 }

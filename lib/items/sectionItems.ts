@@ -4,10 +4,8 @@ import type { RowChange } from '@/lib/changes/changeSet';
 import type { OperationContext } from '@/lib/changes/operationContext';
 import { listTypes } from '@/lib/listTypes/listTypes';
 import type { Item } from '@/lib/model/item';
-import { insertInOrder } from '@/lib/ordering/order';
+import { findOrderIndex, insertInOrder } from '@/lib/ordering/order';
 import { closeLevelGaps, findSubtreeEnd } from '@/lib/outline/levels';
-
-import { getOrderedItems } from './itemIndex';
 
 /** The part of an `OperationContext` that reading needs, so that a screen can supply it too. */
 export type ItemSource = Pick<OperationContext, 'lists' | 'sections' | 'getItemIndex'>;
@@ -17,6 +15,7 @@ export type ItemReference = Pick<Item, 'id' | 'listId'>;
 /** An item among the items of its section. In a list without levels, a subtree is one item. */
 export interface ItemLocation {
   sectionId: string | undefined;
+  /** In manual order, with stored level gaps closed. */
   sectionItems: Item[];
   startIndex: number;
   /** The index after the item's last descendant. */
@@ -35,9 +34,9 @@ export function resolveSectionId({ sections }: ItemSource, listId: string, secti
 
 /** The items of one section in manual order, with stored level gaps closed. */
 export function getSectionItems(source: ItemSource, listId: string, sectionId?: string): Item[] {
-  const items = getOrderedItems(source.getItemIndex(listId)).filter(
-    (item) => resolveSectionId(source, listId, item.sectionId) === sectionId,
-  );
+  const items = source
+    .getItemIndex(listId)
+    .orderedItems.filter((item) => resolveSectionId(source, listId, item.sectionId) === sectionId);
   return hasLevels(source, listId) ? closeLevelGaps(items) : items;
 }
 
@@ -48,11 +47,60 @@ export function locateItem(
   const item = source.getItemIndex(listId).itemsById.get(id);
   if (!item) return undefined;
   const sectionId = resolveSectionId(source, listId, item.sectionId);
-  const sectionItems = getSectionItems(source, listId, sectionId);
+  return createLocation(source, item, getSectionItems(source, listId, sectionId));
+}
+
+/**
+ * Like `locateItem`, in a time that does not depend on the item count: `sectionItems` holds only
+ * the top-level subtrees of the item and of the row above it.
+ */
+export function locateItemInSubtree(
+  source: ItemSource,
+  { id, listId }: ItemReference,
+): ItemLocation | undefined {
+  const { itemsById, orderedItems } = source.getItemIndex(listId);
+  const item = itemsById.get(id);
+  if (!item) return undefined;
+  const sectionId = resolveSectionId(source, listId, item.sectionId);
+  const orderIndex = findOrderIndex(orderedItems, item);
+
+  const items = getSubtreeBefore(source, listId, sectionId, orderIndex);
+  for (let index = orderIndex, row = orderedItems[index]; row; row = orderedItems[++index]) {
+    if (resolveSectionId(source, listId, row.sectionId) !== sectionId) continue;
+    if (row !== item && row.level === 1) break;
+    items.push(row);
+  }
+  return createLocation(source, item, closeLevelGaps(items));
+}
+
+/**
+ * The items of one section that precede `orderIndex`, from the nearest top-level one on, with
+ * their stored levels. It reads backwards, so it does not depend on the item count.
+ */
+export function getSubtreeBefore(
+  source: ItemSource,
+  listId: string,
+  sectionId: string | undefined,
+  orderIndex: number,
+): Item[] {
+  const { orderedItems } = source.getItemIndex(listId);
+  const isOutline = hasLevels(source, listId);
+  const items: Item[] = [];
+  for (let index = orderIndex - 1, item = orderedItems[index]; item; item = orderedItems[--index]) {
+    if (resolveSectionId(source, listId, item.sectionId) !== sectionId) continue;
+    items.push(item);
+    if (!isOutline || item.level === 1) break;
+  }
+  return items.reverse();
+}
+
+function createLocation(source: ItemSource, item: Item, sectionItems: Item[]): ItemLocation {
+  const { id, listId } = item;
   const startIndex = sectionItems.findIndex((sectionItem) => sectionItem.id === id);
   const endIndex = hasLevels(source, listId)
     ? findSubtreeEnd(sectionItems, startIndex)
     : startIndex + 1;
+  const sectionId = resolveSectionId(source, listId, item.sectionId);
   return { sectionId, sectionItems, startIndex, endIndex };
 }
 

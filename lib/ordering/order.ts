@@ -1,3 +1,5 @@
+import { findSortedIndex } from '@/lib/collections/findSortedIndex';
+
 export const ORDER_GAP = 2 ** 20;
 
 interface Ordered {
@@ -13,6 +15,11 @@ export function compareOrder(first: Ordered, second: Ordered): number {
 
 export function sortByOrder<Row extends Ordered>(rows: Iterable<Row>): Row[] {
   return [...rows].sort(compareOrder);
+}
+
+/** The index of `row` in `sortedRows`, or the index at which it belongs. */
+export function findOrderIndex(sortedRows: readonly Ordered[], row: Ordered): number {
+  return findSortedIndex(sortedRows, row, compareOrder);
 }
 
 export function getOrderAfter(rows: Iterable<Ordered>): number {

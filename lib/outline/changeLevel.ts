@@ -1,7 +1,7 @@
 import type { ChangeSet } from '@/lib/changes/changeSet';
 import {
   diffSectionItems,
-  locateItem,
+  locateItemInSubtree,
   type ItemLocation,
   type ItemReference,
   type ItemSource,
@@ -35,7 +35,7 @@ export function getNewRowRefusal(
 
 /** Why the stored `item` cannot move to `level`, or undefined if it can. */
 export function getLevelRefusal(source: ItemSource, item: ItemReference, level: number) {
-  const location = locateItem(source, item);
+  const location = locateItemInSubtree(source, item);
   return location && getLocationRefusal(location, level);
 }
 
@@ -44,7 +44,7 @@ export function getLevelRefusal(source: ItemSource, item: ItemReference, level: 
  * edits, which the change set then includes.
  */
 export function changeLevel(source: ItemSource, item: Item, level: number): LevelChange {
-  const location = locateItem(source, item);
+  const location = locateItemInSubtree(source, item);
   if (!location) return { changeSet: {} };
   const refusal = getLocationRefusal(location, level);
   if (refusal) return { refusal };
@@ -67,14 +67,14 @@ export function shiftLevel(
   reference: ItemReference,
   difference: 1 | -1,
 ): LevelChange {
-  const location = locateItem(source, reference);
+  const location = locateItemInSubtree(source, reference);
   const item = location?.sectionItems[location.startIndex];
   return item ? changeLevel(source, item, item.level + difference) : { changeSet: {} };
 }
 
 /** The rows that contain `item`, nearest first. */
 export function findAncestors(source: ItemSource, item: ItemReference): Item[] {
-  const location = locateItem(source, item);
+  const location = locateItemInSubtree(source, item);
   return location ? getAncestors(location.sectionItems, location.startIndex) : [];
 }
 

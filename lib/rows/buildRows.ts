@@ -43,15 +43,16 @@ function separateCompleted(groups: readonly EntryGroup[], { itemsById }: ItemInd
   const completedEntries: EntryRow[] = [];
   const openGroups = groups.map(({ heading, entries }) => {
     const openEntries: EntryRow[] = [];
-    let destination = openEntries;
+    let isSubtreeCompleted = false;
     entries.forEach((entry, index) => {
       if (entry.level === 1) {
-        const isSubtreeCompleted =
+        isSubtreeCompleted =
           isCompleted(entry) &&
           (entry.descendantCount === 0 || getSubtree(entries, index).every(isCompleted));
-        destination = isSubtreeCompleted ? completedEntries : openEntries;
       }
-      destination.push(entry);
+      if (!isSubtreeCompleted) openEntries.push(entry);
+      // The Completed header states no date or category, so the row has to.
+      else completedEntries.push(entry.isGrouped ? { ...entry, isGrouped: false } : entry);
     });
     return { heading, entries: openEntries };
   });
@@ -61,7 +62,10 @@ function separateCompleted(groups: readonly EntryGroup[], { itemsById }: ItemInd
 function filterMatches(entries: readonly EntryRow[], matchingIds: ReadonlySet<string>) {
   const isMatch = ({ id }: EntryRow) => matchingIds.has(id);
   return entries
-    .filter((_entry, index) => getSubtree(entries, index).some(isMatch))
+    .filter(
+      (entry, index) =>
+        isMatch(entry) || (entry.descendantCount > 0 && getSubtree(entries, index).some(isMatch)),
+    )
     .map((entry) => ({ ...entry, descendantCount: 0, isCollapsed: false }));
 }
 

@@ -3,12 +3,13 @@ import { listTypes } from '@/lib/listTypes/listTypes';
 import type { Item } from '@/lib/model/item';
 import type { List } from '@/lib/model/list';
 import type { Section } from '@/lib/model/section';
-import { isRowCollapsed } from '@/lib/outline/collapse';
-import { clampLevel } from '@/lib/outline/levels';
-import { buildOutlineTree, type OutlineTree } from '@/lib/outline/outlineTree';
+import { buildOutlineTree } from '@/lib/outline/outlineTree';
 
 import { getAutomaticGrouping } from './automaticGroups';
-import type { EntryGroup, EntryRow, GroupHeading } from './row';
+import { createFlatEntries, createOutlineEntries } from './createEntries';
+import type { EntryGroup, GroupHeading } from './row';
+
+const NO_ITEMS: readonly Item[] = [];
 
 export interface GroupingInput {
   list: List;
@@ -25,8 +26,23 @@ interface RootGroup {
   roots: readonly Item[];
 }
 
-/** Groups and numbers the items. The result does not depend on which items are completed. */
-export function groupItems(input: GroupingInput): EntryGroup[] {
+/** Returns a `groupItems` that reuses the unchanged entries of its last result. */
+export function createItemGrouper(): (input: GroupingInput) => EntryGroup[] {
+  let groups: EntryGroup[] = [];
+  return (input) => {
+    groups = groupItems(input, groups);
+    return groups;
+  };
+}
+
+/**
+ * Groups and numbers the items. The result does not depend on which items are completed. An entry
+ * that equals the one at its index in `previousGroups` is that object, so its row need not render.
+ */
+export function groupItems(
+  input: GroupingInput,
+  previousGroups: readonly EntryGroup[] = [],
+): EntryGroup[] {
   const { list, sections, manualItems, sortedItems, revealedItemId } = input;
   const sectionIds = new Set(sections.map(({ id }) => id));
   const getSectionKey = ({ sectionId }: Item) =>
@@ -47,7 +63,22 @@ export function groupItems(input: GroupingInput): EntryGroup[] {
     sections.length > 0
       ? groupBySection(roots, sections, getSectionKey)
       : groupAutomatically(roots, list);
-  return createEntries(rootGroups, list, tree, filterShown);
+  const isGrouped = rootGroups[0]?.heading !== undefined;
+  const outline = tree && {
+    shownLevel: list.outlineShownLevel,
+    getChildren: ({ id }: Item) => filterShown(tree.childrenByParentId.get(id) ?? NO_ITEMS),
+  };
+
+  let rootCount = 0;
+  return rootGroups.map(({ heading, roots: groupRoots }, groupIndex) => {
+    const previousEntries = previousGroups[groupIndex]?.entries ?? [];
+    const options = { firstOrdinal: rootCount + 1, isGrouped, previousEntries };
+    rootCount += groupRoots.length;
+    const entries = outline
+      ? createOutlineEntries(groupRoots, outline, options)
+      : createFlatEntries(groupRoots, options);
+    return { heading, entries };
+  });
 }
 
 function groupBySection(
@@ -81,44 +112,4 @@ function groupByKey(items: readonly Item[], getKey: (item: Item) => string) {
   const itemsByKey = new Map<string, Item[]>();
   for (const item of items) getBucket(itemsByKey, getKey(item)).push(item);
   return itemsByKey;
-}
-
-function createEntries(
-  rootGroups: readonly RootGroup[],
-  { outlineShownLevel }: List,
-  tree: OutlineTree | undefined,
-  filterShown: (items: readonly Item[]) => readonly Item[],
-): EntryGroup[] {
-  const isGrouped = rootGroups[0]?.heading !== undefined;
-
-  function appendSubtree(entries: EntryRow[], item: Item, ordinal: number, parent?: EntryRow) {
-    const entry: EntryRow = {
-      kind: 'entry',
-      id: item.id,
-      level: parent ? clampLevel(parent.level + 1) : 1,
-      ordinal,
-      outlineNumber: '',
-      descendantCount: 0,
-      isCollapsed: false,
-      isGrouped,
-    };
-    const lengthWithRoot = entries.push(entry);
-    if (!tree) return;
-
-    entry.outlineNumber = parent ? `${parent.outlineNumber}.${ordinal}` : `${ordinal}`;
-    const children = tree.childrenByParentId.get(item.id);
-    if (!children) return;
-    filterShown(children).forEach((child, index) =>
-      appendSubtree(entries, child, index + 1, entry),
-    );
-    entry.descendantCount = entries.length - lengthWithRoot;
-    entry.isCollapsed = isRowCollapsed({ ...entry, collapsed: item.collapsed }, outlineShownLevel);
-  }
-
-  let rootCount = 0;
-  return rootGroups.map(({ heading, roots }) => {
-    const entries: EntryRow[] = [];
-    for (const root of roots) appendSubtree(entries, root, ++rootCount);
-    return { heading, entries };
-  });
 }

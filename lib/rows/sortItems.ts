@@ -1,88 +1,119 @@
+import { findSortedIndex } from '@/lib/collections/findSortedIndex';
 import { getItemLabel } from '@/lib/items/itemLabel';
 import { listTypes } from '@/lib/listTypes/listTypes';
 import { NO_CATEGORY, type Item } from '@/lib/model/item';
 import type { List } from '@/lib/model/list';
 import { compareOrder } from '@/lib/ordering/order';
 
-type CompareItems = (first: Item, second: Item) => number;
-
 /** Takes items in manual order and returns them in the list's sort order. */
 export type ItemSorter = (items: readonly Item[]) => readonly Item[];
 
-type SortOptions = Pick<List, 'type' | 'sortMode' | 'categories'>;
+interface SortRule<Key> {
+  /** An item without a key sorts last. */
+  getKey(item: Item): Key | undefined;
+  /** Gets only keys that differ. */
+  compareKeys(first: Key, second: Key): number;
+  /** -1 puts items with equal keys in reverse manual order. */
+  tieDirection: 1 | -1;
+}
+
+export function createItemSorter(
+  { type, sortMode, categories }: Pick<List, 'type' | 'sortMode' | 'categories'>,
+  languageTag: string,
+): ItemSorter {
+  switch (sortMode) {
+    case 'manual':
+      return (items) => items;
+    case 'title': {
+      const { compare } = new Intl.Collator(languageTag, { numeric: true, sensitivity: 'base' });
+      return createMergingSorter({ getKey: getItemLabel, compareKeys: compare, tieDirection: 1 });
+    }
+    case 'category': {
+      const indexesByCategory = new Map(categories.map((category, index) => [category, index]));
+      indexesByCategory.delete(NO_CATEGORY);
+      return createMergingSorter({
+        getKey: ({ category }) => indexesByCategory.get(category),
+        compareKeys: (first, second) => first - second,
+        tieDirection: 1,
+      });
+    }
+    case 'date': {
+      const direction = listTypes[type].hasLogDates ? -1 : 1;
+      return createMergingSorter({
+        getKey: ({ date }) => date,
+        compareKeys: (first, second) => (first < second ? -1 : 1) * direction,
+        tieDirection: direction,
+      });
+    }
+  }
+}
 
 /**
  * The sorter remembers its last result and merges only new and changed items into it, because
  * collation is too slow to repeat for a long list after every edit.
  */
-export function createItemSorter(options: SortOptions, languageTag: string): ItemSorter {
-  if (options.sortMode === 'manual') return (items) => items;
+function createMergingSorter<Key>({
+  getKey,
+  compareKeys,
+  tieDirection,
+}: SortRule<Key>): ItemSorter {
+  type KeyedItem = { item: Item; key: Key | undefined };
 
-  const compareItems = createComparator(options, languageTag);
-  let sortedItems: readonly Item[] = [];
-  let previousItems = new Set<Item>();
+  function compareItems(first: KeyedItem, second: KeyedItem): number {
+    if (first.key === second.key) return compareOrder(first.item, second.item) * tieDirection;
+    if (first.key === undefined) return 1;
+    if (second.key === undefined) return -1;
+    return (
+      compareKeys(first.key, second.key) || compareOrder(first.item, second.item) * tieDirection
+    );
+  }
+
+  let previousItems: readonly Item[] = [];
+  let sortedItems: KeyedItem[] = [];
   return (items) => {
-    const currentItems = new Set(items);
-    const keptItems = sortedItems.filter((item) => currentItems.has(item));
-    const newItems = items.filter((item) => !previousItems.has(item)).sort(compareItems);
-    sortedItems = mergeSorted(keptItems, newItems, compareItems);
-    previousItems = currentItems;
-    return sortedItems;
+    const { removedItems, addedItems } = diffItems(previousItems, items);
+    sortedItems = mergeSorted(
+      sortedItems.filter(({ item }) => !removedItems.has(item)),
+      addedItems.map((item) => ({ item, key: getKey(item) })).sort(compareItems),
+      compareItems,
+    );
+    // A copy, because a tick updates `items` in place.
+    previousItems = items.slice();
+    return sortedItems.map(({ item }) => item);
   };
 }
 
-function createComparator(
-  { type, sortMode, categories }: SortOptions,
-  languageTag: string,
-): CompareItems {
-  if (sortMode === 'title') {
-    const collator = new Intl.Collator(languageTag, { numeric: true, sensitivity: 'base' });
-    return (first, second) =>
-      compareOptional(getItemLabel(first), getItemLabel(second), collator.compare) ||
-      compareOrder(first, second);
-  }
-
-  if (sortMode === 'category') {
-    const indexesByCategory = new Map(categories.map((category, index) => [category, index]));
-    indexesByCategory.delete(NO_CATEGORY);
-    const getIndex = ({ category }: Item) => indexesByCategory.get(category) ?? categories.length;
-    return (first, second) => getIndex(first) - getIndex(second) || compareOrder(first, second);
-  }
-
-  const direction = listTypes[type].hasLogDates ? -1 : 1;
-  const compareDates = (first: string, second: string) => (first < second ? -1 : 1) * direction;
-  return (first, second) =>
-    compareOptional(first.date, second.date, compareDates) ||
-    compareOrder(first, second) * direction;
-}
-
-/** Sorts a missing value last. `compareValues` gets only values that differ. */
-function compareOptional(
-  first: string | undefined,
-  second: string | undefined,
-  compareValues: (first: string, second: string) => number,
-): number {
-  if (first === second) return 0;
-  if (first === undefined) return 1;
-  return second === undefined ? -1 : compareValues(first, second);
-}
-
-/** Finds the index of each of `newItems` by binary search, so it compares few of `keptItems`. */
-function mergeSorted(keptItems: Item[], newItems: Item[], compareItems: CompareItems): Item[] {
-  if (keptItems.length === 0) return newItems;
-  const runs: Item[][] = [];
-  let runStart = 0;
-  for (const newItem of newItems) {
-    let low = runStart;
-    let high = keptItems.length;
-    while (low < high) {
-      const middle = (low + high) >>> 1;
-      if (compareItems(keptItems[middle] ?? newItem, newItem) < 0) low = middle + 1;
-      else high = middle;
+/** Both arrays are in manual order. A changed item counts as removed and added. */
+function diffItems(previousItems: readonly Item[], items: readonly Item[]) {
+  const removedItems = new Set<Item>();
+  const addedItems: Item[] = [];
+  let index = 0;
+  for (const previousItem of previousItems) {
+    let item = items[index];
+    while (item && item !== previousItem && compareOrder(item, previousItem) < 0) {
+      addedItems.push(item);
+      item = items[++index];
     }
-    runs.push(keptItems.slice(runStart, low), [newItem]);
-    runStart = low;
+    if (item === previousItem) index++;
+    else removedItems.add(previousItem);
   }
-  runs.push(keptItems.slice(runStart));
+  return { removedItems, addedItems: addedItems.concat(items.slice(index)) };
+}
+
+/** Finds the index of each of `newValues` by binary search, so it compares few of `keptValues`. */
+function mergeSorted<Value>(
+  keptValues: Value[],
+  newValues: Value[],
+  compareValues: (first: Value, second: Value) => number,
+): Value[] {
+  if (keptValues.length === 0) return newValues;
+  const runs: Value[][] = [];
+  let runStart = 0;
+  for (const newValue of newValues) {
+    const runEnd = findSortedIndex(keptValues, newValue, compareValues);
+    runs.push(keptValues.slice(runStart, runEnd), [newValue]);
+    runStart = runEnd;
+  }
+  runs.push(keptValues.slice(runStart));
   return runs.flat();
 }

@@ -16,7 +16,9 @@ const items = Array.from({ length: 2500 }, () => buildItem(list));
 
 function recordLoadedIds(store: AppStore) {
   const loadedIds: (readonly string[])[] = [];
-  store.subscribe((state) => loadedIds.push(state.itemIndexesByListId.get(list.id).orderedIds));
+  store.subscribe((state) =>
+    loadedIds.push([...state.itemIndexesByListId.get(list.id).itemsById.keys()]),
+  );
   return loadedIds;
 }
 

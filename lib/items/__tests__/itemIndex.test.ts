@@ -7,36 +7,48 @@ import { createItemIndex, getOrderedItems, updateItemIndex } from '../itemIndex'
 
 const list = buildList();
 
-test('a tick keeps the identity of orderedIds', () => {
+test('a tick keeps the identity of orderedItems', () => {
   const items = buildItems(list, ['Tent', 'Stove']);
   const index = createItemIndex(items);
 
   const nextIndex = updateItemIndex(index, list.id, [updateRow(items[0], { state: 'completed' })]);
 
-  expect(nextIndex.orderedIds).toBe(index.orderedIds);
+  expect(nextIndex.orderedItems).toBe(index.orderedItems);
+});
+
+test('a tick puts the ticked item into orderedItems', () => {
+  const items = buildItems(list, ['Tent', 'Stove']);
+  const tick = updateRow(items[1], { state: 'completed' });
+
+  const { orderedItems } = updateItemIndex(createItemIndex(items), list.id, [tick]);
+
+  expect(orderedItems.map(({ state }) => state)).toEqual(['normal', 'completed']);
 });
 
 test.each([
   { changedValues: { done: true }, isKept: true },
   { changedValues: { text: 'Poles' }, isKept: false },
-])('a subitem change of $changedValues keeps orderedIds: $isKept', ({ changedValues, isKept }) => {
-  const subitem = { id: 'subitem', text: 'Pegs', done: false };
-  const item = buildItem(list, { subitems: [subitem] });
-  const index = createItemIndex([item]);
-  const change = updateRow(item, { subitems: [{ ...subitem, ...changedValues }] });
+])(
+  'a subitem change of $changedValues keeps orderedItems: $isKept',
+  ({ changedValues, isKept }) => {
+    const subitem = { id: 'subitem', text: 'Pegs', done: false };
+    const item = buildItem(list, { subitems: [subitem] });
+    const index = createItemIndex([item]);
+    const change = updateRow(item, { subitems: [{ ...subitem, ...changedValues }] });
 
-  const nextIndex = updateItemIndex(index, list.id, [change]);
+    const nextIndex = updateItemIndex(index, list.id, [change]);
 
-  expect(nextIndex.orderedIds === index.orderedIds).toBe(isKept);
-});
+    expect(nextIndex.orderedItems === index.orderedItems).toBe(isKept);
+  },
+);
 
-test('marking an item inactive replaces orderedIds', () => {
+test('marking an item inactive replaces orderedItems', () => {
   const items = buildItems(list, ['Tent']);
   const index = createItemIndex(items);
 
   const nextIndex = updateItemIndex(index, list.id, [updateRow(items[0], { state: 'inactive' })]);
 
-  expect(nextIndex.orderedIds).not.toBe(index.orderedIds);
+  expect(nextIndex.orderedItems).not.toBe(index.orderedItems);
 });
 
 test('any insertions, moves and deletions give the same index as building it again', () => {

@@ -1,4 +1,4 @@
-import { buildList, buildOperationContext } from '@/test/builders';
+import { buildList, buildOperationContext, buildSection } from '@/test/builders';
 import { applyItemChanges, buildOutline, formatOutline } from '@/test/outlines';
 
 import { shiftLevel } from '../changeLevel';
@@ -23,6 +23,18 @@ test('outdenting a parent outdents its children', () => {
 
 test('a row stored below a level gap shifts from the level at which it shows', () => {
   expect(shiftRow(['A', '>>B'], 'B', -1)).toEqual(['A', 'B']);
+});
+
+test('a row is indented below the previous row of its own section', () => {
+  const section = buildSection(list.id);
+  const items = buildOutline(list, ['A', 'Other', 'B', 'Another', '>C']).map((item) =>
+    item.id.length > 1 ? { ...item, sectionId: section.id } : item,
+  );
+  const context = buildOperationContext({ lists: [list], sections: [section], items });
+
+  const { changeSet } = shiftLevel(context, { id: 'B', listId: list.id }, 1);
+
+  expect(formatOutline(changeSet.items.map(({ after }) => after))).toEqual(['>B', '>>C']);
 });
 
 test.each([

@@ -1,14 +1,17 @@
+import fc from 'fast-check';
+
 import { createItemIndex } from '@/lib/items/itemIndex';
 import type { Item } from '@/lib/model/item';
 import type { List } from '@/lib/model/list';
 import type { Section } from '@/lib/model/section';
+import { sortByOrder } from '@/lib/ordering/order';
 import { buildFormatContext, buildItem, buildList, buildSection } from '@/test/builders';
 import { buildOutline } from '@/test/outlines';
 
 import { getGroupTitle } from '../automaticGroups';
 import { buildRows } from '../buildRows';
 import { getDropTarget } from '../dropTarget';
-import { groupItems } from '../groupItems';
+import { createItemGrouper, groupItems } from '../groupItems';
 import { createItemMatcher } from '../itemMatcher';
 import { createItemSorter } from '../sortItems';
 
@@ -68,6 +71,25 @@ describe('sorting', () => {
     expect(sortedItems[2]?.title).toBe('Item 3');
     expect(compare.mock.calls.length).toBeLessThan(20);
   });
+
+  test('after any edits a sorter gives the same order as a new sorter', () => {
+    const list = buildList({ sortMode: 'title' });
+    const values = fc.record({ title: fc.constantFrom('a', 'A', 'b', ''), order: fc.nat(9) });
+    const edit = fc.tuple(fc.constantFrom('1', '2', '3', '4', '5'), fc.option(values));
+    const property = fc.property(fc.array(fc.array(edit)), (editBatches) => {
+      const sortItems = createItemSorter(list, 'en-US');
+      const itemsById = new Map<string, Item>();
+      for (const edits of editBatches) {
+        for (const [id, itemValues] of edits) {
+          if (itemValues) itemsById.set(id, buildItem(list, { id, ...itemValues }));
+          else itemsById.delete(id);
+        }
+        const items = sortByOrder(itemsById.values());
+        expect(sortItems(items)).toEqual(createItemSorter(list, 'en-US')(items));
+      }
+    });
+    fc.assert(property, { seed: 1 });
+  });
 });
 
 describe('automatic groups', () => {
@@ -113,6 +135,37 @@ describe('automatic groups', () => {
       buildItem(list, { id: 'Open' }),
     ];
     expect(getLines(list, items)).toEqual(['Open', '[Completed]']);
+  });
+
+  test('a row that moves from a day to Completed is no longer grouped', () => {
+    const list = buildList({ type: 'itinerary', completedSection: true });
+    const items = [buildItem(list, { date: '2027-01-16', state: 'completed' })];
+    expect(getRows(list, items).at(-1)).toMatchObject({ kind: 'entry', isGrouped: false });
+  });
+});
+
+describe.each(['standard', 'outline'] as const)('regrouping a list of type %s', (type) => {
+  const list = buildList({ type });
+  const items = buildOutline(list, ['A', 'B', '>C']);
+  const getInput = (manualItems: Item[]) => ({
+    list,
+    sections: [],
+    manualItems,
+    sortedItems: manualItems,
+  });
+
+  test('reuses the entry of an unchanged row', () => {
+    const regroupItems = createItemGrouper();
+    const [previousGroup] = regroupItems(getInput(items.slice(0, 2)));
+
+    expect(regroupItems(getInput(items))[0].entries[0]).toBe(previousGroup.entries[0]);
+  });
+
+  test('gives the same entries as a first grouping', () => {
+    const regroupItems = createItemGrouper();
+    regroupItems(getInput(items.slice(0, 2)));
+
+    expect(regroupItems(getInput(items))).toEqual(groupItems(getInput(items)));
   });
 });
 
