@@ -1,7 +1,8 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { createTaskQueue, type EnqueueTask } from '@/lib/async/createTaskQueue';
+import { createBatchingQueue, type BatchingQueue } from '@/lib/async/createBatchingQueue';
 import type { ChangeSet } from '@/lib/changes/changeSet';
+import type { OperationContext } from '@/lib/changes/operationContext';
 import type { ItemIndex } from '@/lib/items/itemIndex';
 import type { Bundle } from '@/lib/model/bundle';
 import type { List } from '@/lib/model/list';
@@ -35,11 +36,24 @@ export interface AppState {
   notice?: Notice;
 }
 
-/** Actions are functions that take the store as their first argument. */
-export interface AppStore extends StoreApi<AppState> {
+/** Shown in the snackbar with an Undo button, if anything changed. */
+export type UndoMessage = string | ((changeSet: ChangeSet) => string | undefined);
+
+/** A change that users make in quick succession, such as a tick or an added item. */
+export interface OptimisticOperation {
+  listId: string;
+  /** It must not read the repository, delete a list, or change a list's type or columns. */
+  computeChanges(context: OperationContext): ChangeSet;
+  undoMessage?: UndoMessage;
+}
+
+/**
+ * Actions are functions that take the store as their first argument. It has the one queue for
+ * loads and commits, in which a task must not await another queued task.
+ */
+export interface AppStore
+  extends StoreApi<AppState>, BatchingQueue<OptimisticOperation, ChangeSet> {
   services: Services;
-  /** The one queue for loads and commits. A task must not await another queued task. */
-  enqueue: EnqueueTask;
   /** Each is called after a commit has been stored and published. */
   commitListeners: Set<(changeSet: ChangeSet) => void>;
   /** How many mounted screens show each list's items. */
@@ -60,8 +74,8 @@ export function createAppStore(services: Services): AppStore {
   }));
   return {
     ...stateStore,
+    ...createBatchingQueue<OptimisticOperation, ChangeSet>(),
     services,
-    enqueue: createTaskQueue(),
     commitListeners: new Set(),
     retainCountsByListId: new Map(),
   };

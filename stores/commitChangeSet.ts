@@ -1,6 +1,5 @@
 import type { ReportProgress } from '@/lib/async/progress';
 import { applyRowChanges, isChangeSetEmpty, type ChangeSet } from '@/lib/changes/changeSet';
-import { isTickChange } from '@/lib/changes/itemChanges';
 import { getReshapedListIds, prepareCommit, type Commit } from '@/lib/changes/prepareCommit';
 import { updateItemIndex, type ItemIndex } from '@/lib/items/itemIndex';
 import { addTotals, EMPTY_TOTALS } from '@/lib/totals/totals';
@@ -20,41 +19,63 @@ export async function commitChangeSet(
   const { lists } = store.getState();
   const commit = prepareCommit(changeSet, lists, reshapedItems.flat(), getNow().toISOString());
 
-  const storing = repository.commit(commit, reportProgress);
-  if (isSingleTickOrInsertion(changeSet)) {
-    await publishWhileStoring(store, commit, storing);
-  } else {
-    await storing;
-    store.setState((state) => applyCommit(state, commit));
-  }
-  for (const listener of store.commitListeners) listener(commit.changeSet);
-}
-
-function isSingleTickOrInsertion({ items = [], ...otherChanges }: ChangeSet): boolean {
-  const [change] = items;
-  if (!change || items.length > 1 || !isChangeSetEmpty(otherChanges)) return false;
-  return !change.before || isTickChange(change);
-}
-
-/** Publishes a change to items without waiting for the disk, and reverts it if `storing` fails. */
-async function publishWhileStoring(store: AppStore, commit: Commit, storing: Promise<void>) {
-  const { totalsByListId, updatedAtByListId } = store.getState();
+  await repository.commit([commit], reportProgress);
   store.setState((state) => applyCommit(state, commit));
+  notifyCommitListeners(store, commit);
+}
+
+/**
+ * Publishes each change set as soon as it is computed, so that the next one builds on it, and then
+ * stores all in one transaction. A failure reverts them. Call it only from a queued task.
+ */
+export async function commitOptimistically(
+  store: AppStore,
+  changeComputers: readonly (() => ChangeSet)[],
+): Promise<ChangeSet[]> {
+  const { repository, getNow } = store.services;
+  const previousState = store.getState();
+  const changeSets: ChangeSet[] = [];
+  const commits: Commit[] = [];
   try {
-    await storing;
+    for (const computeChanges of changeComputers) {
+      const changeSet = computeChanges();
+      changeSets.push(changeSet);
+      if (isChangeSetEmpty(changeSet)) continue;
+      const commit = prepareCommit(changeSet, store.getState().lists, [], getNow().toISOString());
+      commits.push(commit);
+      store.setState((state) => applyCommit(state, commit));
+    }
+    if (commits.length > 0) await repository.commit(commits);
   } catch (error) {
-    const items = commit.changeSet.items?.map(({ id, before, after }) => ({
-      id,
-      before: after,
-      after: before,
-    }));
-    const { itemIndexesByListId } = applyCommit(store.getState(), {
-      ...commit,
-      changeSet: { items },
-    });
-    store.setState({ itemIndexesByListId, totalsByListId, updatedAtByListId });
+    store.setState((state) => revertCommits(state, previousState, commits));
     throw error;
   }
+  for (const commit of commits) notifyCommitListeners(store, commit);
+  return changeSets;
+}
+
+/** The commit is stored by now, so a listener's error must not be reported as a failed save. */
+function notifyCommitListeners(store: AppStore, { changeSet }: Commit) {
+  for (const listener of store.commitListeners) {
+    try {
+      listener(changeSet);
+    } catch (error) {
+      console.warn('A commit listener failed', error);
+    }
+  }
+}
+
+/** Item indexes are updated in place, so those of `previousState` cannot be used again. */
+function revertCommits(state: AppState, previousState: AppState, commits: Commit[]): AppState {
+  const reversals = commits
+    .flatMap(({ changeSet }) => changeSet.items ?? [])
+    .map(({ id, before, after }) => ({ id, before: after, after: before }))
+    .reverse();
+  const itemIndexesByListId = new Map<string, ItemIndex>();
+  for (const [listId, index] of state.itemIndexesByListId) {
+    itemIndexesByListId.set(listId, updateItemIndex(index, listId, reversals));
+  }
+  return { ...previousState, notice: state.notice, itemIndexesByListId };
 }
 
 function applyCommit(state: AppState, commit: Commit): Omit<AppState, 'status'> {

@@ -2,13 +2,13 @@ import { CancelledError, type ReportProgress } from '@/lib/async/progress';
 import { isChangeSetEmpty, type ChangeSet } from '@/lib/changes/changeSet';
 import { invertChangeSet } from '@/lib/changes/invertChangeSet';
 import type { OperationContext } from '@/lib/changes/operationContext';
-import { indexById } from '@/lib/collections/indexById';
 import { createItemIndex } from '@/lib/items/itemIndex';
 import { t } from '@/locales/i18n';
 
 import { showError, showNotice } from './actions/notices';
-import type { AppStore } from './appStore';
-import { commitChangeSet } from './commitChangeSet';
+import type { AppStore, OptimisticOperation, UndoMessage } from './appStore';
+import { commitChangeSet, commitOptimistically } from './commitChangeSet';
+import { findCurrentRows } from './findCurrentRows';
 import { ensureItemsLoaded } from './itemLoading';
 
 export interface Operation {
@@ -16,8 +16,7 @@ export interface Operation {
   listIds?: readonly string[];
   /** Runs inside the queue, so it sees every earlier operation. It must not run another one. */
   computeChanges(context: OperationContext): ChangeSet | Promise<ChangeSet>;
-  /** Shown in the snackbar with an Undo button, if anything changed. */
-  undoMessage?: string | ((changeSet: ChangeSet) => string | undefined);
+  undoMessage?: UndoMessage;
   /** Follows the writing of items. Cancel rolls it back, as a failure that shows no error. */
   reportProgress?: ReportProgress;
 }
@@ -37,7 +36,7 @@ export function runOperation(
       if (isChangeSetEmpty(changeSet)) return changeSet;
 
       await commitChangeSet(store, changeSet, operation.reportProgress);
-      offerUndo(store, changeSet, operation);
+      offerUndo(store, changeSet, operation.undoMessage);
       return changeSet;
     } catch (error) {
       if (!(error instanceof CancelledError)) showError(store, t('common.saveFailed'), error);
@@ -46,29 +45,43 @@ export function runOperation(
   });
 }
 
+/**
+ * Like `runOperation`, but the change shows before it is stored. Operations that arrive during a
+ * write share the next one, so however fast they come, at most one write is waiting.
+ */
+export function runOptimisticOperation(
+  store: AppStore,
+  operation: OptimisticOperation,
+): Promise<ChangeSet | undefined> {
+  return store.enqueueInBatch(operation, (operations) => runOptimisticBatch(store, operations));
+}
+
+/** Resolves to the change set of each operation, or to none on failure. */
+async function runOptimisticBatch(store: AppStore, operations: readonly OptimisticOperation[]) {
+  try {
+    const listIds = operations.map(({ listId }) => listId);
+    await ensureItemsLoaded(store, listIds);
+    const changeSets = await commitOptimistically(
+      store,
+      operations.map((operation) => () => operation.computeChanges(createOperationContext(store))),
+    );
+    for (const [index, changeSet] of changeSets.entries()) {
+      if (!isChangeSetEmpty(changeSet)) offerUndo(store, changeSet, operations[index]?.undoMessage);
+    }
+    return changeSets;
+  } catch (error) {
+    showError(store, t('common.saveFailed'), error);
+    return [];
+  }
+}
+
 export function undoChangeSet(store: AppStore, changeSet: ChangeSet) {
-  const { repository } = store.services;
   return runOperation(store, {
-    async computeChanges({ bundles, lists, sections, media, settings }) {
-      const itemIds = changeSet.items?.map(({ id }) => id) ?? [];
-      const items = indexById(await repository.loadItemsById(itemIds));
-      const trashEntries = await Promise.all(
-        changeSet.trashEntries?.map(({ id }) => repository.loadTrashEntry(id)) ?? [],
-      );
-      return invertChangeSet(changeSet, {
-        bundles: (id) => bundles.get(id),
-        lists: (id) => lists.get(id),
-        sections: (id) => sections.get(id),
-        items: (id) => items.get(id),
-        media: (id) => media.get(id),
-        trashEntries: (id) => trashEntries.find((entry) => entry?.id === id),
-        settings: () => settings,
-      });
-    },
+    computeChanges: async () => invertChangeSet(changeSet, await findCurrentRows(store, changeSet)),
   });
 }
 
-function offerUndo(store: AppStore, changeSet: ChangeSet, { undoMessage }: Operation) {
+function offerUndo(store: AppStore, changeSet: ChangeSet, undoMessage?: UndoMessage) {
   const message = typeof undoMessage === 'function' ? undoMessage(changeSet) : undoMessage;
   if (message === undefined) return;
   showNotice(store, {

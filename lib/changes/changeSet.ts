@@ -53,8 +53,12 @@ export function deleteRow<Row extends { id: string }>(row: Row): RowChange<Row> 
   return { id: row.id, before: row };
 }
 
+export function countRowChanges(changeSet: ChangeSet): number {
+  return TABLE_NAMES.reduce((sum, tableName) => sum + (changeSet[tableName]?.length ?? 0), 0);
+}
+
 export function isChangeSetEmpty(changeSet: ChangeSet): boolean {
-  return TABLE_NAMES.every((tableName) => !changeSet[tableName]?.length);
+  return countRowChanges(changeSet) === 0;
 }
 
 /** Joins change sets that change different rows. */

@@ -13,8 +13,11 @@ import { assignRevision, isStateOnlyChange } from './itemChanges';
 /** A change set with the derived data that the same transaction stores. */
 export interface Commit {
   changeSet: ChangeSet;
-  /** The search text of each inserted or updated item. An item without one changes state only. */
-  searchTextsByItemId: ReadonlyMap<string, string>;
+  /**
+   * The search text of the changed item. Undefined for a deletion, or if only the state changes.
+   * It is computed on demand, so that a large commit does not hold the text of all its items.
+   */
+  getSearchText(change: RowChange<Item>): string | undefined;
   /** An entry for every affected list that exists after the commit, even if no total changes. */
   totalsDeltasByListId: ReadonlyMap<string, Totals>;
   committedAt: Instant;
@@ -58,23 +61,24 @@ export function prepareCommit(
     if (list && totalsDelta) accumulateTotals(totalsDelta, getItemTotals(item, list), sign);
   }
 
-  const searchTextsByItemId = new Map<string, string>();
-  for (const change of itemChanges) {
-    const { before, after } = change;
+  for (const { before, after } of itemChanges) {
     if (before) accumulateItem(before, listsBefore.get(before.listId), -1);
     if (!after) continue;
+    const list = listsAfter.get(after.listId);
+    if (!list) throw new Error(`Item ${after.id} refers to missing list ${after.listId}`);
+    accumulateItem(after, list, 1);
+  }
 
-    const getSearchText = searchTextReaders.get(after.listId);
-    if (!getSearchText) throw new Error(`Item ${after.id} refers to missing list ${after.listId}`);
-    accumulateItem(after, listsAfter.get(after.listId), 1);
-    if (reshapedListIds.has(after.listId) || !isStateOnlyChange(change)) {
-      searchTextsByItemId.set(after.id, getSearchText(after));
-    }
+  function getSearchText(change: RowChange<Item>) {
+    const { after } = change;
+    if (!after || (isStateOnlyChange(change) && !reshapedListIds.has(after.listId)))
+      return undefined;
+    return searchTextReaders.get(after.listId)?.(after);
   }
 
   return {
     changeSet: { ...changeSet, items: itemChanges },
-    searchTextsByItemId,
+    getSearchText,
     totalsDeltasByListId,
     committedAt,
   };

@@ -38,8 +38,8 @@ export class NewerDatabaseError extends Error {
 export interface ListRepository {
   /** Opens and migrates the store. It changes nothing in a newer or unreadable one, and rejects. */
   open(): Promise<void>;
-  /** Stores all of `commit` or, on failure or if `reportProgress` rejects, none of it. */
-  commit(commit: Commit, reportProgress?: ReportProgress): Promise<void>;
+  /** Stores all of `commits` in order or, on failure or if `reportProgress` rejects, none. */
+  commit(commits: readonly Commit[], reportProgress?: ReportProgress): Promise<void>;
 
   loadOverview(): Promise<Overview>;
   /** The items of a list in manual order: one page, or all of them. */

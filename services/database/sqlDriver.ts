@@ -5,6 +5,7 @@ export type SqlValue = string | number | null;
 export interface SqlExecutor {
   /** Runs several statements that have no parameters. */
   runScript(sql: string): Promise<void>;
+  /** `sql` must be a constant, because a connection keeps each statement prepared. */
   run(sql: string, parameters: SqlValue[]): Promise<void>;
   query<Row>(sql: string, parameters: SqlValue[]): Promise<Row[]>;
 }

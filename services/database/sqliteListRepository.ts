@@ -7,25 +7,26 @@ import type { DeletedRows, TrashEntry, TrashSummary } from '@/lib/model/trashEnt
 import type { Instant, LocalDate } from '@/lib/model/values';
 import type { Totals } from '@/lib/totals/totals';
 
-import { createPlaceholders, ROWS_PER_STATEMENT } from './batchStatements';
 import { SELECT_ITEMS, toItem, type ItemRecord } from './itemRecord';
 import type { ItemPage, ListRepository, Overview } from './listRepository';
 import { migrateDatabase } from './migrations';
+import { CREATE_ROW_WRITES_VIEW } from './rowWrites';
 import type { SqlDriver, SqlValue } from './sqlDriver';
-import { writeCommit } from './writeCommit';
+import { ROWS_PER_STATEMENT, writeCommits } from './writeCommits';
 
 export class SqliteListRepository implements ListRepository {
   constructor(private readonly driver: SqlDriver) {}
 
   async open(): Promise<void> {
     await migrateDatabase(this.driver);
-    await this.driver.runScript('PRAGMA journal_mode = WAL; PRAGMA foreign_keys = ON');
+    // `synchronous` keeps its default of FULL, so the log is flushed before a commit resolves.
+    await this.driver.runScript(
+      `PRAGMA journal_mode = WAL; PRAGMA foreign_keys = ON; ${CREATE_ROW_WRITES_VIEW}`,
+    );
   }
 
-  commit(commit: Commit, reportProgress?: ReportProgress): Promise<void> {
-    return this.driver.runTransaction((transaction) =>
-      writeCommit(transaction, commit, reportProgress),
-    );
+  commit(commits: readonly Commit[], reportProgress?: ReportProgress): Promise<void> {
+    return writeCommits(this.driver, commits, reportProgress);
   }
 
   async loadOverview(): Promise<Overview> {
@@ -53,9 +54,8 @@ export class SqliteListRepository implements ListRepository {
   async loadItemsById(itemIds: readonly string[]): Promise<Item[]> {
     const items: Item[] = [];
     for (const batch of splitIntoBatches(itemIds, ROWS_PER_STATEMENT)) {
-      items.push(
-        ...(await this.queryItems(`WHERE id IN ${createPlaceholders(batch.length)}`, batch)),
-      );
+      const clause = 'WHERE id IN (SELECT value FROM json_each(?))';
+      items.push(...(await this.queryItems(clause, [JSON.stringify(batch)])));
     }
     return items;
   }

@@ -1,6 +1,6 @@
 import { yieldToEventLoop } from '@/lib/async/yieldToEventLoop';
 import { updateRow } from '@/lib/changes/changeSet';
-import { getItem } from '@/lib/items/itemIndex';
+import { getItem, getOrderedItems } from '@/lib/items/itemIndex';
 import { changeItemStates } from '@/lib/items/itemState';
 import type { Item } from '@/lib/model/item';
 import { buildItem, buildList, TEST_NOW } from '@/test/builders';
@@ -144,4 +144,66 @@ test('a tick in a list of 10,000 long items sends under 2 KB to SQLite', async (
 
   expect(store.getState().totalsByListId.get(list.id)?.completedCount).toBe(1);
   expect(Buffer.byteLength(JSON.stringify(run.mock.calls))).toBeLessThan(2048);
+});
+
+test('an added item is stored with one call to SQLite', async () => {
+  const { connection, repository } = await createSqliteRepository();
+  const store = await createTestStore({ lists: [list] }, { ...createFakeServices(), repository });
+  const spies = [jest.spyOn(connection, 'run'), jest.spyOn(connection, 'runScript')];
+
+  await addItems(store, list.id, [{ title: 'Stove' }]);
+
+  expect(spies.flatMap((spy) => spy.mock.calls)).toHaveLength(1);
+});
+
+test('40 items that are added during a write are stored in order by the next write', async () => {
+  const store = await createTestStore({ lists: [list] });
+  const { repository } = store.services;
+  const commit = jest.spyOn(repository, 'commit');
+  const titles = Array.from({ length: 40 }, (_, index) => `Item ${index}`);
+
+  void store.enqueue(yieldToEventLoop);
+  await Promise.all(titles.map((title) => addItems(store, list.id, [{ title }])));
+
+  expect(commit).toHaveBeenCalledTimes(1);
+  expect((await repository.loadItems(list.id)).map(({ title }) => title)).toEqual(titles);
+});
+
+test('a tick does not overtake a waiting operation to join an earlier tick', async () => {
+  const store = await createTestStore({ lists: [list], items: [item] });
+
+  await Promise.all([
+    toggleItem(store, item),
+    editItem(store, { state: 'normal' }),
+    toggleItem(store, item),
+  ]);
+
+  expect((await loadItem(store)).state).toBe('completed');
+});
+
+test('a failed write reverts every operation that shared it', async () => {
+  jest.spyOn(console, 'warn').mockImplementationOnce(() => undefined);
+  const services = createFakeServices();
+  const store = await createTestStore({ lists: [list], items: [item] }, services);
+  const { lists } = store.getState();
+  services.repository.commitError = new Error('Disk full');
+
+  await Promise.all([
+    addItems(store, list.id, [{ id: 'stove', category: 'Kitchen' }]),
+    toggleItem(store, { id: 'stove', listId: list.id }),
+    toggleItem(store, item),
+  ]);
+
+  expect(getOrderedItems(store.getState().itemIndexesByListId.get(list.id))).toEqual([item]);
+  expect(store.getState().lists).toEqual(lists);
+});
+
+test('a commit listener that throws does not make a stored change count as failed', async () => {
+  jest.spyOn(console, 'warn').mockImplementationOnce(() => undefined);
+  const store = await createTestStore({ lists: [list], items: [item] });
+  store.commitListeners.add(() => {
+    throw new Error('Listener failure');
+  });
+
+  expect(await editItem(store, { title: 'Tarp' })).toBeDefined();
 });

@@ -2,12 +2,12 @@ import { updateItem } from '@/lib/items/updateItem';
 import type { Item } from '@/lib/model/item';
 
 import type { AppStore } from '../appStore';
-import { runOperation } from '../runOperation';
+import { runOptimisticOperation } from '../runOperation';
 
 function commitTick(store: AppStore, item: Item, getChangedValues: (item: Item) => Partial<Item>) {
   store.services.haptics.play('tick');
-  return runOperation(store, {
-    listIds: [item.listId],
+  return runOptimisticOperation(store, {
+    listId: item.listId,
     computeChanges: (context) => updateItem(context, item, getChangedValues),
   });
 }

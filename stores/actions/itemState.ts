@@ -6,12 +6,12 @@ import { t } from '@/locales/i18n';
 
 import type { AppStore } from '../appStore';
 import { getFormatContext } from '../getFormatContext';
-import { runOperation } from '../runOperation';
+import { runOptimisticOperation } from '../runOperation';
 
 export function toggleItem(store: AppStore, { id, listId }: ItemReference) {
   store.services.haptics.play('tick');
-  return runOperation(store, {
-    listIds: [listId],
+  return runOptimisticOperation(store, {
+    listId,
     computeChanges(context) {
       const item = context.getItemIndex(listId).itemsById.get(id);
       return item ? changeItemStates(context, [item], getToggledState(item.state)) : {};

@@ -17,7 +17,7 @@ import type { List } from '@/lib/model/list';
 import { t } from '@/locales/i18n';
 
 import type { AppStore } from '../appStore';
-import { runOperation } from '../runOperation';
+import { runOperation, runOptimisticOperation } from '../runOperation';
 
 const MAX_NOTICE_LABEL_LENGTH = 40;
 
@@ -30,8 +30,8 @@ export function addItems(
 ) {
   store.services.haptics.play('add');
   const count = itemValues.length;
-  return runOperation(store, {
-    listIds: [listId],
+  return runOptimisticOperation(store, {
+    listId,
     undoMessage: count > 1 ? t('listDetail.notices.added', { count }) : undefined,
     computeChanges(context) {
       const list = context.lists.get(listId);

@@ -5,7 +5,7 @@ import type { ShoppingHistory } from '@/lib/shopping/shoppingHistory';
 import { t } from '@/locales/i18n';
 
 import type { AppStore } from '../appStore';
-import { runOperation } from '../runOperation';
+import { runOptimisticOperation } from '../runOperation';
 
 const MAX_HISTORY_DELETION_COUNT = 50;
 
@@ -17,8 +17,8 @@ export function addShoppingItems(
 ) {
   store.services.haptics.play('add');
   const count = entries.length;
-  return runOperation(store, {
-    listIds: [listId],
+  return runOptimisticOperation(store, {
+    listId,
     undoMessage: count > 1 ? t('listDetail.notices.added', { count }) : undefined,
     computeChanges(context) {
       const list = context.lists.get(listId);

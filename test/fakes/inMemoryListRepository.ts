@@ -38,12 +38,13 @@ export class InMemoryListRepository implements ListRepository {
     if (this.openError) throw this.openError;
   }
 
-  async commit(
-    { searchTextsByItemId, totalsDeltasByListId, committedAt, ...commit }: Commit,
-    reportProgress?: ReportProgress,
-  ) {
+  async commit(commits: readonly Commit[], reportProgress?: ReportProgress) {
     if (reportProgress) await reportProgress(1);
     if (this.commitError) throw this.commitError;
+    for (const commit of commits) this.applyCommit(commit);
+  }
+
+  private applyCommit({ getSearchText, totalsDeltasByListId, committedAt, ...commit }: Commit) {
     const changeSet = copyAsJson(commit.changeSet);
     const lists = applyRowChanges(this.lists, changeSet.lists);
     const items = applyRowChanges(this.items, changeSet.items);
@@ -58,7 +59,10 @@ export class InMemoryListRepository implements ListRepository {
     this.media = applyRowChanges(this.media, changeSet.media);
     this.trashEntries = applyRowChanges(this.trashEntries, changeSet.trashEntries);
     this.settings = applyRowChanges(this.settings, changeSet.settings);
-    for (const [itemId, text] of searchTextsByItemId) this.searchTexts.set(itemId, text);
+    for (const change of commit.changeSet.items ?? []) {
+      const text = getSearchText(change);
+      if (text !== undefined) this.searchTexts.set(change.id, text);
+    }
     for (const [listId, delta] of totalsDeltasByListId) {
       this.totals.set(listId, addTotals(this.totals.get(listId) ?? {}, delta));
       this.updateTimes.set(listId, committedAt);

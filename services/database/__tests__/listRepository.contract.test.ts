@@ -29,7 +29,7 @@ describe.each<[string, () => Promise<ListRepository>]>([
 
   async function commit(changeSet: ChangeSet) {
     const { lists } = await repository.loadOverview();
-    await repository.commit(prepareCommit(changeSet, indexById(lists), [], COMMITTED_AT));
+    await repository.commit([prepareCommit(changeSet, indexById(lists), [], COMMITTED_AT)]);
   }
 
   const insertItems = (items: Item[]) => commit({ items: items.map(insertRow) });
@@ -39,6 +39,19 @@ describe.each<[string, () => Promise<ListRepository>]>([
     repository = await createRepository();
     await repository.open();
     await commit({ lists: [insertRow(list)] });
+  });
+
+  test.each([
+    ['quotes and backslashes', `'); "\\`],
+    ['a null character', 'a\0b'],
+    ['an emoji and half of one', '🐧 \ud83d'],
+    ['text that looks like JSON', '{"id":1}'],
+  ])('an item whose title has %s is stored unchanged', async (_description, title) => {
+    const item = buildItem(list, { title });
+
+    await insertItems([item]);
+
+    expect(await repository.loadItems(list.id)).toEqual([item]);
   });
 
   test('the overview returns the committed bundles, lists, sections, media and settings', async () => {
