@@ -1,9 +1,11 @@
 import { useMemo } from 'react';
 
 import { useAppState } from '@/contexts/StoreContext';
+import { getOwnedSections } from '@/lib/changes/operationContext';
 import { listTypes } from '@/lib/listTypes/listTypes';
 import type { DerivedListValues } from '@/lib/listTypes/rowDescription';
 import type { List } from '@/lib/model/list';
+import { sortBySection } from '@/lib/sections/sortBySection';
 
 import { useManualItems } from './useListData';
 
@@ -14,8 +16,10 @@ import { useManualItems } from './useListData';
 export function useDerivedValues(list: List): DerivedListValues | undefined {
   const items = useManualItems(list.id);
   const isComplete = useAppState((state) => state.itemIndexesByListId.get(list.id)?.isComplete);
-  return useMemo(
-    () => (isComplete ? listTypes[list.type].deriveValues?.(items, list) : undefined),
-    [isComplete, items, list],
-  );
+  const sections = useAppState((state) => state.sections);
+  return useMemo(() => {
+    const { deriveValues } = listTypes[list.type];
+    if (!isComplete || !deriveValues) return undefined;
+    return deriveValues(sortBySection(items, getOwnedSections(sections, list.id)), list);
+  }, [isComplete, items, sections, list]);
 }

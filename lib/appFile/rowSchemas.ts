@@ -125,6 +125,7 @@ export const itemSchema: RowSchema<Item> = v.object({
     v.object({
       frequency: v.picklist(REPEAT_FREQUENCIES),
       anchorDate: localDateSchema,
+      originalDay: v.optional(localDateSchema),
       nextItemId: v.optional(idSchema),
     } satisfies EntriesOf<NonNullable<Item['repeat']>>),
   ),

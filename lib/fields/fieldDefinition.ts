@@ -50,4 +50,6 @@ export interface FieldDefinition {
   signChoice?: SignChoice;
   /** For a date: the editor offers no time. */
   isDayOnly?: boolean;
+  /** For a date: it moves along when the item is rescheduled or repeated. */
+  followsItemDate?: boolean;
 }

@@ -15,7 +15,7 @@ export interface EditorTarget {
   position: ItemPosition;
 }
 
-/** The starting point of a new item: the type's initial values and the previous row's level. */
+/** The starting point of a new item: the type's initial values, its section and its level. */
 export function createPresetItem(
   source: ItemSource,
   list: List,
@@ -23,13 +23,15 @@ export function createPresetItem(
   id: string,
   now: Date,
 ): Item {
+  const { sectionId, level } = findInsertionPoint(source, list.id, position);
   return createItem({
     ...listTypes[list.type].getNewItemValues?.(getOrderedItems(source.getItemIndex(list.id)), now),
     id,
     listId: list.id,
     order: 0,
     createdAt: now.toISOString(),
-    level: findInsertionPoint(source, list.id, position).level,
+    sectionId,
+    level,
   });
 }
 

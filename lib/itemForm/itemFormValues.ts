@@ -5,7 +5,9 @@ import { getFieldValue } from '@/lib/fields/fieldAccess';
 import type { FieldDefinition } from '@/lib/fields/fieldDefinition';
 import { fieldKinds } from '@/lib/fields/fieldKinds';
 import type { FormatContext } from '@/lib/i18n/formatContext';
+import { getItemFields, listTypes } from '@/lib/listTypes/listTypes';
 import type { DateKind, Item, OutlineLevel, Repeat, Subitem } from '@/lib/model/item';
+import type { List } from '@/lib/model/list';
 
 import { mergeSubitems } from './mergeSubitems';
 
@@ -46,20 +48,16 @@ export function getTextName(field: FieldDefinition): `texts.${string}` {
   return `texts.${getTextKey(field)}`;
 }
 
-export function toFormValues(
-  item: Item,
-  fields: readonly FieldDefinition[],
-  context: FormatContext,
-): ItemFormValues {
+export function toFormValues(item: Item, list: List, context: FormatContext): ItemFormValues {
   const texts: Record<string, string> = {};
-  for (const field of fields) {
+  for (const field of getItemFields(list)) {
     const value = getFieldValue(item, field);
     texts[getTextKey(field)] =
       value === undefined ? '' : fieldKinds[field.kind].formatForEditing(value, field, context);
   }
   return {
     texts,
-    dateKind: item.dateKind ?? (item.date ? null : 'due'),
+    dateKind: item.dateKind ?? (item.date ? null : (listTypes[list.type].defaultDateKind ?? 'due')),
     reminderLeadMinutes: item.reminderLeadMinutes ?? null,
     repeat: item.repeat ?? null,
     category: item.category,

@@ -1,12 +1,15 @@
+import { getDay, getTime, setTime } from '@/lib/dates/localDate';
 import { getFieldValue, setFieldValue } from '@/lib/fields/fieldAccess';
 import type { FieldDefinition } from '@/lib/fields/fieldDefinition';
 import { fieldKinds } from '@/lib/fields/fieldKinds';
 import type { FormatContext } from '@/lib/i18n/formatContext';
+import { clearDueDone, dueDoneField } from '@/lib/items/dueState';
 import { getItemFields, listTypes } from '@/lib/listTypes/listTypes';
-import type { Item } from '@/lib/model/item';
+import type { Item, Repeat } from '@/lib/model/item';
 import type { List } from '@/lib/model/list';
+import type { LocalDate } from '@/lib/model/values';
 
-import { getTextKey, type ItemFormEdit } from './itemFormValues';
+import { getTextKey, type ItemFormEdit, type ItemFormValues } from './itemFormValues';
 
 export interface ParsedItemForm {
   /** Holds the valid values only. */
@@ -22,10 +25,9 @@ export interface ParsedItemForm {
 export function parseItemForm(
   initialItem: Item,
   list: List,
-  edit: ItemFormEdit,
+  { initialValues, values }: ItemFormEdit,
   context: FormatContext,
 ): ParsedItemForm {
-  const { initialValues, values } = edit;
   const fields = getItemFields(list);
   const errors: Record<string, string> = {};
   let item: Item = {
@@ -46,13 +48,10 @@ export function parseItemForm(
     if (result?.isValid === false) errors[textKey] = result.message;
     else item = setFieldValue(item, field, result?.value);
   }
-  item = { ...item, ...getDateOptions(item, list, edit) };
+  item = { ...item, ...getDateOptions(initialItem, item.date, list, values) };
 
   // A tick that a to-do list left behind would keep the new date from being overdue or reminding.
-  const hasHiddenDueTick = item.fields.dueDone && !fields.some(({ key }) => key === 'dueDone');
-  if (hasHiddenDueTick && item.date !== initialItem.date) {
-    item = { ...item, fields: { ...item.fields, dueDone: undefined } };
-  }
+  if (!fields.includes(dueDoneField) && item.date !== initialItem.date) item = clearDueDone(item);
 
   // A rule across fields would judge the previous value of a field whose text is invalid.
   if (Object.keys(errors).length > 0) return { item, errors };
@@ -64,19 +63,28 @@ export function parseItemForm(
 
 /** The tag, the reminder and the repeat rule exist only with a date. */
 function getDateOptions(
-  item: Item,
+  initialItem: Item,
+  date: LocalDate | undefined,
   list: List,
-  { initialValues, values }: ItemFormEdit,
+  { dateKind, reminderLeadMinutes, repeat }: ItemFormValues,
 ): Partial<Item> {
-  if (!item.date) return { dateKind: undefined, reminderLeadMinutes: undefined, repeat: undefined };
-  const repeat = values.repeat ?? undefined;
-  // A new date starts the series again from that date.
-  const isDateChanged = values.texts.date !== initialValues.texts.date;
+  if (!date) return { dateKind: undefined, reminderLeadMinutes: undefined, repeat: undefined };
   return {
-    dateKind: listTypes[list.type].hasLogDates ? item.dateKind : (values.dateKind ?? undefined),
-    reminderLeadMinutes: values.reminderLeadMinutes ?? undefined,
-    repeat: repeat && isDateChanged ? { ...repeat, anchorDate: item.date } : repeat,
+    dateKind: listTypes[list.type].hasLogDates ? initialItem.dateKind : (dateKind ?? undefined),
+    reminderLeadMinutes: reminderLeadMinutes ?? undefined,
+    repeat: repeat ? anchorRepeat(repeat, date, initialItem) : undefined,
   };
+}
+
+/** Another day or frequency starts the series again at `date`. Another time keeps its days. */
+function anchorRepeat(repeat: Repeat, date: LocalDate, initialItem: Item): Repeat {
+  const { repeat: initialRepeat, date: initialDate = '' } = initialItem;
+  const { frequency, nextItemId } = repeat;
+  if (frequency !== initialRepeat?.frequency || getDay(date) !== getDay(initialDate)) {
+    return { frequency, anchorDate: date, nextItemId };
+  }
+  if (date === initialDate) return initialRepeat;
+  return { ...initialRepeat, anchorDate: setTime(initialRepeat.anchorDate, getTime(date)) };
 }
 
 /**

@@ -22,9 +22,9 @@ export function changeItemStates(
     items: items.flatMap((item) => {
       if (item.state === state) return [];
       const nextItem = state === 'completed' ? createNextOccurrence(context, item) : undefined;
-      if (!nextItem?.repeat) return updateRow(item, { state, completedAt });
+      if (!nextItem || !item.repeat) return updateRow(item, { state, completedAt });
 
-      const repeat = { ...nextItem.repeat, nextItemId: nextItem.id };
+      const repeat = { ...item.repeat, nextItemId: nextItem.id };
       return [updateRow(item, { state, completedAt, repeat }), insertRow(nextItem)];
     }),
   };

@@ -65,10 +65,11 @@ function describeCommonPills(
   const { date, category, repeat, reminderLeadMinutes, mediaIds } = item;
   const pills = [row.includesDate ? undefined : describeDatePill(item, context)];
 
-  if (date && reminderLeadMinutes !== undefined) {
+  const isScheduled = date !== undefined && !listTypes[list.type].hasLogDates;
+  if (isScheduled && reminderLeadMinutes !== undefined) {
     pills.push({ text: t('listTypes.row.reminder'), tint: 'purple', icon: 'bell-outline' });
   }
-  if (date && repeat) pills.push(describeRepeatPill(repeat, context));
+  if (isScheduled && repeat) pills.push(describeRepeatPill(repeat, context));
   const isCategoryShown = row.includesCategory || (isGrouped && list.sortMode === 'category');
   if (category !== NO_CATEGORY && !isCategoryShown) {
     pills.push({ text: category, tint: getCategoryTint(category, list), icon: 'tag-outline' });

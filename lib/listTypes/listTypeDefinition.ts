@@ -65,7 +65,7 @@ export interface ListTypeDefinition {
   };
   /** A tick means cleared or packed, so "Delete completed" is not offered. */
   keepsCompletedItems?: boolean;
-  /** Dates record the past: they have no tag, sort newest first and stay out of Today. */
+  /** Dates record the past: they sort newest first, and have no tag, reminder or repeat. */
   hasLogDates?: boolean;
   /** The tag of a date that arrives without one, from a file or from another type. */
   defaultDateKind?: DateKind;
@@ -97,8 +97,8 @@ export interface ListTypeDefinition {
 
   describeRow(item: Item, options: RowOptions, context: FormatContext): RowDescription;
   /**
-   * Computes what depends on several items. `items` is in manual order. It does not run again
-   * when an item is completed or reopened.
+   * Computes what depends on several items. `items` is in manual order, section by section. It
+   * does not run again when an item is completed or reopened.
    */
   deriveValues?(items: readonly Item[], list: List): DerivedListValues;
   /** The sum in a group's header. */

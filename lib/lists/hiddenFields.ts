@@ -52,5 +52,10 @@ export function getHiddenItemLabels(
   if (before.hasLevels && !after.hasLevels && items.some(({ level }) => level > 1)) {
     labels.push(context.t('listEditor.hiddenFields.levels'));
   }
+  if (!before.hasLogDates && after.hasLogDates) {
+    const hasReminder = items.some(({ reminderLeadMinutes }) => reminderLeadMinutes !== undefined);
+    if (hasReminder) labels.push(context.t('today.reminder.label'));
+    if (items.some(({ repeat }) => repeat)) labels.push(context.t('today.repeat.label'));
+  }
   return labels;
 }

@@ -1,4 +1,6 @@
 import type { Item } from '@/lib/model/item';
+import type { Section } from '@/lib/model/section';
+import { sortBySection } from '@/lib/sections/sortBySection';
 
 export interface Waypoint {
   item: Item;
@@ -9,13 +11,17 @@ export interface Waypoint {
 /** The item that is open in the editor, with its unsaved values. */
 export interface EditedWaypoint {
   item: Item;
-  /** The item that a new one will follow. Without it, a new item is the last. */
+  /** The item that a new one will follow. Without it, a new item is the last of its section. */
   afterItemId?: string;
 }
 
 /** Numbers `items`, with `edited` among them. An inactive item keeps its number but is left out. */
-export function listWaypoints(items: readonly Item[], edited?: EditedWaypoint): Waypoint[] {
-  return (edited ? mergeEditedItem(items, edited) : items)
+export function listWaypoints(
+  items: readonly Item[],
+  sections: readonly Section[],
+  edited?: EditedWaypoint,
+): Waypoint[] {
+  return sortBySection(edited ? mergeEditedItem(items, edited) : items, sections)
     .map((item, index) => ({ item, number: index + 1 }))
     .filter(({ item }) => item.state !== 'inactive' || item === edited?.item);
 }

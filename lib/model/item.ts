@@ -27,6 +27,8 @@ export interface Repeat {
   frequency: RepeatFrequency;
   /** The first date of the series. Occurrences count from it, so the 31st does not drift. */
   anchorDate: LocalDate;
+  /** The day that this occurrence has in the series. Set once it has been rescheduled. */
+  originalDay?: LocalDate;
   /** Set when completing this item has created the next occurrence. */
   nextItemId?: string;
 }

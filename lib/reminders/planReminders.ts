@@ -8,7 +8,7 @@ import { getItemLabel } from '@/lib/items/itemLabel';
 import type { Item } from '@/lib/model/item';
 import type { List } from '@/lib/model/list';
 import type { LocalDate } from '@/lib/model/values';
-import { isAgendaItem } from '@/lib/today/agendaItems';
+import { isAgendaItem, type DatedItem } from '@/lib/today/agendaItems';
 
 import { ALL_DAY_REMINDER_TIME } from './reminderLeads';
 
@@ -40,6 +40,14 @@ export function getReminderTimeMs(date: LocalDate, leadMinutes: number): number 
   return start.getTime() - (leadMinutes % minutesInDay) * millisecondsInMinute;
 }
 
+/** True for an open item on the agenda that has a reminder, whether or not its time has passed. */
+export function hasActiveReminder(
+  item: Item,
+  list: List,
+): item is DatedItem & { reminderLeadMinutes: number } {
+  return item.reminderLeadMinutes !== undefined && isAgendaItem(item, list) && isOpen(item);
+}
+
 /** The soonest future reminders of `items`. */
 export function planReminders(
   items: readonly Item[],
@@ -49,8 +57,7 @@ export function planReminders(
 ): Reminder[] {
   const upcoming = items.flatMap((item) => {
     const list = lists.get(item.listId);
-    if (!list || !isAgendaItem(item, list) || !isOpen(item)) return [];
-    if (item.reminderLeadMinutes === undefined) return [];
+    if (!list || !hasActiveReminder(item, list)) return [];
     const snooze = snoozes[item.id];
     const snoozedUntilMs = snooze?.itemDate === item.date ? snooze.untilMs : 0;
     const fireAtMs = Math.max(

@@ -1,40 +1,36 @@
-import { addDays } from 'date-fns/addDays';
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
-
 import type { OperationContext } from '@/lib/changes/operationContext';
-import { getDay, getTime, isLocalDate, setTime, toDate, toLocalDay } from '@/lib/dates/localDate';
+import { isLocalDate } from '@/lib/dates/localDate';
+import { listTypes } from '@/lib/listTypes/listTypes';
 import type { Item } from '@/lib/model/item';
-import type { LocalDate } from '@/lib/model/values';
 
 import { getNextOccurrence } from './getNextOccurrence';
+import { moveToDate } from './moveToDate';
 
-/** The open copy that follows `item`. Undefined if it does not repeat or already has such a copy. */
+/**
+ * The open copy that follows `item`. Undefined if the item does not repeat, its list already has
+ * that copy, or its list's dates are a log, where a repeat is hidden.
+ */
 export function createNextOccurrence(context: OperationContext, item: Item): Item | undefined {
-  const { repeat, date } = item;
-  if (!repeat || !date || repeat.nextItemId) return undefined;
+  const { repeat, date, listId } = item;
+  if (!repeat || !date) return undefined;
+  const list = context.lists.get(listId);
+  if (list && listTypes[list.type].hasLogDates) return undefined;
+  const { frequency, anchorDate, nextItemId } = repeat;
+  if (nextItemId && context.getItemIndex(listId).itemsById.has(nextItemId)) return undefined;
+  const nextDate = getNextOccurrence(repeat, date, context.now);
+  // No file can hold a date after the year 9999.
+  if (!isLocalDate(nextDate)) return undefined;
 
   return {
-    ...moveToDate(item, getNextOccurrence(repeat, date, context.now)),
+    ...moveToDate(item, nextDate),
     id: context.createId(),
     // Directly before `item`: after it, the copy would take over an outline row's children.
     order: item.order - 1,
     state: 'normal',
     createdAt: context.now.toISOString(),
     completedAt: undefined,
+    repeat: { frequency, anchorDate },
     subitems: item.subitems.map(({ text }) => ({ id: context.createId(), text, done: false })),
     revision: 0,
   };
-}
-
-/** Returns `item` on `date`. Its end date moves by as many days, and its due date is open again. */
-export function moveToDate(item: Item, date: LocalDate): Item {
-  const fields = { ...item.fields };
-  delete fields.dueDone;
-  const { endDate } = fields;
-  if (item.date && typeof endDate === 'string' && isLocalDate(endDate)) {
-    const dayCount = differenceInCalendarDays(toDate(getDay(date)), toDate(getDay(item.date)));
-    const endDay = toLocalDay(addDays(toDate(getDay(endDate)), dayCount));
-    fields.endDate = setTime(endDay, getTime(endDate));
-  }
-  return { ...item, date, fields };
 }

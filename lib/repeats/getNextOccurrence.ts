@@ -3,6 +3,7 @@ import { addMonths } from 'date-fns/addMonths';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { differenceInCalendarMonths } from 'date-fns/differenceInCalendarMonths';
 import { isWeekend } from 'date-fns/isWeekend';
+import { max } from 'date-fns/max';
 
 import { getDay, getTime, setTime, toDate, toLocalDay } from '@/lib/dates/localDate';
 import type { Repeat, RepeatFrequency } from '@/lib/model/item';
@@ -20,19 +21,18 @@ const INTERVALS = {
 } satisfies Record<RepeatFrequency, unknown>;
 
 /**
- * The first date of the series that is after `currentDate` and not before today, at the anchor's
- * time. Counting from the anchor brings the 31st back after a shorter month.
+ * The first date of the series that is after `currentDate` and `repeat.originalDay` and not before
+ * today, at the anchor's time. Counting from the anchor brings the 31st back after a shorter month.
  */
 export function getNextOccurrence(repeat: Repeat, currentDate: LocalDate, now: Date): LocalDate {
   const { unit, length } = INTERVALS[repeat.frequency];
   const anchor = toDate(getDay(repeat.anchorDate));
-  const dayAfterCurrent = toLocalDay(addDays(toDate(getDay(currentDate)), 1));
-  const today = toLocalDay(now);
-  const earliestDay = dayAfterCurrent > today ? dayAfterCurrent : today;
+  const lastDay = max([currentDate, repeat.originalDay ?? currentDate].map(getDay).map(toDate));
+  const earliestDay = max([addDays(lastDay, 1), toDate(toLocalDay(now))]);
 
-  let intervalCount = Math.max(1, Math.floor(unit.count(toDate(earliestDay), anchor) / length));
+  let intervalCount = Math.max(1, Math.floor(unit.count(earliestDay, anchor) / length));
   const isAcceptable = (date: Date) =>
-    toLocalDay(date) >= earliestDay && !(repeat.frequency === 'weekdays' && isWeekend(date));
+    date >= earliestDay && !(repeat.frequency === 'weekdays' && isWeekend(date));
   while (!isAcceptable(unit.add(anchor, intervalCount * length))) intervalCount++;
 
   return setTime(toLocalDay(unit.add(anchor, intervalCount * length)), getTime(repeat.anchorDate));

@@ -2,6 +2,7 @@ import { updateRow, type ChangeSet, type RowChange } from '@/lib/changes/changeS
 import type { OperationContext } from '@/lib/changes/operationContext';
 import { insertItems } from '@/lib/items/insertItems';
 import { changeItemStates } from '@/lib/items/itemState';
+import { matchCategory } from '@/lib/lists/categories';
 import { NO_CATEGORY, type Item } from '@/lib/model/item';
 import type { List } from '@/lib/model/list';
 import type { FieldValues } from '@/lib/model/values';
@@ -36,7 +37,7 @@ export function addShoppingEntries(
       const { quantity, unit, price, storeName } = fields;
       newItemValues.push({
         title: entry.title,
-        category: list.categories.includes(category) ? category : NO_CATEGORY,
+        category: matchCategory(category, list.categories),
         fields: applyQuantity({ quantity, unit, price, storeName }, entry),
       });
     }

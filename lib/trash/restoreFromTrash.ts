@@ -1,19 +1,27 @@
 import { deleteRow, insertRow, type ChangeSet } from '@/lib/changes/changeSet';
 import type { OperationContext } from '@/lib/changes/operationContext';
+import { withListCurrency } from '@/lib/i18n/createFormatContext';
+import type { FormatContext } from '@/lib/i18n/formatContext';
 import { adaptItemToType } from '@/lib/items/adaptItem';
 import { diffSectionItems, getSectionItems, resolveSectionId } from '@/lib/items/sectionItems';
+import { matchCategory } from '@/lib/lists/categories';
+import { migrateColumnValues } from '@/lib/lists/columns';
 import { createUniqueName } from '@/lib/lists/names';
-import { NO_CATEGORY, type Item } from '@/lib/model/item';
+import type { Item } from '@/lib/model/item';
 import type { List } from '@/lib/model/list';
 import type { DeletedRows, TrashEntry } from '@/lib/model/trashEntry';
 import { sortByOrder } from '@/lib/ordering/order';
 import { closeLevelGaps } from '@/lib/outline/levels';
 
 /** Puts the entry's rows back and removes the entry. Name `entry.sourceList` in `listIds`. */
-export function restoreFromTrash(context: OperationContext, entry: TrashEntry): ChangeSet {
+export function restoreFromTrash(
+  context: OperationContext,
+  entry: TrashEntry,
+  formatContext: FormatContext,
+): ChangeSet {
   const { sourceList, rows } = entry;
   const changeSet = sourceList
-    ? restoreItems(context, sourceList, rows.items)
+    ? restoreItems(context, sourceList, rows.items, formatContext)
     : restoreContainers(context, rows);
   return { ...changeSet, trashEntries: [deleteRow(entry)] };
 }
@@ -43,14 +51,25 @@ function restoreContainers(context: OperationContext, rows: DeletedRows): Change
   };
 }
 
-function restoreItems(context: OperationContext, sourceList: List, items: readonly Item[]) {
+/** The items follow the changes that their list's type, columns and categories have had since. */
+function restoreItems(
+  context: OperationContext,
+  sourceList: List,
+  items: readonly Item[],
+  formatContext: FormatContext,
+) {
   const list = context.lists.get(sourceList.id);
   if (!list) return restoreItemsAsNewList(context, sourceList, items);
 
+  const listContext = withListCurrency(formatContext, list.currency);
   const restoredItems = items.map((item) => ({
-    ...adaptItemToType(item, sourceList.type, list.type),
+    ...adaptItemToType(
+      migrateColumnValues(item, sourceList.columns, list.columns, listContext),
+      sourceList.type,
+      list.type,
+    ),
     sectionId: resolveSectionId(context, list.id, item.sectionId),
-    category: list.categories.includes(item.category) ? item.category : NO_CATEGORY,
+    category: matchCategory(item.category, list.categories),
   }));
   const sectionIds = new Set(restoredItems.map(({ sectionId }) => sectionId));
   return {

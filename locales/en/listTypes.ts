@@ -82,7 +82,10 @@ export const listTypes = {
     other: 'Other',
   },
   moods: { great: 'Great', good: 'Good', okay: 'Okay', low: 'Low', awful: 'Awful' },
-  errors: { odometerEndBelowStart: 'The end reading can’t be below the start reading.' },
+  errors: {
+    lineTotalTooLarge: 'This quantity makes the total too large.',
+    odometerEndBelowStart: 'The end reading can’t be below the start reading.',
+  },
   row: {
     states: {
       normal: '{{label}}, not completed',

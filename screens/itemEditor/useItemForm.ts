@@ -17,7 +17,6 @@ import {
   type ItemFormValues,
 } from '@/lib/itemForm/itemFormValues';
 import { hasContent, parseItemForm } from '@/lib/itemForm/parseItemForm';
-import { getItemFields } from '@/lib/listTypes/listTypes';
 import type { List } from '@/lib/model/list';
 import { saveEditedItem } from '@/stores/actions/itemEditor';
 
@@ -34,7 +33,7 @@ export function useItemForm(
   const context = useFormatContext(list);
   const confirmDiscard = useDiscardConfirmation();
   const { initialItem, isNew } = target;
-  const [initialValues] = useState(() => toFormValues(initialItem, getItemFields(list), context));
+  const [initialValues] = useState(() => toFormValues(initialItem, list, context));
   const [defaultValues] = useState(() =>
     draft.restoredValue ? restoreDraft(initialValues, draft.restoredValue) : initialValues,
   );

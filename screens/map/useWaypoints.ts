@@ -1,8 +1,9 @@
 import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useAppStore } from '@/contexts/StoreContext';
+import { useAppState, useAppStore } from '@/contexts/StoreContext';
 import { useManualItems } from '@/hooks/useListData';
+import { getOwnedSections } from '@/lib/changes/operationContext';
 import { roundCoordinate } from '@/lib/geo/fix';
 import { formatItemLabel } from '@/lib/items/itemLabel';
 import type { Pin } from '@/lib/map/pins';
@@ -23,6 +24,7 @@ export function useWaypoints(listId: string, editor: MapEditorLink | undefined) 
   const { t } = useTranslation();
   const store = useAppStore();
   const items = useManualItems(listId);
+  const sections = useAppState((state) => state.sections);
   const [editedCoordinate, setEditedCoordinate] = useState(editor?.item.coordinate);
   const formUndoNotice = useRef<Notice>(undefined);
 
@@ -30,9 +32,10 @@ export function useWaypoints(listId: string, editor: MapEditorLink | undefined) 
     () =>
       listWaypoints(
         items,
+        getOwnedSections(sections, listId),
         editor && { ...editor, item: { ...editor.item, coordinate: editedCoordinate } },
       ),
-    [items, editor, editedCoordinate],
+    [items, sections, listId, editor, editedCoordinate],
   );
 
   const pins = useMemo(

@@ -24,7 +24,7 @@ export function ItemDetails({ list, item }: { list: List; item: Item }) {
   const { t } = useTranslation();
   const context = useFormatContext(list);
   const sectionTitle = useAppState((state) => state.sections.get(item.sectionId ?? '')?.title);
-  const { hasLevels, subitemStyle } = listTypes[list.type];
+  const { hasLevels, hasLogDates, subitemStyle } = listTypes[list.type];
   const { typeFields, extraFields } = getEditorLayout(list);
   // The heading shows the item's own date.
   const fields = [...typeFields, ...extraFields].filter(({ property }) => property !== 'date');
@@ -47,13 +47,13 @@ export function ItemDetails({ list, item }: { list: List; item: Item }) {
             />
           );
         })}
-        {item.date && item.reminderLeadMinutes !== undefined ? (
+        {!hasLogDates && item.date && item.reminderLeadMinutes !== undefined ? (
           <ValueRow
             label={t('today.reminder.label')}
             text={formatReminderLead(item.reminderLeadMinutes, item.date, context)}
           />
         ) : null}
-        {item.repeat && (
+        {!hasLogDates && item.repeat && (
           <ValueRow
             label={t('today.repeat.label')}
             text={t(`listTypes.row.repeat.${item.repeat.frequency}`)}

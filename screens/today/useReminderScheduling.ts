@@ -11,6 +11,7 @@ import { showError } from '@/stores/actions/notices';
 import {
   affectsReminders,
   completeRemindedItem,
+  locateRemindedItem,
   snoozeReminder,
   synchronizeReminders,
 } from '@/stores/actions/reminders';
@@ -22,29 +23,36 @@ export function useReminderScheduling(): void {
   const { openQuickLook } = useNavigator();
   const [enqueue] = useState(createTaskQueue);
 
-  /** Runs `task`, if given, and then updates the schedule. Overlapping updates would race. */
-  function updateSchedule(task?: () => Promise<void>) {
-    enqueue(async () => {
-      await task?.();
-      await synchronizeReminders(store);
-    }).catch((error: unknown) => showError(store, t('today.reminder.scheduleFailed'), error));
+  /** Overlapping updates would race. */
+  function enqueueUpdate(update: () => Promise<void>) {
+    enqueue(update).catch((error: unknown) =>
+      showError(store, t('today.reminder.scheduleFailed'), error),
+    );
   }
+  const updateSchedule = () => enqueueUpdate(() => synchronizeReminders(store));
 
   const handleResponse = useEffectEvent((response: ReminderResponse) => {
-    const { action, itemId, listId } = response;
-    if (action === 'complete') void completeRemindedItem(store, response);
-    else if (action === 'snooze') updateSchedule(() => snoozeReminder(store, itemId));
-    else openQuickLook({ id: itemId, listId });
+    if (response.action === 'snooze') {
+      enqueueUpdate(() => snoozeReminder(store, response.itemId));
+      updateSchedule();
+      return;
+    }
+    void locateRemindedItem(store, response).then((item) => {
+      if (response.action === 'complete') void completeRemindedItem(store, item);
+      else openQuickLook(item);
+    });
   });
 
   const configure = useEffectEvent(() =>
-    updateSchedule(() =>
-      notifier.configure({
+    enqueueUpdate(async () => {
+      await notifier.configure({
         channel: t('today.reminder.channel'),
         complete: t('today.reminder.complete'),
         snooze: t('today.reminder.snooze'),
-      }),
-    ),
+      });
+      // Android removes the alarms of a force-stopped app, yet the library still lists them.
+      await synchronizeReminders(store, { reschedulesAll: true });
+    }),
   );
 
   useEffect(() => {

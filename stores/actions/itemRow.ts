@@ -1,3 +1,5 @@
+import { setFieldValue } from '@/lib/fields/fieldAccess';
+import { dueDoneField, isDueDone } from '@/lib/items/dueState';
 import { updateItem } from '@/lib/items/updateItem';
 import type { Item } from '@/lib/model/item';
 
@@ -21,7 +23,7 @@ export function toggleSubitem(store: AppStore, item: Item, subitemId: string) {
 }
 
 export function toggleDueDone(store: AppStore, item: Item) {
-  return commitTick(store, item, ({ fields }) => ({
-    fields: { ...fields, dueDone: fields.dueDone !== true },
-  }));
+  return commitTick(store, item, (storedItem) =>
+    setFieldValue(storedItem, dueDoneField, !isDueDone(storedItem)),
+  );
 }

@@ -6,7 +6,13 @@ import { indexById } from '@/lib/collections/indexById';
 import { toLocalDay } from '@/lib/dates/localDate';
 import { getItemLabel } from '@/lib/items/itemLabel';
 import { changeItemStates } from '@/lib/items/itemState';
-import { planReminders, type SnoozesByItemId } from '@/lib/reminders/planReminders';
+import type { ItemReference } from '@/lib/items/sectionItems';
+import {
+  hasActiveReminder,
+  planReminders,
+  type Reminder,
+  type SnoozesByItemId,
+} from '@/lib/reminders/planReminders';
 import { t } from '@/locales/i18n';
 import type { ReminderResponse } from '@/services/notifications/notifier';
 
@@ -31,36 +37,60 @@ export function affectsReminders({ items = [], lists = [] }: ChangeSet): boolean
   );
 }
 
-/** Makes the pending notifications equal to the soonest reminders of the stored items. */
-export async function synchronizeReminders(store: AppStore): Promise<void> {
+/**
+ * Makes the pending notifications equal to the soonest reminders of the stored items.
+ * `reschedulesAll` also replaces the unchanged ones.
+ */
+export async function synchronizeReminders(store: AppStore, { reschedulesAll = false } = {}) {
   const { repository, notifier } = store.services;
   if ((await notifier.getPermission()) !== 'granted') return;
 
   const context = getFormatContext(store);
   const snoozes = await loadSnoozes(store);
+  const scheduled = await notifier.getScheduledReminders();
   const items = indexById([
     ...(await repository.loadDatedItems(toLocalDay(context.now))),
     // A snooze can run past midnight, when its item is no longer among the dated ones.
     ...(await repository.loadItemsById(Object.keys(snoozes))),
   ]);
-  const planned = planReminders([...items.values()], store.getState().lists, snoozes, context);
-  const scheduled = await notifier.getScheduledReminders();
+  const { lists } = store.getState();
+  const planned = planReminders([...items.values()], lists, snoozes, context);
 
-  for (const { itemId } of scheduled) {
-    if (!planned.some((reminder) => reminder.itemId === itemId))
-      await notifier.cancelReminder(itemId);
+  /** Android's inexact alarms stay pending after their time, and must still be delivered. */
+  function isAwaitingDelivery({ itemId, fireAtMs }: Reminder): boolean {
+    const item = items.get(itemId);
+    const list = item && lists.get(item.listId);
+    if (!item || !list) return false;
+    return fireAtMs <= context.now.getTime() && hasActiveReminder(item, list);
+  }
+
+  for (const reminder of scheduled) {
+    const isPlanned = planned.some(({ itemId }) => itemId === reminder.itemId);
+    if (!isPlanned && !isAwaitingDelivery(reminder)) await notifier.cancelReminder(reminder.itemId);
   }
   for (const reminder of planned) {
-    if (!scheduled.some((other) => isEqual(other, reminder)))
-      await notifier.scheduleReminder(reminder);
+    const isScheduled = scheduled.some((other) => isEqual(other, reminder));
+    if (reschedulesAll || !isScheduled) await notifier.scheduleReminder(reminder);
   }
 }
 
-export function completeRemindedItem(store: AppStore, { itemId, listId }: ReminderResponse) {
+/** The item may have moved to another list since its notification was delivered. Never rejects. */
+export async function locateRemindedItem(
+  { services: { repository } }: AppStore,
+  { itemId, listId }: ReminderResponse,
+): Promise<ItemReference> {
+  const [item] = await repository.loadItemsById([itemId]).catch((error: unknown) => {
+    console.warn(`Loading item ${itemId} failed`, error);
+    return [];
+  });
+  return item ?? { id: itemId, listId };
+}
+
+export function completeRemindedItem(store: AppStore, { id, listId }: ItemReference) {
   return runOperation(store, {
     listIds: [listId],
     computeChanges(context) {
-      const item = context.getItemIndex(listId).itemsById.get(itemId);
+      const item = context.getItemIndex(listId).itemsById.get(id);
       return item ? changeItemStates(context, [item], 'completed') : {};
     },
     undoMessage({ items }) {

@@ -5,6 +5,7 @@ import { isExpired } from '@/lib/trash/retention';
 import { t } from '@/locales/i18n';
 
 import type { AppStore } from '../appStore';
+import { getFormatContext } from '../getFormatContext';
 import { runOperation } from '../runOperation';
 import { removeOrphanedDrafts } from './drafts';
 
@@ -13,7 +14,7 @@ export function restoreTrashEntry(store: AppStore, { id, name, sourceList }: Tra
     listIds: sourceList ? [sourceList.id] : [],
     async computeChanges(context) {
       const entry = await store.services.repository.loadTrashEntry(id);
-      return entry ? restoreFromTrash(context, entry) : {};
+      return entry ? restoreFromTrash(context, entry, getFormatContext(store)) : {};
     },
     undoMessage: ({ lists }) =>
       sourceList

@@ -1,5 +1,5 @@
 import type { FormatContext } from '@/lib/i18n/formatContext';
-import { getItemFields } from '@/lib/listTypes/listTypes';
+import { isOpen } from '@/lib/items/dueState';
 import type { Item } from '@/lib/model/item';
 import type { List } from '@/lib/model/list';
 import { UNIT_PRESETS } from '@/lib/units/units';
@@ -16,7 +16,7 @@ const standardList = buildList();
 const packList = buildList({ type: 'packWeight' });
 
 function buildEdit(list: List, item: Item, changes: Partial<ItemFormValues>, context = METRIC) {
-  const initialValues = toFormValues(item, getItemFields(list), context);
+  const initialValues = toFormValues(item, list, context);
   const texts = { ...initialValues.texts, ...changes.texts };
   return { initialValues, values: { ...initialValues, ...changes, texts } };
 }
@@ -82,6 +82,47 @@ describe('parseItemForm', () => {
     });
 
     expect([item.date, item.dateKind, item.reminderLeadMinutes].filter(Boolean)).toEqual([]);
+  });
+
+  test.each([
+    ['2027-02-28T18:00', '2027-01-31T18:00'],
+    ['2027-02-20T09:00', '2027-02-20T09:00'],
+  ])('changing 28 February of a series on the 31st to %s anchors it at %s', (date, expected) => {
+    const item = buildItem(standardList, {
+      date: '2027-02-28T09:00',
+      repeat: { frequency: 'monthly', anchorDate: '2027-01-31T09:00' },
+    });
+
+    const parsedForm = parseEdit(standardList, item, { texts: { date } });
+
+    expect(parsedForm.item.repeat?.anchorDate).toBe(expected);
+  });
+
+  test('a date that is added to a stored plan is approximate and not due', () => {
+    const list = buildList({ type: 'itinerary' });
+
+    const parsedForm = parseEdit(list, buildItem(list), { texts: { date: '2027-06-01' } });
+
+    expect(parsedForm.item.dateKind).toBe('about');
+  });
+
+  test.each([
+    ['shopping', 'field_price'],
+    ['catalog', 'field_unitValue'],
+    ['packWeight', 'field_weight'],
+  ] as const)('a quantity that makes a %s total inexact is refused', (type, textKey) => {
+    const list = buildList({ type });
+    const texts = { [textKey]: '99999999', field_quantity: '99999999' };
+
+    expect(parseEdit(list, buildItem(list), { texts }).errors).toHaveProperty('field_quantity');
+  });
+
+  test('a new date is open in a standard list, although the item was a to-do with a met date', () => {
+    const item = buildItem(standardList, { date: '2027-01-05', fields: { dueDone: true } });
+
+    const parsedForm = parseEdit(standardList, item, { texts: { date: '2027-02-01' } });
+
+    expect(isOpen(parsedForm.item)).toBe(true);
   });
 
   test('a blank subitem is dropped', () => {

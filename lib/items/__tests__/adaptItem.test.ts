@@ -51,7 +51,7 @@ describe('the sign of an amount', () => {
     const deletion = moveToTrash(buildOperationContext({ lists: [list], items }), { items });
     const context = buildOperationContext({ lists: [{ ...list, type: 'account' }] });
 
-    const changeSet = restoreFromTrash(context, deletion.trashEntries[0].after);
+    const changeSet = restoreFromTrash(context, deletion.trashEntries[0].after, formatContext);
 
     expect(changeSet.items?.[0]?.after?.fields.amount).toEqual(MINUS_FIFTY);
   });

@@ -76,6 +76,13 @@ test.each<[Partial<Item>, string[]]>([
   expect(describeRow({}, values).pills.map(({ text }) => text)).toEqual(expected);
 });
 
+test('a transaction shows no reminder or repeat that it kept from another type', () => {
+  const repeat = { frequency: 'weekly', anchorDate: '2027-01-11' } as const;
+  const values = { date: '2027-01-11', reminderLeadMinutes: 0, repeat };
+
+  expect(describeRow({ type: 'account' }, values).pills).toEqual([]);
+});
+
 test('a row below a category header has no category pill', () => {
   expect(describeRow({ sortMode: 'category' }, { category: 'Food' }, true).pills).toEqual([]);
 });

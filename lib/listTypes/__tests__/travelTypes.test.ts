@@ -88,6 +88,15 @@ describe('a mileage list', () => {
     });
   });
 
+  test('of two trips on one day, a new trip starts at the higher end', () => {
+    const { items } = buildListOfItems({ type }, [
+      buildTrip('2027-01-09T08:00', 5000, 6000),
+      buildTrip('2027-01-09', 6000, 7000),
+    ]);
+
+    expect(listTypes.mileage.getNewItemValues?.(items, TEST_NOW).fields?.odometerStart).toBe(7000);
+  });
+
   test('charts six months, including those without trips', () => {
     const { chartText } = buildListOfItems({ type }, [
       buildTrip('2026-11-30', 0, 12_000),

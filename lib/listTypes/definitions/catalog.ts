@@ -6,6 +6,7 @@ import { defineField, relabelField } from '../defineField';
 import { formatAmount } from '../formatTotals';
 import type { ListTypeDefinition } from '../listTypeDefinition';
 import { getAmount, getQuantity, getText } from '../storedValues';
+import { validateLineTotal } from '../validateLineTotal';
 
 function getValue(item: Item): number | undefined {
   return getAmount(item, 'unitValue', getQuantity(item));
@@ -26,6 +27,7 @@ export const catalog: ListTypeDefinition = {
     defineField('storageLocation', 'text'),
     relabelField('content', 'note'),
   ],
+  validateItem: (item, context) => validateLineTotal(getValue(item), context),
   getItemTotals: (item) => ({ amount: getValue(item), pieceCount: Math.round(getQuantity(item)) }),
   summarize: ({ activeCount = 0, amount = 0 }, _list, context) => ({
     text: context.t('listTypes.summary.catalogItemCount', { count: activeCount }),

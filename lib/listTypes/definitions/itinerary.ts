@@ -52,7 +52,7 @@ export const itinerary: ListTypeDefinition = {
     }),
     relabelField('date', 'startDate'),
     // Not validated against the start: a flight may land at an earlier local time than it left.
-    defineField('endDate', 'date'),
+    defineField('endDate', 'date', { followsItemDate: true }),
     defineField('confirmationNumber', 'text'),
     relabelField('content', 'note'),
   ],

@@ -1,4 +1,4 @@
-import { toLocalDay } from '@/lib/dates/localDate';
+import { getDay, toLocalDay } from '@/lib/dates/localDate';
 import { commonFields } from '@/lib/fields/commonFields';
 import { joinTexts } from '@/lib/i18n/joinTexts';
 import type { Item } from '@/lib/model/item';
@@ -22,6 +22,7 @@ function getMillimeters(item: Item): number | undefined {
   return start === undefined || end === undefined ? undefined : Math.round((end - start) * 1000);
 }
 
+/** The highest end on the vehicle's last day, because a day's trips may be entered in any order. */
 function findLastOdometerEnd(trips: readonly Item[], vehicle = ''): number | undefined {
   const vehicleKey = normalizeQuery(vehicle);
   const finishedTrips = trips.filter(
@@ -30,7 +31,10 @@ function findLastOdometerEnd(trips: readonly Item[], vehicle = ''): number | und
       normalizeQuery(getText(trip, 'vehicle') ?? '') === vehicleKey,
   );
   const lastTrip = sortChronologically(finishedTrips).at(-1);
-  return lastTrip && getNumber(lastTrip, 'odometerEnd');
+  if (!lastTrip) return undefined;
+  return finishedTrips
+    .filter(({ date = '' }) => getDay(date) === getDay(lastTrip.date ?? ''))
+    .reduce((highestEnd, trip) => Math.max(highestEnd, getNumber(trip, 'odometerEnd') ?? 0), 0);
 }
 
 export const mileage: ListTypeDefinition = {

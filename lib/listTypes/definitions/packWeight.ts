@@ -7,8 +7,9 @@ import { defineField, relabelField } from '../defineField';
 import { formatTotalWeight } from '../formatTotals';
 import { getTotalsKey } from '../keyedTotals';
 import type { ListTypeDefinition } from '../listTypeDefinition';
-import { getNumber, getQuantity } from '../storedValues';
 import { parseGearText } from '../parseGearText';
+import { getNumber, getQuantity } from '../storedValues';
+import { validateLineTotal } from '../validateLineTotal';
 
 const EXAMPLE_WEIGHTS = { g: '850 g', kg: '0.85 kg', oz: '30 oz', lb: '2 lb' };
 
@@ -46,6 +47,7 @@ export const packWeight: ListTypeDefinition = {
   },
   keepsCompletedItems: true,
   getNewItemValues: () => ({ fields: { quantity: 1 } }),
+  validateItem: (item, context) => validateLineTotal(getMilligrams(item), context),
   getItemTotals(item) {
     const milligrams = getMilligrams(item);
     return {

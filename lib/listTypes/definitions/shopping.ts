@@ -8,6 +8,7 @@ import { formatAmount } from '../formatTotals';
 import type { ListTypeDefinition } from '../listTypeDefinition';
 import type { PillDescription } from '../rowDescription';
 import { getAmount, getNumber, getQuantity, getText } from '../storedValues';
+import { validateLineTotal } from '../validateLineTotal';
 
 /** `price` is per piece, or for the whole amount when `unit` is a weight or a volume. */
 function getLineTotal(item: Item): number | undefined {
@@ -32,6 +33,7 @@ export const shopping: ListTypeDefinition = {
   showsCategories: true,
   hasAddField: true,
   addFieldReads: 'quantities',
+  validateItem: (item, context) => validateLineTotal(getLineTotal(item), context),
   getItemTotals: (item) => ({
     [item.state === 'completed' ? 'cartAmount' : 'remainingAmount']: getLineTotal(item),
   }),

@@ -1,9 +1,9 @@
 import { getDay, isPast, toLocalDay } from '@/lib/dates/localDate';
 import type { FormatContext } from '@/lib/i18n/formatContext';
-import { isOpen } from '@/lib/items/dueState';
+import { dueDoneField, isOpen } from '@/lib/items/dueState';
 import type { Item } from '@/lib/model/item';
 
-import { defineField, relabelField } from '../defineField';
+import { relabelField } from '../defineField';
 import { getKeyedTotals, getTotalsKey } from '../keyedTotals';
 import type { ListTypeDefinition } from '../listTypeDefinition';
 import { formatRelativeDay, formatTimeOfDate } from '../rowDates';
@@ -38,7 +38,7 @@ export const todo: ListTypeDefinition = {
     relabelField('title', 'task', 'task'),
     relabelField('content', 'note', 'note'),
     relabelField('date', 'dueDate'),
-    defineField('dueDone', 'boolean'),
+    dueDoneField,
   ],
   defaultDateKind: 'due',
   hasAddField: true,

@@ -23,3 +23,11 @@ test('a copied item is in the copy of its section', () => {
 test('a copied repeating item has no link to the next occurrence of the original', () => {
   expect(copy.items[0]?.repeat).toEqual({ frequency: 'weekly', anchorDate: '2027-01-10' });
 });
+
+test('a copied repeating item links to the copy of its next occurrence', () => {
+  const items = [item, buildItem(list, { id: 'next' })];
+
+  const [itemCopy, nextCopy] = copyListContents({ sections: [], items }, 'copy', createId).items;
+
+  expect(itemCopy.repeat.nextItemId).toBe(nextCopy.id);
+});

@@ -80,6 +80,17 @@ describe('changing the type', () => {
     expect(getHiddenFieldLabels(packList, items, 'shopping', formatContext)).toEqual(['Weight']);
   });
 
+  test('a reminder and a repeat are reported as hidden for a diary', () => {
+    const list = buildList();
+    const repeat = { frequency: 'weekly', anchorDate: '2027-01-11' } as const;
+    const items = [buildItem(list, { date: '2027-01-11', reminderLeadMinutes: 0, repeat })];
+
+    expect(getHiddenFieldLabels(list, items, 'diary', formatContext)).toEqual([
+      'Reminder',
+      'Repeat',
+    ]);
+  });
+
   test('steps are reported as hidden for a type without subitems', () => {
     const list = buildList({ type: 'multiList' });
     const items = [buildItem(list, { subitems: [{ id: 'step', text: 'Sand', done: false }] })];

@@ -1,6 +1,8 @@
 import { changeItemStates } from '@/lib/items/itemState';
 import type { RepeatFrequency } from '@/lib/model/item';
+import { deleteItems } from '@/stores/actions/items';
 import { toggleItem } from '@/stores/actions/itemState';
+import { rescheduleItem } from '@/stores/actions/reschedule';
 import { undoChangeSet } from '@/stores/runOperation';
 import { buildItem, buildList, buildOperationContext, TEST_NOW } from '@/test/builders';
 import { createTestStore } from '@/test/createTestStore';
@@ -78,6 +80,50 @@ describe('completing a repeating item', () => {
     await undoChangeSet(store, await toggleItem(store, item));
 
     expect(await store.services.repository.loadItems(list.id)).toEqual([{ ...item, revision: 2 }]);
+  });
+
+  test('ticking again after the next occurrence was deleted continues the series', async () => {
+    const store = await createTestStore({ lists: [list], items: [item] });
+    const { items } = await toggleItem(store, item);
+    await toggleItem(store, item);
+    await deleteItems(store, list.id, [items[1].id]);
+
+    await toggleItem(store, item);
+
+    expect(await store.services.repository.loadItems(list.id)).toMatchObject([
+      { date: '2027-01-17', state: 'normal' },
+      { date: '2027-01-10', state: 'completed' },
+    ]);
+  });
+
+  test.each([[['2027-01-12']], [['2027-01-12', '2027-01-11']]])(
+    'a monthly item of 15 January that was moved to %j continues on 15 February',
+    async (days) => {
+      const repeat = { frequency: 'monthly', anchorDate: '2026-11-15' } as const;
+      const rent = { ...item, date: '2027-01-15', repeat };
+      const store = await createTestStore({ lists: [list], items: [rent] });
+      for (const day of days) await rescheduleItem(store, rent, day);
+
+      const { items } = await toggleItem(store, rent);
+
+      expect(items[1].after).toEqual(expect.objectContaining({ date: '2027-02-15', repeat }));
+    },
+  );
+
+  test('clearing a transaction that was a repeating task creates no other transaction', async () => {
+    const store = await createTestStore({ lists: [{ ...list, type: 'account' }], items: [item] });
+
+    await toggleItem(store, item);
+
+    expect(await store.services.repository.loadItems(list.id)).toHaveLength(1);
+  });
+
+  test('a series ends with the year 9999', () => {
+    const lastItem = { ...item, date: '9999-12-31' };
+
+    const { items } = changeItemStates(buildOperationContext(), [lastItem], 'completed');
+
+    expect(items).toHaveLength(1);
   });
 
   test('the next occurrence has its subitems and its due date unticked', () => {

@@ -6,8 +6,8 @@ import type { WatchChange } from '../protocol';
 
 const list = buildList();
 
-function mergeChange(item: Item, values: Partial<WatchChange>) {
-  const context = buildOperationContext({ lists: [list], items: [item] });
+function mergeChange(item: Item, values: Partial<WatchChange>, otherItems: Item[] = []) {
+  const context = buildOperationContext({ lists: [list], items: [item, ...otherItems] });
   const change = { listId: list.id, itemId: item.id, state: 'completed', revision: 3 } as const;
   return mergeWatchChanges(context, [{ ...change, ...values }]).items?.map(({ after }) => after!);
 }
@@ -63,5 +63,5 @@ test('completing a repeating item creates its next occurrence only the first tim
   const [reopenedItem] = mergeChange(completedItem!, { state: 'normal', revision: 2 })!;
 
   expect(nextItem).toMatchObject({ date: '2027-01-11', state: 'normal' });
-  expect(mergeChange(reopenedItem!, { revision: 3 })).toHaveLength(1);
+  expect(mergeChange(reopenedItem!, { revision: 3 }, [nextItem!])).toHaveLength(1);
 });

@@ -7,7 +7,6 @@ import { useOverlays } from '@/contexts/OverlayContext';
 import type { EditorTarget } from '@/lib/itemForm/editedItem';
 import { toFormValues, type ItemFormValues } from '@/lib/itemForm/itemFormValues';
 import { parseItemForm } from '@/lib/itemForm/parseItemForm';
-import { getItemFields } from '@/lib/listTypes/listTypes';
 import type { List } from '@/lib/model/list';
 import type { Coordinate } from '@/lib/model/values';
 import { MapPage } from '@/screens/map/MapPage';
@@ -29,7 +28,7 @@ export function MapRow({ list, target }: { list: List; target: EditorTarget }) {
 
   function openMap() {
     const { initialItem, position } = target;
-    const initialValues = toFormValues(initialItem, getItemFields(list), context);
+    const initialValues = toFormValues(initialItem, list, context);
     const { item } = parseItemForm(
       initialItem,
       list,

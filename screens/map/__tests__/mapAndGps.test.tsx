@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
 import type { Item } from '@/lib/model/item';
-import { buildItem, buildList } from '@/test/builders';
+import { buildItem, buildList, buildSection } from '@/test/builders';
 import { createFakeServices } from '@/test/fakes/createFakeServices';
 import { advanceTime, renderApp } from '@/test/renderApp';
 
@@ -143,4 +143,17 @@ describe('the map page', () => {
 
     expect(screen.getByLabelText('Location')).toHaveDisplayValue('40.');
   });
+});
+
+test('a waypoint that was added later to an earlier section has the lower number', async () => {
+  const list = buildList({ type: 'waypoints' });
+  const sections = [buildSection(list.id), buildSection(list.id)];
+  const items = [
+    buildItem(list, { title: 'Camp', sectionId: sections[1].id }),
+    buildItem(list, { title: 'Trailhead', sectionId: sections[0].id }),
+  ];
+
+  await renderApp({ data: { lists: [list], sections, items }, url: `/lists/${list.id}/map` });
+
+  expect(await screen.findByText(/^1\W+Trailhead/)).toBeOnTheScreen();
 });

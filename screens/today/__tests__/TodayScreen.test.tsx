@@ -87,6 +87,16 @@ test('the Complete action of a reminder completes its item and cancels the remin
   expect(await services.notifier.getScheduledReminders()).toEqual([]);
 });
 
+test('the Complete action of a reminder completes an item that has since moved', async () => {
+  const { services } = await renderApp({ data, url: '/today' });
+
+  await act(async () =>
+    services.notifier.respond({ action: 'complete', itemId: todayItem.id, listId: 'previousList' }),
+  );
+
+  expect(await screen.findByLabelText('Book the ferry, completed')).toBeOnTheScreen();
+});
+
 describe('in a to-do list', () => {
   const listUrl = `/lists/${list.id}`;
   const editorUrl = `${listUrl}/items/${overdueItem.id}/edit`;

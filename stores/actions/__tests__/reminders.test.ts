@@ -32,7 +32,7 @@ async function setUp(items: Item[]) {
     return reminders.map(({ fireAtMs }) => new Date(fireAtMs));
   }
   await synchronizeReminders(store);
-  return { store, notifier: services.notifier, getFireTimes };
+  return { store, notifier: services.notifier, setNow: services.setNow, getFireTimes };
 }
 
 test('a reminder names its item, date and list, and fires its lead time before the date', async () => {
@@ -59,6 +59,39 @@ test('a reminder whose time has passed is not scheduled', async () => {
 
   expect(await getFireTimes()).toEqual([]);
 });
+
+test('a reminder that the system has yet to deliver stays pending after its time', async () => {
+  const { setNow, getFireTimes } = await setUp([buildRemindedItem()]);
+
+  setNow(new Date(2027, 0, 10, 14, 2));
+
+  expect(await getFireTimes()).toEqual([new Date(2027, 0, 10, 14, 0)]);
+});
+
+test('completing an item cancels a reminder that the system has yet to deliver', async () => {
+  const item = buildRemindedItem();
+  const { store, setNow, getFireTimes } = await setUp([item]);
+  setNow(new Date(2027, 0, 10, 14, 2));
+
+  await toggleItem(store, item);
+
+  expect(await getFireTimes()).toEqual([]);
+});
+
+test.each([
+  [false, 0],
+  [true, 1],
+])(
+  'with reschedulesAll %s, an unchanged reminder is scheduled %i times',
+  async (reschedulesAll, expected) => {
+    const { store, notifier } = await setUp([buildRemindedItem()]);
+    const scheduleReminder = jest.spyOn(notifier, 'scheduleReminder');
+
+    await synchronizeReminders(store, { reschedulesAll });
+
+    expect(scheduleReminder).toHaveBeenCalledTimes(expected);
+  },
+);
 
 test('completing an item cancels its reminder', async () => {
   const item = buildRemindedItem();

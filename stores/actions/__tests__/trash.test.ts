@@ -6,6 +6,7 @@ import type { AppStore } from '@/stores/appStore';
 import { runOperation } from '@/stores/runOperation';
 import {
   buildBundle,
+  buildFormatContext,
   buildItem,
   buildItems,
   buildList,
@@ -14,6 +15,7 @@ import {
 } from '@/test/builders';
 import { createTestStore } from '@/test/createTestStore';
 
+import { saveListEdits } from '../listEditor';
 import { eraseExpiredTrashEntries, restoreTrashEntry } from '../trash';
 
 async function trashRows(store: AppStore, rows: Partial<DeletedRows>) {
@@ -57,6 +59,36 @@ test('a restored item returns to its position', async () => {
   await restoreTrashEntry(store, await trashRows(store, { items: [items[1]] }));
 
   expect(await store.services.repository.loadItems(list.id)).toEqual(items);
+});
+
+test('a restored item takes the new spelling of its category', async () => {
+  const items = [buildItem(list, { category: 'food' })];
+  const store = await createTestStore({
+    lists: [{ ...list, categories: ['food', 'None'] }],
+    items,
+  });
+  const entry = await trashRows(store, { items });
+  await saveListEdits(store, list.id, { categories: ['Food', 'None'] }, buildFormatContext());
+
+  await restoreTrashEntry(store, entry);
+
+  expect(await store.services.repository.loadItems(list.id)).toMatchObject([{ category: 'Food' }]);
+});
+
+test('a restored "2" is 2 km after its text column became a distance', async () => {
+  const column = { id: 'length', name: 'Length', kind: 'text' } as const;
+  const table = buildList({ type: 'data', columns: [column] });
+  const items = [buildItem(table, { fields: { length: '2' } })];
+  const store = await createTestStore({ lists: [table], items });
+  const entry = await trashRows(store, { items });
+  const columns = [{ ...column, kind: 'distance' } as const];
+  await saveListEdits(store, table.id, { columns }, buildFormatContext());
+
+  await restoreTrashEntry(store, entry);
+
+  expect(await store.services.repository.loadItems(table.id)).toMatchObject([
+    { fields: { length: 2000 } },
+  ]);
 });
 
 test('an outline row whose parent is gone is restored without a level gap', async () => {

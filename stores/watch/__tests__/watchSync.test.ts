@@ -6,7 +6,9 @@ import { createTestStore } from '@/test/createTestStore';
 import { createFakeServices } from '@/test/fakes/createFakeServices';
 import { TEST_WATCH } from '@/test/fakes/fakeWatchLink';
 
+import { moveItemsToList } from '../../actions/items';
 import { toggleItem } from '../../actions/itemState';
+import { addList } from '../../actions/listEditor';
 import { deleteList } from '../../actions/lists';
 import { forgetWatch, removeFromWatch, selectWatch, sendToWatch } from '../../actions/watch';
 import { runOperation } from '../../runOperation';
@@ -127,6 +129,19 @@ test('a list deleted on the phone leaves the watch, and Undo brings it back', as
   await jest.advanceTimersByTimeAsync(2 * UPDATE_DEBOUNCE_MS);
 
   expect(link.replica.lists).toMatchObject([{ name: 'Camping' }]);
+});
+
+test('a tick on the watch completes an item that has since moved to another list', async () => {
+  const { link, services, store, sendList } = await startPhone();
+  const otherList = buildList();
+  await addList(store, otherList);
+  await sendList();
+  link.toggleItem('Tent');
+
+  await moveItemsToList(store, list.id, [tent.id], otherList);
+  await jest.advanceTimersByTimeAsync(UPDATE_DEBOUNCE_MS);
+
+  expect(await services.repository.loadItems(otherList.id)).toMatchObject([{ state: 'completed' }]);
 });
 
 test('a list of 501 items is refused with the limit and is not queued', async () => {
