@@ -3,9 +3,11 @@ textarea {
   field-sizing: content;
 }
 
-/* A text shrinks below the width of its longest word, as it does in React Native's layout. */
+/* As in React Native's layout, a text shrinks only with flexShrink, and then below its longest word. */
 :where([dir='auto']) {
+  flex-shrink: 0;
   min-width: 0;
+  max-width: 100%;
 }
 
 /*

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import { AppText } from '@/components/AppText';
 import { useIsLargeText } from '@/contexts/LargeTextContext';
 import { spacing } from '@/lib/design/metrics';
@@ -17,10 +18,12 @@ interface FormRowProps {
   children: ReactNode;
 }
 
-/** A table row with a label column, then its input or value. */
+/** A table row with a label, then its input or value: beside it or, without room, below it. */
 export function FormRow({ label, error, children }: FormRowProps) {
   const { fontScale } = useWindowDimensions();
-  const isStacked = useIsLargeText();
+  const isLargeText = useIsLargeText();
+  const isNarrow = useIsNarrowWindow();
+  const isStacked = isLargeText || (isNarrow && label !== undefined);
   const labelStyle = isStacked
     ? styles.stackedLabel
     : [styles.columnLabel, { width: LABEL_COLUMN_WIDTH * fontScale }];
@@ -28,7 +31,11 @@ export function FormRow({ label, error, children }: FormRowProps) {
     <View>
       <View style={[rowStyles.row, isStacked && styles.stackedRow]}>
         {label ? (
-          <AppText color="secondaryText" style={labelStyle}>
+          <AppText
+            variant={isStacked ? 'secondary' : 'body'}
+            color="secondaryText"
+            style={labelStyle}
+          >
             {label}
           </AppText>
         ) : null}
@@ -46,6 +53,6 @@ export function FormRow({ label, error, children }: FormRowProps) {
 const styles = StyleSheet.create({
   columnLabel: { paddingVertical: spacing.sm },
   stackedRow: { flexWrap: 'wrap' },
-  stackedLabel: { width: '100%', paddingTop: spacing.md, marginBottom: -spacing.sm },
+  stackedLabel: { width: '100%', paddingTop: spacing.md, marginBottom: -spacing.md },
   error: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
 });

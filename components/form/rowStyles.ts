@@ -10,5 +10,5 @@ export const rowStyles = StyleSheet.create({
     minHeight: 52,
     paddingHorizontal: spacing.lg,
   },
-  text: { flex: 1, paddingVertical: spacing.sm },
+  text: { flex: 1, paddingVertical: 10 },
 });

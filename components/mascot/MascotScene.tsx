@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import Svg, { Circle, Ellipse } from 'react-native-svg';
+import Svg, { Circle, Ellipse, type SvgProps } from 'react-native-svg';
 
 import { useTheme } from '@/contexts/ThemeContext';
 import type { IconName } from '@/lib/design/iconName';
@@ -18,7 +18,16 @@ const PLACARD_TILE = { x: 164, y: 116, size: 60 };
 const DEFAULT_WIDTH = 224;
 
 export function MascotScene({ name, width = DEFAULT_WIDTH }: { name: SceneName; width?: number }) {
-  return <SceneImage {...scenes[name]} width={width} />;
+  return <SceneImage {...scenes[name]} {...getSize(width)} />;
+}
+
+/** The scene at the largest size that fits its parent, whose size it does not affect. */
+export function FittedMascotScene({ name }: { name: SceneName }) {
+  return (
+    <View style={StyleSheet.absoluteFill}>
+      <SceneImage {...scenes[name]} width="100%" height="100%" />
+    </View>
+  );
 }
 
 interface PlacardSceneProps {
@@ -34,7 +43,7 @@ export function PlacardScene({ icon, tint, width = DEFAULT_WIDTH }: PlacardScene
   const top = (PLACARD_TILE.y - VIEW_BOX.y) * scale;
   return (
     <View>
-      <SceneImage tint={tint} Drawing={Placard} width={width} />
+      <SceneImage tint={tint} Drawing={Placard} {...getSize(width)} />
       <View style={[styles.tile, { left, top }]}>
         <IconTile icon={icon} tint={tint} size={PLACARD_TILE.size * scale} />
       </View>
@@ -42,15 +51,20 @@ export function PlacardScene({ icon, tint, width = DEFAULT_WIDTH }: PlacardScene
   );
 }
 
-function SceneImage({ tint, Drawing, eye, width }: Scene & { width: number }) {
+function getSize(width: number) {
+  return { width, height: (width * VIEW_BOX.height) / VIEW_BOX.width };
+}
+
+function SceneImage({
+  tint,
+  Drawing,
+  eye,
+  width,
+  height,
+}: Scene & Pick<SvgProps, 'width' | 'height'>) {
   const { scheme } = useTheme();
   return (
-    <Svg
-      aria-hidden
-      width={width}
-      height={(width * VIEW_BOX.height) / VIEW_BOX.width}
-      viewBox={Object.values(VIEW_BOX).join(' ')}
-    >
+    <Svg aria-hidden width={width} height={height} viewBox={Object.values(VIEW_BOX).join(' ')}>
       <Circle cx={112} cy={112} r={108} fill={sceneDiscColors[scheme][tint]} />
       <Ellipse cx={100} cy={214} rx={66} ry={8} fill={illustrationColors.ink} opacity={0.12} />
       <Puffin eye={eye} />

@@ -46,7 +46,7 @@ const styles = StyleSheet.create({
     gap: spacing.lg,
     minHeight: 52,
     paddingHorizontal: spacing.gutter,
-    paddingVertical: spacing.sm,
+    paddingVertical: 10,
   },
   text: { flex: 1 },
 });

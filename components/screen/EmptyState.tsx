@@ -1,13 +1,12 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
-import { MascotScene, type SceneName } from '@/components/mascot/MascotScene';
+import { FittedMascotScene, type SceneName } from '@/components/mascot/MascotScene';
 import { sizes, spacing } from '@/lib/design/metrics';
 
-/** In a lower window, in points at normal text size, a full-size scene pushes the buttons out. */
-const MIN_REGULAR_WINDOW_HEIGHT = 700;
-const COMPACT_SCENE_WIDTH = 140;
+const MIN_SCENE_HEIGHT = 88;
+const MAX_SCENE_HEIGHT = 210;
 const MAX_TITLE_WIDTH = 260;
 const MAX_MESSAGE_WIDTH = 300;
 
@@ -15,21 +14,24 @@ interface EmptyStateProps {
   scene: SceneName;
   title: string;
   message?: string;
+  /** Keeps the content clear of the screen's floating "+". */
+  isAboveAddButton?: boolean;
   /** Buttons that say what to do next. */
   children?: ReactNode;
 }
 
 /** Fills its parent with an empty, error or not-found state. */
-export function EmptyState({ scene, title, message, children }: EmptyStateProps) {
-  const { height, fontScale } = useWindowDimensions();
-  const isCompact = height / fontScale < MIN_REGULAR_WINDOW_HEIGHT;
+export function EmptyState({ scene, title, message, isAboveAddButton, children }: EmptyStateProps) {
+  const { fontScale } = useWindowDimensions();
   return (
     <ScrollView
       focusable
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
     >
-      <MascotScene name={scene} width={isCompact ? COMPACT_SCENE_WIDTH : undefined} />
+      <View style={styles.scene}>
+        <FittedMascotScene name={scene} />
+      </View>
       <AppText
         variant="heading"
         role="heading"
@@ -46,6 +48,7 @@ export function EmptyState({ scene, title, message, children }: EmptyStateProps)
         </AppText>
       ) : null}
       {children}
+      <View style={[styles.bottomSpacer, isAboveAddButton && styles.addButtonClearance]} />
     </ScrollView>
   );
 }
@@ -56,10 +59,20 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.sm,
-    padding: spacing.gutter,
-    paddingBottom: sizes.addButtonClearance,
+    paddingHorizontal: spacing.gutter,
+    paddingTop: spacing.sm,
   },
+  // The scene takes the height that the texts and buttons leave, so that they need no scrolling.
+  scene: {
+    alignSelf: 'stretch',
+    flexGrow: 4,
+    height: MIN_SCENE_HEIGHT,
+    maxHeight: MAX_SCENE_HEIGHT,
+  },
+  // Where there is room, this lifts the content to the optical centre.
+  bottomSpacer: { flexGrow: 1, height: spacing.sm, maxHeight: sizes.addButtonClearance },
+  addButtonClearance: { height: sizes.addButton + spacing.sm },
   text: { textAlign: 'center' },
-  title: { marginTop: spacing.sm },
-  message: { marginBottom: spacing.sm },
+  title: { marginTop: spacing.xs },
+  message: { marginBottom: spacing.xs },
 });

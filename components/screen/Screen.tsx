@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import { useIsLargeText } from '@/contexts/LargeTextContext';
 import { PaneContext } from '@/contexts/PaneContext';
 import { useTheme } from '@/contexts/ThemeContext';
@@ -27,6 +28,8 @@ export function Screen({ isTab, floatingButton, bottomBar, children }: ScreenPro
   const isFocused = useIsFocused();
   const { hasSnackbar, tabBarHeight } = use(PaneContext);
   const isLargeText = useIsLargeText();
+  const isNarrow = useIsNarrowWindow();
+  const isStacked = isLargeText || isNarrow;
   const bottomInset = isTab ? 0 : insets.bottom;
   const stickyProps = { enabled: !isTab, offset: { opened: bottomInset + tabBarHeight } };
 
@@ -46,8 +49,8 @@ export function Screen({ isTab, floatingButton, bottomBar, children }: ScreenPro
         <View style={[styles.screen, styles.column]}>{children}</View>
         {/* It stays inside its parent's bounds, because TalkBack's touch exploration ends there. */}
         <KeyboardStickyView {...stickyProps} pointerEvents="box-none" style={styles.floatingLayer}>
-          <View style={[styles.floatingRow, isLargeText && styles.stacked, styles.column]}>
-            <View style={isLargeText ? styles.wideSnackbarSlot : styles.snackbarSlot}>
+          <View style={[styles.floatingRow, isStacked && styles.stacked, styles.column]}>
+            <View style={isStacked ? styles.wideSnackbarSlot : styles.snackbarSlot}>
               {isFocused && hasSnackbar && <Snackbar />}
             </View>
             {floatingButton}

@@ -2,6 +2,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { maxFontScales } from '@/lib/design/typography';
+import { getNameLineCount } from '@/lib/design/getNameLineCount';
 import { AppText } from '@/components/AppText';
 import { IconButton } from '@/components/IconButton';
 import { useNavigator } from '@/hooks/useNavigator';
@@ -9,6 +11,8 @@ import { spacing } from '@/lib/design/metrics';
 
 /** In a narrower window, in points at normal text size, the title needs the space of `leading`. */
 const MIN_LEADING_WINDOW_WIDTH = 350;
+/** A longer title is set smaller, so that more of it fits. */
+const MAX_HEADING_LENGTH = 20;
 
 interface ScreenHeaderProps {
   title?: string;
@@ -46,7 +50,12 @@ export function ScreenHeader({
       {width / fontScale >= MIN_LEADING_WINDOW_WIDTH && leading}
       <View style={styles.titles}>
         {title ? (
-          <AppText variant="heading" role="heading" numberOfLines={2}>
+          <AppText
+            variant={title.length > MAX_HEADING_LENGTH ? 'cardTitle' : 'heading'}
+            maxFontSizeMultiplier={maxFontScales.heading}
+            role="heading"
+            numberOfLines={getNameLineCount(title)}
+          >
             {title}
           </AppText>
         ) : null}
@@ -54,7 +63,7 @@ export function ScreenHeader({
           <AppText
             variant={title ? 'caption' : 'secondary'}
             color="secondaryText"
-            numberOfLines={2}
+            numberOfLines={typeof subtitle === 'string' ? getNameLineCount(subtitle) : 2}
           >
             {subtitle}
           </AppText>

@@ -61,10 +61,15 @@ export function KeyDialog({ encryptionKey, shareFile, onClose }: KeyDialogProps)
       <Button
         label={t(copyStatus === 'copied' ? 'files.key.copied' : 'files.key.copy')}
         icon={copyStatus === 'copied' ? 'check' : 'content-copy'}
-        variant="secondary"
+        variant={copyStatus ? 'secondary' : 'primary'}
         onPress={copyKey}
       />
-      <Button label={t('files.key.shareFile')} icon="export-variant" onPress={handleShare} />
+      <Button
+        label={t('files.key.shareFile')}
+        icon="export-variant"
+        variant={copyStatus ? 'primary' : 'secondary'}
+        onPress={handleShare}
+      />
       <Button
         label={t(isShared ? 'common.done' : 'common.cancel')}
         variant="secondary"

@@ -98,10 +98,11 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
     columnGap: spacing.sm,
+    rowGap: spacing.xs,
   },
   headlineTexts: { maxWidth: '100%' },
   divider: { height: 1 },
-  figures: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
+  figures: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xs, rowGap: spacing.sm },
   figureRow: {
     width: '100%',
     flexDirection: 'row-reverse',

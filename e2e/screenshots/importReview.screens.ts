@@ -96,5 +96,7 @@ test('Printed page', async ({ page }) => {
   // The running app would paint its own background onto the page.
   await page.goto('about:blank');
   await page.setContent(html);
+  // A printer adds the margins of the page's @page rule, and a screen does not.
+  await page.addStyleTag({ content: 'body { margin: 24px; }' });
   await captureScreen(page, 'import-printed-page');
 });

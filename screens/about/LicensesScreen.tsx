@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import licenses from '@/assets/licenses.json';
 import { AppText } from '@/components/AppText';
@@ -34,7 +34,7 @@ export function LicensesScreen() {
       <VirtualList
         data={licenses.packages}
         keyExtractor={({ name }) => name}
-        ItemSeparatorComponent={Hairline}
+        ItemSeparatorComponent={InsetHairline}
         contentContainerStyle={styles.list}
         renderItem={({ item }) => (
           <ButtonRow label={item.name} detail={item.license} onPress={() => showLicense(item)} />
@@ -44,7 +44,16 @@ export function LicensesScreen() {
   );
 }
 
+function InsetHairline() {
+  return (
+    <View style={styles.hairline}>
+      <Hairline />
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
   list: { paddingHorizontal: spacing.xs, paddingBottom: spacing.xxl },
+  hairline: { marginHorizontal: spacing.lg },
   text: { paddingHorizontal: spacing.gutter },
 });

@@ -1,7 +1,9 @@
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
+import { spacing } from '@/lib/design/metrics';
 import { ChipGroup } from '@/components/ChipGroup';
 import { FormGroup } from '@/components/form/FormGroup';
 import { FormRow } from '@/components/form/FormRow';
@@ -33,17 +35,23 @@ export function LevelGroup({ target }: { target: EditorTarget }) {
         label={t('itemEditor.level')}
         error={refusal && t(`listDetail.levelRefusals.${refusal}`)}
       >
-        <ChipGroup
-          label={t('itemEditor.level')}
-          options={OUTLINE_LEVELS.map((value) => ({
-            value,
-            label: t('itemEditor.levelOption', { level: value }),
-            text: String(value),
-          }))}
-          value={level}
-          onChange={selectLevel}
-        />
+        <View style={styles.chips}>
+          <ChipGroup
+            label={t('itemEditor.level')}
+            options={OUTLINE_LEVELS.map((value) => ({
+              value,
+              label: t('itemEditor.levelOption', { level: value }),
+              text: String(value),
+            }))}
+            value={level}
+            onChange={selectLevel}
+          />
+        </View>
       </FormRow>
     </FormGroup>
   );
 }
+
+const styles = StyleSheet.create({
+  chips: { flex: 1, paddingVertical: spacing.sm },
+});

@@ -108,6 +108,10 @@ function KeyboardClearance({ children }: { children: ReactNode }) {
 }
 
 const styles = StyleSheet.create({
-  addField: { paddingHorizontal: spacing.gutter, paddingVertical: spacing.xs },
+  addField: {
+    paddingHorizontal: spacing.gutter,
+    paddingTop: spacing.xs,
+    paddingBottom: spacing.sm,
+  },
   content: { flex: 1 },
 });

@@ -44,13 +44,14 @@ export function NoRowsState({ list, loading, query, itemCount }: NoRowsStateProp
   }
   if (itemCount === 0) {
     return (
-      <EmptyState scene="noItems" title={t('listDetail.empty')}>
+      <EmptyState isAboveAddButton scene="noItems" title={t('listDetail.empty')}>
         <HelpLink topicId={list.type} />
       </EmptyState>
     );
   }
   return (
     <EmptyState
+      isAboveAddButton
       scene="threeStates"
       title={t('listDetail.allHiddenTitle')}
       message={t('listDetail.allHiddenMessage')}

@@ -88,7 +88,7 @@ function ChoiceTile({ label, choice, isTinted, isSelected, onSelect }: ChoiceTil
       onPress={() => onSelect(choice)}
       style={styles.cell}
     >
-      <View style={[styles.frame, { borderColor: isSelected ? colors.focus : colors.card }]}>
+      <View style={[styles.frame, { borderColor: isSelected ? colors.focus : 'transparent' }]}>
         {isTinted || isSelected ? <IconTile {...choice} size={38} /> : <Icon name={choice.icon} />}
       </View>
     </Touchable>

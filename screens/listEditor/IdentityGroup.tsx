@@ -2,11 +2,12 @@ import { useController, useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import { AppText } from '@/components/AppText';
 import { RowInput } from '@/components/fields/RowInput';
 import { FormGroup } from '@/components/form/FormGroup';
 import { FormRow } from '@/components/form/FormRow';
-import { rowStyles } from '@/components/form/rowStyles';
+import { fieldRowStyles } from '@/components/fields/fieldRowStyles';
 import { Icon } from '@/components/Icon';
 import { IconTile } from '@/components/IconTile';
 import { Touchable } from '@/components/Touchable';
@@ -45,6 +46,8 @@ export function IdentityGroup({ list, isNew, onSubmit }: IdentityGroupProps) {
   const length = countCharacters(name.trim());
   const isTooLong = length > MAX_NAME_LENGTH;
   const isLargeText = useIsLargeText();
+  const isNarrow = useIsNarrowWindow();
+  const hasCounterRoom = !isLargeText && !isNarrow;
   const typeName = t(`listTypes.${list.type}.name`);
 
   const pickIcon = () =>
@@ -90,7 +93,7 @@ export function IdentityGroup({ list, isNew, onSubmit }: IdentityGroupProps) {
           returnKeyType="done"
           onNext={isNew ? onSubmit : undefined}
         />
-        {(isTooLong || !isLargeText) && (
+        {(isTooLong || hasCounterRoom) && (
           <AppText variant="caption" color={isTooLong ? 'destructiveText' : 'secondaryText'}>
             {t('listEditor.nameCounter', { length, maxLength: MAX_NAME_LENGTH })}
           </AppText>
@@ -98,7 +101,7 @@ export function IdentityGroup({ list, isNew, onSubmit }: IdentityGroupProps) {
       </FormRow>
       <Touchable aria-label={`${t('listEditor.type')}, ${typeName}`} onPress={pickType}>
         <FormRow label={t('listEditor.type')}>
-          <AppText style={rowStyles.text}>{typeName}</AppText>
+          <AppText style={fieldRowStyles.value}>{typeName}</AppText>
           <Icon name="chevron-right" size={22} />
         </FormRow>
       </Touchable>

@@ -73,6 +73,7 @@ export function BundleContent({ bundle, selectedListId }: BundleContentProps) {
     if (rows.length > 0) return <CardList rows={rows} selectedListId={selectedListId} />;
     return (
       <EmptyState
+        isAboveAddButton
         scene="emptyBundle"
         title={t('lists.bundle.emptyTitle')}
         message={t('lists.bundle.emptyMessage')}

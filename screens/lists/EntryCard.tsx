@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { getNameLineCount } from '@/lib/design/getNameLineCount';
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
 import { HighlightedText } from '@/components/HighlightedText';
@@ -56,7 +57,12 @@ export function EntryCard({
           >
             <IconTile icon={icon} tint={tint} />
             <View style={styles.texts}>
-              <HighlightedText variant="cardTitle" text={name} query={query} numberOfLines={2} />
+              <HighlightedText
+                variant="cardTitle"
+                text={name}
+                query={query}
+                numberOfLines={isLargeText ? 2 : getNameLineCount(name)}
+              />
               <AppText variant="secondary" color="secondaryText" numberOfLines={2}>
                 {text}
                 {alertText ? ' · ' : null}

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { HelpLink } from '@/components/HelpLink';
@@ -9,14 +10,21 @@ export function NoListsState() {
   const { t } = useTranslation();
   const importFile = useFileImport();
   return (
-    <EmptyState scene="noLists" title={t('lists.empty.title')} message={t('lists.empty.message')}>
-      <Button
-        variant="link"
-        icon="tray-arrow-down"
-        label={t('files.importFile')}
-        onPress={importFile}
-      />
-      <HelpLink topicId="gettingStarted" />
+    <EmptyState
+      isAboveAddButton
+      scene="noLists"
+      title={t('lists.empty.title')}
+      message={t('lists.empty.message')}
+    >
+      <View>
+        <Button
+          variant="link"
+          icon="tray-arrow-down"
+          label={t('files.importFile')}
+          onPress={importFile}
+        />
+        <HelpLink topicId="gettingStarted" />
+      </View>
     </EmptyState>
   );
 }

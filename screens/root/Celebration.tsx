@@ -3,6 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, Animated, Easing, StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
+import { AppText } from '@/components/AppText';
+import { radii, spacing } from '@/lib/design/metrics';
 import { MascotScene } from '@/components/mascot/MascotScene';
 import { useAppStore } from '@/contexts/StoreContext';
 import { useTheme } from '@/contexts/ThemeContext';
@@ -31,6 +33,8 @@ export function Celebration() {
 }
 
 function Burst({ onEnd }: { onEnd(): void }) {
+  const { t } = useTranslation();
+  const { colors, shadows } = useTheme();
   const progress = useAnimatedNumber(0);
   const handleEnd = useEffectEvent(onEnd);
 
@@ -60,8 +64,14 @@ function Burst({ onEnd }: { onEnd(): void }) {
         {Array.from({ length: CONFETTI_COUNT }, (_, index) => (
           <Confetti key={index} index={index} progress={progress} />
         ))}
-        <Animated.View style={{ transform: [{ scale }] }}>
-          <MascotScene name="allDone" width={140} />
+        <Animated.View
+          style={[
+            styles.badge,
+            { backgroundColor: colors.card, boxShadow: shadows.floating, transform: [{ scale }] },
+          ]}
+        >
+          <MascotScene name="allDone" width={112} />
+          <AppText variant="heading">{t('listTypes.summary.allDone')}</AppText>
         </Animated.View>
       </View>
     </Animated.View>
@@ -72,7 +82,7 @@ function Burst({ onEnd }: { onEnd(): void }) {
 function Confetti({ index, progress }: { index: number; progress: Animated.Value }) {
   const { chartColors } = useTheme();
   const angle = (2 * Math.PI * index) / CONFETTI_COUNT;
-  const distance = 95 + (index % 3) * 22;
+  const distance = 115 + (index % 3) * 18;
   const [x, y] = [Math.cos(angle) * distance, Math.sin(angle) * distance];
   const inputRange = [0, 0.25, 1];
   const transform = [
@@ -92,5 +102,12 @@ function Confetti({ index, progress }: { index: number; progress: Animated.Value
 const styles = StyleSheet.create({
   frame: { justifyContent: 'flex-end', paddingBottom: 180, pointerEvents: 'none' },
   center: { alignItems: 'center', justifyContent: 'center' },
+  badge: {
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingHorizontal: spacing.xl,
+    paddingVertical: spacing.lg,
+    borderRadius: radii.sheet,
+  },
   confetti: { position: 'absolute', width: 12, height: 7, borderRadius: 3 },
 });

@@ -72,7 +72,7 @@ function WatchSettings() {
       <WatchListGroups />
       {device && (
         <FormGroup>
-          <ButtonRow variant="action" label={t('watch.connection.change')} onPress={pickWatch} />
+          <ButtonRow label={t('watch.connection.change')} onPress={pickWatch} />
           <ButtonRow
             variant="destructive"
             label={t('watch.connection.forget')}

@@ -7,7 +7,7 @@ import { TileGrid } from '@/components/attachments/TileGrid';
 import { useAttachments } from '@/components/attachments/useAttachments';
 import { useMediaViewer } from '@/components/attachments/useMediaViewer';
 import { Banner } from '@/components/Banner';
-import { Button } from '@/components/Button';
+import { IconButton } from '@/components/IconButton';
 import { FormGroup } from '@/components/form/FormGroup';
 import { Icon } from '@/components/Icon';
 import { Touchable } from '@/components/Touchable';
@@ -73,13 +73,13 @@ function ProblemBanner({ message, isPermissionDenied, retry }: AttachmentProblem
   const store = useAppStore();
 
   const button = isPermissionDenied ? (
-    <Button
-      variant="link"
+    <IconButton
+      icon="cog-outline"
       label={t('attachments.openSettings')}
       onPress={() => openAppSettings(store)}
     />
   ) : (
-    retry && <Button variant="link" label={t('common.tryAgain')} onPress={retry} />
+    retry && <IconButton icon="refresh" label={t('common.tryAgain')} onPress={retry} />
   );
   return <Banner message={message} trailing={button} />;
 }

@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
 
 import { Chip } from '@/components/Chip';
 import { ChipGroup } from '@/components/ChipGroup';
@@ -7,6 +6,8 @@ import { useCategoryPrompt } from '@/hooks/useCategoryPrompt';
 import { addCategory } from '@/lib/lists/categories';
 import { NO_CATEGORY } from '@/lib/model/item';
 import type { List } from '@/lib/model/list';
+
+import { ChipScrollView } from './ChipScrollView';
 
 interface CategoryStripProps {
   list: List;
@@ -24,11 +25,7 @@ export function CategoryStrip({ list, category, onChange }: CategoryStripProps) 
   }));
 
   return (
-    <ScrollView
-      horizontal
-      keyboardShouldPersistTaps="always"
-      showsHorizontalScrollIndicator={false}
-    >
+    <ChipScrollView>
       <Chip
         isRound
         isIconOnly={options.length > 1}
@@ -45,6 +42,6 @@ export function CategoryStrip({ list, category, onChange }: CategoryStripProps) 
           onChange={onChange}
         />
       )}
-    </ScrollView>
+    </ChipScrollView>
   );
 }

@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
 
 import { Chip } from '@/components/Chip';
 import { useItem } from '@/hooks/useListData';
 import type { Item } from '@/lib/model/item';
+
+import { ChipScrollView } from './ChipScrollView';
 
 interface ShoppingSuggestionsProps {
   items: readonly Item[];
@@ -14,15 +15,11 @@ interface ShoppingSuggestionsProps {
 export function ShoppingSuggestions({ items, onPick }: ShoppingSuggestionsProps) {
   if (items.length === 0) return null;
   return (
-    <ScrollView
-      horizontal
-      keyboardShouldPersistTaps="always"
-      showsHorizontalScrollIndicator={false}
-    >
+    <ChipScrollView>
       {items.map((item) => (
         <SuggestionChip key={item.id} item={item} onPick={onPick} />
       ))}
-    </ScrollView>
+    </ChipScrollView>
   );
 }
 

@@ -55,7 +55,13 @@ export function SelectableRow({
     : { backgroundColor: isChecked ? tints.teal.fill : colors.background };
 
   return (
-    <View style={[styles.row, surface, { height, borderColor: colors.hairline }]}>
+    <View
+      style={[
+        styles.row,
+        surface,
+        { height, borderColor: isChecked ? colors.background : colors.hairline },
+      ]}
+    >
       <Touchable
         role="checkbox"
         aria-label={label}
