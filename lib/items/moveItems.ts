@@ -1,6 +1,6 @@
 import type { ChangeSet } from '@/lib/changes/changeSet';
 import { findCategory, getCategoryChanges } from '@/lib/lists/categories';
-import { matchColumns, remapColumnValues } from '@/lib/lists/matchColumns';
+import { mapMovedColumnIds, remapColumnValues } from '@/lib/lists/matchColumns';
 import type { Item } from '@/lib/model/item';
 import { clamp } from '@/lib/numbers/clamp';
 import { clampLevel, getMaxLevelAfter, getMaxRootLevel, shiftSubtree } from '@/lib/outline/levels';
@@ -60,7 +60,7 @@ export function transferItems(
 
   const { sectionId, siblings, index } = findInsertionPoint(source, targetListId, {});
   const keepsLevels = hasLevels(source, targetListId);
-  const targetColumnIds = matchColumns(sourceList.columns, targetList.columns);
+  const targetColumnIds = mapMovedColumnIds(sourceList, targetList);
   const movedItems = findSubtreesById(source, listId, itemIds)
     .flatMap((subtree) => shiftSubtree(subtree, 1))
     .map((item) => ({

@@ -132,11 +132,13 @@ export function getEditedSettings(
     initialValues,
     values,
   );
+  // A type without columns neither shows nor validates them.
+  const shownColumns = listTypes[values.type].hasColumns ? columns : undefined;
   return {
     ...options,
     ...(name !== undefined && { name: name.trim() }),
     ...(categoriesText !== undefined && { categories: parseCategories(categoriesText) }),
-    ...(columns && { columns: columns.map((column) => ({ ...column, name: column.name.trim() })) }),
+    ...(shownColumns && { columns: shownColumns.map((column) => ({ ...column, name: column.name.trim() })) }),
     ...(currency !== undefined && { currency: currency || undefined }),
     ...(fieldTexts && { fields: parseEditedFields(initialValues, values, context) }),
   };

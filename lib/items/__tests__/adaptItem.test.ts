@@ -116,6 +116,23 @@ describe('an item that moves to another list', () => {
 
     expect(item?.fields).toEqual({ b: 'Blue' });
   });
+
+  describe('whose first column was renamed differently', () => {
+    const [colorList, sizeList] = ['Color', 'Size'].map((name) =>
+      buildList({ type: 'data', columns: [{ id: 'value', name, kind: 'text' }] }),
+    );
+    const { item } = moveItem({ fields: { value: 'Blue' } }, colorList, sizeList);
+
+    test('does not show its value in that column', () => {
+      expect(item.fields.value).toBeUndefined();
+    });
+
+    test('has its value again when it moves back', () => {
+      expect(moveItem({ fields: item.fields }, sizeList, colorList).item.fields).toEqual({
+        value: 'Blue',
+      });
+    });
+  });
 });
 
 describe('getMoveWarnings', () => {

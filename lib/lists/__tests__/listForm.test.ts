@@ -39,6 +39,14 @@ describe('the edited settings', () => {
     });
   });
 
+  test('an unnamed column is not saved after a change to a type without columns', () => {
+    const values = buildValues({ type: 'data' });
+    const columns = [...values.columns, { id: 'new', name: '', kind: 'text' } as const];
+    const editedValues = changeFormType({ ...values, columns }, 'standard');
+
+    expect(getEditedSettings(values, editedValues, context).columns).toBeUndefined();
+  });
+
   test('an opening balance of "-12.50" is stored as minor units', () => {
     const values = buildValues({ type: 'account' });
     const editedValues = { ...values, fieldTexts: { openingBalance: '-12.50' } };
