@@ -3,7 +3,8 @@ import { readFile } from 'node:fs/promises';
 import { expect, test, type Page } from '@playwright/test';
 
 import { importFiles } from './importFiles';
-import { longPress, openPreview } from './preview';
+import { openPreview } from './preview';
+import { shareAppFile } from './shareAppFile';
 
 const LIST_NAME = 'Camping trip';
 const GPS_MARKER = 'GPS-MAP-DATUM';
@@ -38,20 +39,9 @@ async function saveItemWithPhoto(page: Page) {
   await page.getByRole('button', { name: 'Save' }).click();
 }
 
-async function shareStandardList(page: Page): Promise<Buffer> {
-  await page.getByRole('searchbox').fill(LIST_NAME);
-  // The search results replace the cards, which would cancel a long press that has begun.
-  await page.getByRole('button', { name: /^Groceries/ }).waitFor({ state: 'hidden' });
-  await longPress(page.getByRole('button', { name: new RegExp(`^${LIST_NAME}`) }).first());
-  await page.getByRole('button', { name: 'Share', exact: true }).click();
-  const download = page.waitForEvent('download');
-  await page.getByRole('button', { name: 'Puffling file', exact: true }).click();
-  return readFile(await (await download).path());
-}
-
 test('a shared list shows its photo, upright, on an empty install', async ({ page, browser }) => {
   await saveItemWithPhoto(page);
-  const buffer = await shareStandardList(page);
+  const buffer = await readFile(await shareAppFile(page, LIST_NAME));
 
   const otherPage = await browser.newPage();
   await openPreview(otherPage, '/files');
@@ -70,7 +60,9 @@ test('a shared list shows its photo, upright, on an empty install', async ({ pag
 test('a shared list holds no GPS data of its photo', async ({ page }) => {
   await saveItemWithPhoto(page);
 
-  const appFile = JSON.parse(String(await shareStandardList(page))) as {
+  const path = await shareAppFile(page, LIST_NAME);
+
+  const appFile = JSON.parse(await readFile(path, 'utf8')) as {
     content: { attachments: { base64: string }[] };
   };
 

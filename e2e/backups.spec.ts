@@ -3,13 +3,13 @@ import { expect, test } from '@playwright/test';
 import { importFiles } from './importFiles';
 import { openPreview } from './preview';
 
-test('Back up everything restores on another install', async ({ page, browser, baseURL }) => {
+test('Back up everything restores on another install', async ({ page, browser }) => {
   await openPreview(page, '/files/backups?sampleData');
   const download = page.waitForEvent('download');
   await page.getByRole('button', { name: 'Back up everything' }).click();
   const backupPath = await (await download).path();
 
-  const newPage = await (await browser.newContext({ baseURL })).newPage();
+  const newPage = await browser.newPage();
   await openPreview(newPage, '/files');
   await importFiles(newPage, backupPath);
   await newPage.getByRole('button', { name: /^Restore / }).click();
@@ -18,6 +18,7 @@ test('Back up everything restores on another install', async ({ page, browser, b
   await openPreview(newPage, '/');
 
   await expect(newPage.getByRole('button', { name: /^Groceries/ })).toBeVisible();
+  await newPage.close();
 });
 
 test('an unreadable database is recovered from the daily backup', async ({ page }) => {

@@ -1,22 +1,12 @@
-import { expect, test, type Page } from '@playwright/test';
+import { expect, test } from '@playwright/test';
 
 import { importFiles } from './importFiles';
-import { longPress, openPreview } from './preview';
-
-async function shareSampleBundle(page: Page, formatName: string) {
-  await openPreview(page, '/?sampleData');
-  await page.getByRole('searchbox').fill('Iceland trip');
-  // The debounced results replace the cards, which would end a press that began before them.
-  await page.getByRole('button', { name: /^Groceries/ }).waitFor({ state: 'hidden' });
-  await longPress(page.getByRole('button', { name: /^Iceland trip/ }).first());
-  await page.getByRole('button', { name: 'Share', exact: true }).click();
-  await page.getByRole('button', { name: formatName, exact: true }).click();
-}
+import { openPreview } from './preview';
+import { shareAppFile } from './shareAppFile';
 
 test('a shared bundle that is imported again loads as a second bundle', async ({ page }) => {
-  const download = page.waitForEvent('download');
-  await shareSampleBundle(page, 'Puffling file');
-  const path = await (await download).path();
+  await openPreview(page, '/?sampleData');
+  const path = await shareAppFile(page, 'Iceland trip');
 
   await page.getByRole('tab', { name: 'Files' }).click();
   await importFiles(page, [path]);

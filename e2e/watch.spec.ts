@@ -1,18 +1,23 @@
-import { expect, test } from '@playwright/test';
+import { expect, test, type Page } from '@playwright/test';
 
 import { openPreview } from './preview';
 import { openWatchTab, sendListToWatch, setUpWatch } from './watchPreview';
 
-test('check 10: two items ticked in the watch tab are completed in the phone tab', async ({
-  page,
-  context,
-}) => {
-  const watchPage = await openWatchTab(context);
+/** Sends the list from the phone's `page`, and resolves to the watch's page. */
+async function openGroceriesOnWatch(page: Page) {
+  const watchPage = await openWatchTab(page.context());
   await openPreview(page, '/?sampleData');
   await sendListToWatch(page, 'Groceries');
   await setUpWatch(page);
-
   await watchPage.getByRole('button', { name: 'Groceries, 2 of 7 done' }).click();
+  return watchPage;
+}
+
+test('check 10: two items ticked in the watch tab are completed in the phone tab', async ({
+  page,
+}) => {
+  const watchPage = await openGroceriesOnWatch(page);
+
   await watchPage.getByRole('checkbox', { name: 'Avocados' }).click();
   await watchPage.getByRole('checkbox', { name: 'Limes' }).click();
 
@@ -24,13 +29,8 @@ test('check 10: two items ticked in the watch tab are completed in the phone tab
 
 test('a tick made while the phone is away survives a reload and arrives later', async ({
   page,
-  context,
 }) => {
-  const watchPage = await openWatchTab(context);
-  await openPreview(page, '/?sampleData');
-  await sendListToWatch(page, 'Groceries');
-  await setUpWatch(page);
-  await watchPage.getByRole('button', { name: /^Groceries/ }).click();
+  const watchPage = await openGroceriesOnWatch(page);
   await page.goto('about:blank');
 
   await watchPage.getByRole('checkbox', { name: 'Avocados' }).click();

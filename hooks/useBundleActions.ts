@@ -8,7 +8,7 @@ import { deleteBundle, duplicateBundle, renameBundle } from '@/stores/actions/bu
 
 import { createDeleteAction } from './createDeleteAction';
 import { useDuplicateAction } from './useDuplicateAction';
-import { useMoveMenus } from './useMoveMenus';
+import { useMoveActions } from './useMoveActions';
 import { useNamePrompt } from './useNamePrompt';
 import { useNavigator } from './useNavigator';
 import { useShareActions } from './useShareActions';
@@ -19,7 +19,7 @@ export function useBundleActions(bundle: Bundle, onDelete?: () => void): MenuAct
   const store = useAppStore();
   const { showDialog } = useOverlays();
   const { openBundle } = useNavigator();
-  const { showSectionChoices } = useMoveMenus(bundle);
+  const { moveToSectionAction } = useMoveActions(bundle);
   const promptForName = useNamePrompt();
   const getLists = () => getBundleLists(store.getState().lists, bundle.id);
   const shareActions = useShareActions(bundle);
@@ -72,12 +72,7 @@ export function useBundleActions(bundle: Bundle, onDelete?: () => void): MenuAct
     },
     duplicateAction,
     ...shareActions,
-    {
-      key: 'moveToSection',
-      label: t('lists.actions.moveToSection'),
-      icon: 'view-agenda-outline',
-      run: showSectionChoices,
-    },
+    moveToSectionAction,
     createDeleteAction(t, () => void confirmDeletion()),
   ];
 }

@@ -2,14 +2,13 @@ import { useTranslation } from 'react-i18next';
 
 import type { MenuAction } from '@/contexts/OverlayContext';
 import { useAppState, useAppStore } from '@/contexts/StoreContext';
-import { BUNDLE_ICON } from '@/lib/bundles/bundleAppearance';
 import type { List } from '@/lib/model/list';
 import { deleteList, duplicateList } from '@/stores/actions/lists';
 
 import { createDeleteAction } from './createDeleteAction';
 import { useConfirmation } from './useConfirmation';
 import { useDuplicateAction } from './useDuplicateAction';
-import { useMoveMenus } from './useMoveMenus';
+import { useMoveActions } from './useMoveActions';
 import { useNavigator } from './useNavigator';
 import { useShareActions } from './useShareActions';
 import { useWatchActions } from './useWatchActions';
@@ -20,7 +19,7 @@ export function useListActions(list: List, onDelete?: () => void): MenuAction[] 
   const store = useAppStore();
   const requestConfirmation = useConfirmation();
   const { editList, openList } = useNavigator();
-  const { showSectionChoices, showBundleChoices, moveOutOfBundle } = useMoveMenus(list);
+  const { moveToSectionAction, moveToBundleAction, removeFromBundleAction } = useMoveActions(list);
   const isInBundle = useAppState((state) => state.bundles.has(list.bundleId ?? ''));
   const watchActions = useWatchActions(list);
   const shareActions = useShareActions(list);
@@ -45,13 +44,6 @@ export function useListActions(list: List, onDelete?: () => void): MenuAction[] 
     await deleteList(store, list);
   }
 
-  const removeFromBundleAction: MenuAction = {
-    key: 'removeFromBundle',
-    label: t('lists.actions.removeFromBundle'),
-    icon: 'folder-remove-outline',
-    run: moveOutOfBundle,
-  };
-
   return [
     {
       key: 'edit',
@@ -62,18 +54,8 @@ export function useListActions(list: List, onDelete?: () => void): MenuAction[] 
     },
     duplicateAction,
     ...shareActions,
-    {
-      key: 'moveToSection',
-      label: t('lists.actions.moveToSection'),
-      icon: 'view-agenda-outline',
-      run: showSectionChoices,
-    },
-    {
-      key: 'moveToBundle',
-      label: t('lists.actions.moveToBundle'),
-      icon: BUNDLE_ICON,
-      run: showBundleChoices,
-    },
+    moveToSectionAction,
+    moveToBundleAction,
     ...(isInBundle ? [removeFromBundleAction] : []),
     ...watchActions,
     createDeleteAction(t, () => void confirmDeletion()),

@@ -2,38 +2,17 @@ import { getItemLabel } from '@/lib/items/itemLabel';
 import type { Item } from '@/lib/model/item';
 import type { List } from '@/lib/model/list';
 import { sortByOrder } from '@/lib/ordering/order';
+import { getExcerpt } from '@/lib/search/getExcerpt';
 import { createItemTextsReader } from '@/lib/search/itemSearchText';
-import { normalizeQuery, normalizeSearchText } from '@/lib/search/normalizeSearchText';
-import { splitByMatches } from '@/lib/search/splitByMatches';
+import { includesQuery, normalizeQuery } from '@/lib/search/normalizeSearchText';
 
 import type { EntryRow } from './listsTabRows';
 import { getEntries, type ListsTabData } from './placement';
-
-/** How many characters of a long text are kept before and after the start of its first match. */
-const EXCERPT_LEAD_LENGTH = 24;
-const EXCERPT_TAIL_LENGTH = 200;
 
 export type SearchRow =
   | EntryRow
   | { kind: 'itemGroup'; id: string; list: List; itemCount: number }
   | { kind: 'item'; id: string; item: Item; title?: string; excerpt?: string };
-
-function includesQuery(text: string, normalizedQuery: string): boolean {
-  return normalizeSearchText(text).includes(normalizedQuery);
-}
-
-/** The line of `text` that has the first match, shortened so that the match is near its start. */
-export function getExcerpt(text: string, query: string): string {
-  const normalizedQuery = normalizeQuery(query);
-  const line = text.split('\n').find((part) => includesQuery(part, normalizedQuery)) ?? text;
-  const [firstSegment, matchSegment] = splitByMatches(line, query);
-  const matchIndex =
-    firstSegment && matchSegment && !firstSegment.isMatch ? firstSegment.text.length : 0;
-  const end = matchIndex + EXCERPT_TAIL_LENGTH;
-  if (matchIndex <= EXCERPT_LEAD_LENGTH) return line.slice(0, end);
-  const lead = line.slice(matchIndex - EXCERPT_LEAD_LENGTH, matchIndex);
-  return `…${lead.slice(lead.indexOf(' ') + 1)}${line.slice(matchIndex, end)}`;
-}
 
 function buildItemRows(list: List, items: readonly Item[], query: string): SearchRow[] {
   const normalizedQuery = normalizeQuery(query);

@@ -33,3 +33,7 @@ export function normalizeSearchText(text: string): string {
 export function normalizeQuery(query: string): string {
   return normalizeSearchText(query.trim());
 }
+
+export function includesQuery(text: string, normalizedQuery: string): boolean {
+  return normalizeSearchText(text).includes(normalizedQuery);
+}

@@ -14,7 +14,7 @@ import { hasMinusSign, setMinusSign } from '@/lib/numbers/minusSign';
 
 import { ChipStrip } from '../ChipStrip';
 import type { FieldEditorProps } from '../fieldEditorProps';
-import { RowInput } from '../RowInput';
+import { FieldInput } from '../FieldInput';
 import { fieldRowStyles } from '../fieldRowStyles';
 
 const KEYBOARD_TYPES: Partial<Record<FieldKindId, KeyboardTypeOptions>> = {
@@ -37,17 +37,8 @@ function formatZeroAmount({ currency, decimalSeparator }: FormatContext): string
 }
 
 /** `hasSignButton` stands in for the minus key, which the number pads of iOS lack. */
-function NumberRow({
-  field,
-  context,
-  text,
-  error,
-  onChange,
-  onBlur,
-  inputRef,
-  onNext,
-  hasSignButton,
-}: FieldEditorProps & { hasSignButton?: boolean }) {
+function NumberRow({ hasSignButton, ...editor }: FieldEditorProps & { hasSignButton?: boolean }) {
+  const { field, context, text, error, onChange } = editor;
   const { t } = context;
   const label = getFieldLabel(field, context);
   const hasTypedUnit = /[a-z]/i.test(text);
@@ -57,18 +48,13 @@ function NumberRow({
   const placeholder = field.kind === 'money' ? formatZeroAmount(context) : numberPlaceholder;
   return (
     <FormRow label={label} error={error}>
-      <RowInput
-        ref={inputRef}
-        aria-label={label}
+      <FieldInput
+        editor={editor}
         accessibilityHint={unitLabel}
         keyboardType={KEYBOARD_TYPES[field.kind] ?? 'decimal-pad'}
         autoCapitalize="none"
         autoCorrect={false}
         placeholder={placeholder}
-        value={text}
-        onChangeText={onChange}
-        onBlur={onBlur}
-        onNext={onNext}
       />
       {unitLabel ? (
         <AppText variant="secondaryStrong" color="secondaryText">

@@ -8,7 +8,8 @@ import type { FieldKindId } from '@/lib/fields/fieldDefinition';
 import type { TranslationKey } from '@/lib/i18n/formatContext';
 
 import type { FieldEditorProps } from '../fieldEditorProps';
-import { RowInput } from '../RowInput';
+import { FieldInput } from '../FieldInput';
+import type { RowInput } from '../RowInput';
 
 type InputOptions = ComponentProps<typeof RowInput> & { placeholderKey?: TranslationKey };
 
@@ -36,32 +37,17 @@ const INPUT_OPTIONS: Partial<Record<FieldKindId, InputOptions>> = {
   },
 };
 
-export function TextFieldEditor({
-  field,
-  context,
-  text,
-  error,
-  onChange,
-  onBlur,
-  inputRef,
-  onNext,
-  trailing,
-}: FieldEditorProps) {
-  const label = getFieldLabel(field, context);
+export function TextFieldEditor(editor: FieldEditorProps) {
+  const { field, context, error, trailing } = editor;
   const { placeholderKey = 'fields.placeholders.text', ...inputProps } =
     INPUT_OPTIONS[field.kind] ?? {};
   return (
-    <FormRow label={label} error={error}>
+    <FormRow label={getFieldLabel(field, context)} error={error}>
       <View style={styles.content}>
-        <RowInput
+        <FieldInput
           {...inputProps}
-          ref={inputRef}
-          aria-label={label}
+          editor={editor}
           placeholder={context.t(placeholderKey)}
-          value={text}
-          onChangeText={onChange}
-          onBlur={onBlur}
-          onNext={onNext}
           style={styles.input}
         />
         {trailing}

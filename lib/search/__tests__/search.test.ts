@@ -1,5 +1,6 @@
 import { buildItem, buildList } from '@/test/builders';
 
+import { getExcerpt } from '../getExcerpt';
 import { createSearchTextReader } from '../itemSearchText';
 import { normalizeQuery, normalizeSearchText } from '../normalizeSearchText';
 import { splitByMatches } from '../splitByMatches';
@@ -45,4 +46,10 @@ test('a match of half of "ß" highlights the letter once', () => {
 
 test('a match includes the combining accent of its last letter', () => {
   expect(splitByMatches('Cafe\u0301', 'cafe')).toEqual([{ text: 'Cafe\u0301', isMatch: true }]);
+});
+
+test('the excerpt of a long text starts at a word shortly before the match', () => {
+  const text = `First line\n${'filler '.repeat(40)}needle here`;
+
+  expect(getExcerpt(text, 'needle')).toBe('…filler filler filler needle here');
 });

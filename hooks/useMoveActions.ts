@@ -13,8 +13,8 @@ import { addSection } from '@/stores/actions/sections';
 
 import { useNamePrompt } from './useNamePrompt';
 
-/** The sheets that choose a section or a bundle for `entry`. */
-export function useMoveMenus(entry: Entry) {
+/** The actions that move `entry` to a section, or into or out of a bundle. */
+export function useMoveActions(entry: Entry) {
   const { t } = useTranslation();
   const store = useAppStore();
   const { showActionSheet } = useOverlays();
@@ -80,5 +80,24 @@ export function useMoveMenus(entry: Entry) {
     void moveEntry({ sectionId: bundle?.sectionId });
   }
 
-  return { showSectionChoices, showBundleChoices, moveOutOfBundle };
+  return {
+    moveToSectionAction: {
+      key: 'moveToSection',
+      label: t('lists.actions.moveToSection'),
+      icon: 'view-agenda-outline',
+      run: showSectionChoices,
+    },
+    moveToBundleAction: {
+      key: 'moveToBundle',
+      label: t('lists.actions.moveToBundle'),
+      icon: BUNDLE_ICON,
+      run: showBundleChoices,
+    },
+    removeFromBundleAction: {
+      key: 'removeFromBundle',
+      label: t('lists.actions.removeFromBundle'),
+      icon: 'folder-remove-outline',
+      run: moveOutOfBundle,
+    },
+  } satisfies Record<string, MenuAction>;
 }
