@@ -1,5 +1,5 @@
 import type { Ref } from 'react';
-import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { Platform, StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
 import { useTheme } from '@/contexts/ThemeContext';
 import { maxFontScales, textStyles, type TextVariant } from '@/lib/design/typography';
@@ -10,13 +10,16 @@ export interface AppTextInputProps extends TextInputProps {
 }
 
 export function AppTextInput({ variant = 'body', style, ...props }: AppTextInputProps) {
-  const { colors, scheme } = useTheme();
+  const { colors, tints, scheme } = useTheme();
   // A line height shifts the text of a single-line input on iOS.
   const { fontFamily, fontSize } = textStyles[variant];
   return (
     <TextInput
       placeholderTextColor={colors.secondaryText}
       cursorColor={colors.focus}
+      selectionHandleColor={colors.focus}
+      // iOS colours the cursor with it and lightens it for a selection. Android uses it as it is.
+      selectionColor={Platform.OS === 'ios' ? colors.focus : tints.teal.fill}
       keyboardAppearance={scheme}
       maxFontSizeMultiplier={maxFontScales[variant]}
       {...props}

@@ -22,7 +22,7 @@ interface ProgressRingProps {
 
 /** A drawing only: the text beside it states the progress for screen readers. */
 export function ProgressRing({ progress, subjectId, size = 28 }: ProgressRingProps) {
-  const { colors, tints } = useTheme();
+  const { colors } = useTheme();
   const shownProgress = useSharedValue(progress);
   const previousSubjectId = useRef(subjectId);
 
@@ -48,7 +48,7 @@ export function ProgressRing({ progress, subjectId, size = 28 }: ProgressRingPro
   return (
     <View aria-hidden style={[styles.frame, { width: size, height: size }]}>
       <Svg width={size} height={size} style={styles.ring}>
-        <Circle {...circle} stroke={tints.teal.fill} />
+        <Circle {...circle} stroke={colors.progressTrack} />
         <AnimatedCircle
           {...circle}
           animatedProps={fillProps}

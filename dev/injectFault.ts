@@ -11,11 +11,13 @@ const FAULT_INJECTORS: Partial<Record<string, (services: Services) => void>> = {
   load({ repository, fileStore }) {
     repository.loadItems = rejectCall;
     repository.loadItemsById = rejectCall;
-    repository.loadDatedItems = rejectCall;
     repository.loadItemsWithMedia = rejectCall;
     repository.loadTrashSummaries = rejectCall;
     repository.searchItems = rejectCall;
     fileStore.listFiles = rejectCall;
+  },
+  datedItems({ repository }) {
+    repository.loadDatedItems = rejectCall;
   },
   diskFull({ fileStore }) {
     fileStore.writeFile = rejectWrite;

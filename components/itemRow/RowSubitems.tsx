@@ -87,10 +87,10 @@ export function RowSubitems({
 
 /** The row's badge gives the same progress as text. */
 function StepProgressBar({ steps }: { steps: readonly Subitem[] }) {
-  const { colors, tints } = useTheme();
+  const { colors } = useTheme();
   const percentage = (100 * steps.filter(({ done }) => done).length) / steps.length;
   return (
-    <View style={[styles.track, { backgroundColor: tints.teal.fill }]}>
+    <View style={[styles.track, { backgroundColor: colors.progressTrack }]}>
       <View style={[styles.bar, { width: `${percentage}%`, backgroundColor: colors.focus }]} />
     </View>
   );

@@ -122,7 +122,7 @@ export function SwipedRow() {
       <Paper x={128} y={134} width={66} height={38} />
       <TickBox x={137} y={146} />
       <Line d="M158 153h24" />
-      <Line d="M204 194h-40m10-9l-10 9 10 9" stroke={colors.purple} />
+      <Line d="M204 194h-40m10-9l-10 9 10 9" stroke={colors.coral} />
       <Circle cx={216} cy={194} r={11} fill={colors.yellow} />
     </>
   );

@@ -34,9 +34,9 @@ export function ItemUnavailableState({
   if (loading.status !== 'failed') return <LoadingState />;
   return (
     <EmptyState
-      scene="notFound"
-      title={t('quickLook.loadFailed.title')}
-      message={t('quickLook.loadFailed.message')}
+      scene="error"
+      title={t('listDetail.loadFailedTitle')}
+      message={t('listDetail.loadFailedMessage')}
     >
       <Button label={t('common.tryAgain')} onPress={loading.retry} />
     </EmptyState>

@@ -6,6 +6,8 @@ import { openPreview } from '../preview';
 import { getButton, pressButton } from './buttons';
 import { captureScreen } from './captureScreen';
 
+/** Chromium's PDF viewer has no event for its first paint. */
+const PDF_RENDER_DURATION_MS = 2000;
 const BAKERY_URL = '/lists/sample-business/items/sample-business-1';
 const NEW_ITEM_URL = '/lists/sample-standard/items/new?sampleData';
 
@@ -28,6 +30,7 @@ test('the gallery and the photo viewer', async ({ page }) => {
   await captureScreen(page, 'attachments-photo-viewer');
   await pressButton(page, 'Close');
   await pressButton(page, 'Open Menu.pdf');
+  await page.waitForTimeout(PDF_RENDER_DURATION_MS);
   await captureScreen(page, 'attachments-pdf-viewer');
 });
 

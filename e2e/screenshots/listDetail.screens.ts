@@ -73,6 +73,7 @@ test('selecting and deleting', async ({ page }) => {
 
   await pressButton(page, 'Select all');
   await pressButton(page, 'Delete');
+  await page.getByText(/^No items — /).waitFor();
   await captureScreen(page, 'list-detail-empty');
 });
 
@@ -110,5 +111,6 @@ test('a list whose only item is inactive and hidden', async ({ page }) => {
   await page.getByRole('textbox', { name: 'Add an item' }).fill('Snowshoes\n');
   await longPress(getButton(page, /^Snowshoes/));
   await pressButton(page, 'Mark inactive');
+  await getButton(page, 'Show inactive items').waitFor();
   await captureScreen(page, 'list-detail-all-hidden');
 });

@@ -8,7 +8,6 @@ const URLS_BY_NAME = {
   list: '/lists/sample-shopping?sampleData',
   item: '/lists/sample-shopping/items/sample-shopping-1?sampleData',
   map: '/lists/sample-waypoints/map?sampleData',
-  today: '/today?sampleData',
   documents: '/files?area=documents',
   'shared-files': '/files?area=shared',
   media: '/files?area=media',
@@ -29,4 +28,10 @@ test('a failed search', async ({ page }) => {
   await page.getByRole('searchbox').fill('tent');
   await getButton(page, 'Try again').waitFor();
   await captureScreen(page, 'load-failed-search');
+});
+
+test('a failed load of Today and of the reminders', async ({ page }) => {
+  await openPreview(page, '/today?sampleData&fault=datedItems');
+  await getButton(page, 'Try again').waitFor();
+  await captureScreen(page, 'load-failed-today');
 });

@@ -12,7 +12,8 @@ export function formatMoment(instant: Instant, context: FormatContext): string {
   const relativeDays = [t('backups.today'), t('backups.yesterday')];
   return t('backups.moment', {
     day: relativeDays[differenceInCalendarDays(now, instant)] ?? formatDay(localDate, context),
-    time: formatTime(getTime(localDate) ?? '', context),
+    // A no-break space keeps "AM" on the line of its time.
+    time: formatTime(getTime(localDate) ?? '', context).replace(' ', '\u00a0'),
   });
 }
 

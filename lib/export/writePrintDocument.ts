@@ -25,6 +25,7 @@ const BULLETS = { bullet: '•', dash: '–', plain: '' };
 
 const STYLE_SHEET = `
   @page { margin: 16mm; }
+  html { background: ${colors.card}; }
   body { margin: 0; color: ${colors.text}; font: 11pt/1.35 -apple-system, Roboto, sans-serif; }
   h1 { margin: 0; font-size: 22pt; }
   h2 { margin: 16pt 0 2pt; color: ${colors.link}; font-size: 10pt; letter-spacing: 0.06em;

@@ -1,6 +1,6 @@
 export const attachments = {
   title: 'Attachments',
-  footnote: 'Up to {{maxSize}} each. Photos are attached without their location.',
+  footnote: 'Up to {{maxSize}} each. Photo locations aren’t kept.',
   add: { photo: 'Photo', camera: 'Camera', pdf: 'PDF', audio: 'Audio' },
   names: { image: 'Photo', audio: 'Recording' },
   numberedName: '{{name}}, {{position}} of {{count}}',

@@ -11,6 +11,7 @@ export const backups = {
     none: 'No backup yet',
     off: 'Daily backups are off',
     failed: 'Today’s backup failed',
+    unreadable: 'Backups can’t be read',
   },
   daily: 'Daily backups',
   dailyDetail: 'Keeps the last {{backupCount}} on this device.',

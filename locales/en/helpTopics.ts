@@ -34,7 +34,7 @@ export const helpTopics = {
   },
   listOptions: {
     title: 'List options',
-    summary: 'Markers, layouts, sorting and categories',
+    summary: 'Markers, sorting and categories',
     body: `
       <p>Choose <b>Edit list</b> from a list’s menu. The preview shows each change before you save.</p>
       <ul>
@@ -50,7 +50,7 @@ export const helpTopics = {
   },
   threeStates: {
     title: 'Three states',
-    summary: 'Set items aside without deleting them',
+    summary: 'Set items aside for later',
     body: `
       <p>An item is normally open or completed. Turn on <b>Three states</b> in <b>Edit list</b> and it can also be <b>inactive</b>: still on the list, but not needed this time.</p>
       <p>Touch and hold an item and choose <b>Mark inactive</b>. Inactive items count in no total and no progress ring.</p>
@@ -59,7 +59,7 @@ export const helpTopics = {
   },
   search: {
     title: 'Search',
-    summary: 'Find anything, in one list or all of them',
+    summary: 'In one list or all of them',
     body: `
       <p><b>Search everything</b> on the Lists tab looks through every list. <b>Search</b> inside a list narrows that list.</p>
       <p>Both look at titles, notes, phone numbers, addresses, categories, subitems and the other text fields, and match any part of a word. Capitals and accents don’t matter: “cafe” finds “Café”.</p>
@@ -89,7 +89,7 @@ export const helpTopics = {
   },
   places: {
     title: 'Places and maps',
-    summary: 'GPS, lookup, directions and the compass',
+    summary: 'GPS, lookup and the compass',
     body: `
       <p>Any item can have an address and a location. Type or paste coordinates, like 39.7392, −104.9903 or 39°44′21″N 104°59′25″W, or tap <b>Get GPS</b>. It listens for five seconds at most, and only when you tap it.</p>
       <p>In Quick Look, <b>Map</b> and <b>Directions</b> open the maps app that you chose in Settings.</p>
@@ -115,7 +115,7 @@ export const helpTopics = {
   },
   backups: {
     title: 'Backups and cloud',
-    summary: 'Keep your lists safe, or move to a new phone',
+    summary: 'Keep lists safe, or change phones',
     body: `
       <p>Puffling makes a backup on each day that you use it, unless nothing has changed, and keeps the last seven. They live on this device, so they protect you from mistakes but not from losing it.</p>
       <h2>A copy somewhere else</h2>

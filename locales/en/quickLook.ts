@@ -1,9 +1,5 @@
 export const quickLook = {
   goBack: 'Go back',
-  loadFailed: {
-    title: 'This item didn’t load',
-    message: 'Nothing has been changed or removed.',
-  },
   inactive: 'Inactive',
   actions: {
     call: 'Call',

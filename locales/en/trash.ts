@@ -4,6 +4,7 @@ export const trash = {
   emptyTitle: 'Nothing deleted lately',
   emptyMessage: 'Lists and items that you delete wait here for {{dayCount}} days.',
   failed: 'Recently deleted couldn’t be loaded',
+  failedMessage: 'Everything in it is still there.',
   kinds: { bundle: 'Bundle · {{items}}', list: 'List · {{items}}', items: 'From {{name}}' },
   andMore: '{{name}} and {{count, number}} more',
   remainingDays_zero: 'Last day',

@@ -14,7 +14,7 @@ export function useBackupStatus(): string {
   if (!isEnabled) return t('backups.status.off');
   if (failureMessage) return t('backups.status.failed');
   if (!backups) return ' ';
-  if (backups === 'unreadable') return t('backups.unreadable');
+  if (backups === 'unreadable') return t('backups.status.unreadable');
   const newest = backups.find(({ overview }) => overview);
   return newest
     ? t('backups.status.last', { moment: formatMoment(newest.createdAt, context) })

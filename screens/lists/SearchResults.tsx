@@ -30,6 +30,7 @@ export function SearchResults({ query }: { query: string }) {
   if (result.status === 'failed') {
     return (
       <EmptyState
+        isAboveAddButton
         scene="error"
         title={t('lists.search.failedTitle')}
         message={t('lists.search.failedMessage')}
@@ -41,6 +42,7 @@ export function SearchResults({ query }: { query: string }) {
   if (rows.length === 0) {
     return (
       <EmptyState
+        isAboveAddButton
         scene="noResults"
         title={t('lists.search.emptyTitle')}
         message={t('lists.search.emptyMessage', { query: result.query })}

@@ -33,5 +33,5 @@ export function RecoveryScreen({ isNewer }: { isNewer: boolean }) {
 }
 
 const styles = StyleSheet.create({
-  options: { alignSelf: 'stretch', gap: spacing.md },
+  options: { alignSelf: 'stretch', gap: spacing.md, marginTop: spacing.sm },
 });

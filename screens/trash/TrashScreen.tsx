@@ -36,7 +36,7 @@ export function TrashScreen() {
   function renderContent() {
     if (hasFailed) {
       return (
-        <EmptyState scene="error" title={t('trash.failed')}>
+        <EmptyState scene="error" title={t('trash.failed')} message={t('trash.failedMessage')}>
           <Button label={t('common.tryAgain')} onPress={reload} />
         </EmptyState>
       );

@@ -3,6 +3,7 @@ import { searchCurrencies } from '../searchCurrencies';
 test.each([
   ['japan', 'JPY'],
   ['yen', 'JPY'],
+  ['euro', 'EUR'],
   ['all', 'ALL'],
 ])('the first result for "%s" is %s', (query, expectedCode) => {
   expect(searchCurrencies(query, [])[0]?.code).toBe(expectedCode);

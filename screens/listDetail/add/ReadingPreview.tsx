@@ -17,11 +17,7 @@ export function ReadingPreview({ texts, onKeepAsTyped }: ReadingPreviewProps) {
 
   return (
     <View style={styles.preview}>
-      <ScrollView
-        horizontal
-        keyboardShouldPersistTaps="always"
-        showsHorizontalScrollIndicator={false}
-      >
+      <ScrollView keyboardShouldPersistTaps="always" style={styles.scroller}>
         <View
           accessible
           aria-label={t('listDetail.addField.preview', { entries: texts.join(', ') })}
@@ -43,6 +39,8 @@ export function ReadingPreview({ texts, onKeepAsTyped }: ReadingPreviewProps) {
 
 const styles = StyleSheet.create({
   preview: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  entries: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  // Three lines of pills, so that a long entry leaves room for the rows.
+  scroller: { flex: 1, maxHeight: 84 },
+  entries: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs, paddingVertical: spacing.sm },
   button: { minHeight: sizes.touchTarget, justifyContent: 'center' },
 });
