@@ -34,14 +34,14 @@ export const helpListTypes = {
     <p>Mark things <b>Worn</b> or <b>Consumable</b> and the rest is your base weight. The chart splits the total by category. A quantity of 0 keeps an item on the list without counting it.</p>
     <p>A tick means packed. You can import a LighterPack CSV file as it is.</p>`,
   waypoints: `
-    <p>The stops of a trail or a road trip, in order, each with a location, an optional mile marker and a contact. Rows show the straight-line distance from the stop before.</p>
+    <p>The stops of a trail or a road trip, numbered in your manual order, each with a location, an optional mile marker and a contact. Rows show the straight-line distance from the stop before.</p>
     <p>To add stops quickly, type or paste lines like “Hauser Creek mile 15.4 32.6629, -116.5442” in the add field.</p>
     <p><b>Map &amp; Compass</b> shows the pins and points the way. GPX files go in and out.</p>`,
   mileage: `
     <p>Log each trip’s odometer readings and Puffling works out the distance, with totals by month.</p>
     <p>A new trip starts where that vehicle’s last one ended. Leave the end empty while you are still on the road.</p>`,
   expenditures: `
-    <p>Record what you spent, to whom and how. The card shows the total, this month and each category. Enter a refund as a negative amount.</p>
+    <p>Record what you spent, to whom and how. The card shows the total, this month and each category. Choose <b>Refund</b> for money that came back.</p>
     <p>For a trip abroad, give the list its own currency in <b>Edit list</b>. That changes the symbol, never the number.</p>`,
   account: `
     <p>A register of deposits and withdrawals. Set the opening balance in <b>Edit list</b>. Each row shows the balance after it, in date order, however you sort or search.</p>

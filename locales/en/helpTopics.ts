@@ -74,7 +74,7 @@ export const helpTopics = {
       <p>Choose a <b>Reminder</b> below the date when you edit an item. For a date without a time, it counts from 9 in the morning. From the notification you can open the item, complete it or snooze it for an hour.</p>
       <p>Puffling schedules your next 60 reminders and adds more whenever you open it. Android may deliver one a little late to save battery.</p>
       <h2>Repeats</h2>
-      <p>Choose <b>Repeat</b> for something daily, on weekdays, weekly, monthly or yearly. Ticking it creates the next one. If it was overdue, the dates you missed are skipped.</p>`,
+      <p>Choose <b>Repeat</b> for something daily, on weekdays, weekly, monthly or yearly. The next one appears when you tick it, so tick a repeating appointment too. If it was overdue, the dates you missed are skipped.</p>`,
   },
   attachments: {
     title: 'Attachments',
@@ -96,7 +96,7 @@ export const helpTopics = {
       <h2>Lookup</h2>
       <p>In a Businesses list, <b>Lookup</b> finds towns, airports and well-known brands without a connection. It doesn’t know street addresses.</p>
       <h2>Map &amp; Compass</h2>
-      <p>A Waypoints list shows its pins in order. Drag a pin to move it. After <b>Get GPS</b>, the arrow points to the selected waypoint. The built-in map shows coasts and borders, and a plain grid when you zoom in closer, so bring a proper map on the trail.</p>`,
+      <p>A Waypoints list shows its pins in order. Drag a pin to move it; on iPhone and iPad, touch and hold it first. After <b>Get GPS</b>, the arrow points to the selected waypoint. The built-in map shows coasts and borders, and a plain grid when you zoom in closer, so bring a proper map on the trail.</p>`,
   },
   files: {
     title: 'Files and CSV',

@@ -8,13 +8,14 @@ import { IconTile } from '@/components/IconTile';
 import { Pill } from '@/components/Pill';
 import { useFormatContext } from '@/contexts/FormatContext';
 import { useAppStore } from '@/contexts/StoreContext';
+import { BUNDLE_ICON, BUNDLE_TINT } from '@/lib/bundles/bundleAppearance';
 import { spacing } from '@/lib/design/metrics';
 import type { TrashSummary } from '@/lib/model/trashEntry';
 import { countRemainingDays } from '@/lib/trash/retention';
 import { restoreTrashEntry } from '@/stores/actions/trash';
 
 const TILES = {
-  bundle: { icon: 'folder-multiple-outline', tint: 'teal' },
+  bundle: { icon: BUNDLE_ICON, tint: BUNDLE_TINT },
   list: { icon: 'format-list-checks', tint: 'red' },
   items: { icon: 'checkbox-blank-outline', tint: 'yellow' },
 } as const;
