@@ -1,4 +1,4 @@
-import { isLocalDate } from '@/lib/dates/localDate';
+import { isLocalDate, toDate } from '@/lib/dates/localDate';
 import type { FieldKindId } from '@/lib/fields/fieldDefinition';
 import type { ListTypeDefinition } from '@/lib/listTypes/listTypeDefinition';
 import { DATE_KINDS, REPEAT_FREQUENCIES } from '@/lib/model/item';
@@ -28,18 +28,28 @@ function normalizeKeyword(text: string): string {
 function createKeywordParser(wordsByValue: Record<string, string>): KeywordParser {
   const valuesByWord = new Map(
     Object.entries(wordsByValue).flatMap(([value, words]) =>
-      words.split('|').map((word) => [word, value] as const),
+      // Upper case is listed because banks use it on every row, and normalizing is slow.
+      `${words}|${words.toUpperCase()}`.split('|').map((word) => [word, value] as const),
     ),
   );
   return (text) => valuesByWord.get(text) ?? valuesByWord.get(normalizeKeyword(text));
 }
 
+const VOID_WORDS =
+  'declined|denied|rejected|failed|reverted|canceled|cancelled|void|voided|abgelehnt|storniert';
+const VOID_STATUS_PATTERN = new RegExp(`^(${VOID_WORDS})$`, 'i');
+
+/** True for the status of a transaction that moved no money. */
+export function isVoidStatus(text: string): boolean {
+  return VOID_STATUS_PATTERN.test(text);
+}
+
 export const parseState = createKeywordParser({
   completed:
-    'completed|complete|done|checked|closed|packed|bought|cleared|posted|reconciled|true|yes|y|x|1|✓|✔|☑|✅|ja|erledigt|gebucht',
+    'completed|complete|done|checked|closed|packed|bought|cleared|posted|reconciled|true|yes|y|x|1|✓|✔|☑|✅|ja|erledigt|gebucht|umsatz gebucht|abgeschlossen',
   normal:
-    'normal|open|todo|to do|not started|incomplete|unchecked|pending|uncleared|false|no|n|0|☐|nein|offen|vorgemerkt',
-  inactive: 'inactive',
+    'normal|open|todo|to do|not started|incomplete|unchecked|pending|uncleared|false|no|n|0|☐|nein|offen|vorgemerkt|umsatz vorgemerkt|ausstehend',
+  inactive: `inactive|${VOID_WORDS}`,
 });
 
 const parseDirection = createKeywordParser({
@@ -54,7 +64,13 @@ function parseRepeat(text: string): string | undefined {
   return isLocalDate(anchorDate) ? `${match} from ${anchorDate}` : undefined;
 }
 
+function parseCurrencyMarker(text: string): string | undefined {
+  const marker = isCurrencyMarker(text) ? text : normalizeKeyword(text).toUpperCase();
+  return isCurrencyMarker(marker) ? marker : undefined;
+}
+
 function parseInstant(text: string): string | undefined {
+  if (isLocalDate(text)) return toDate(text).toISOString();
   const time = /^\d{4}-\d\d-\d\d[T ]\d\d:\d\d/.test(text)
     ? Date.parse(text.replace(' ', 'T'))
     : NaN;
@@ -77,13 +93,15 @@ const targets = {
   subitems: { kind: 'text', appliesTo: hasSubitems },
   debit: { kind: 'money', appliesTo: hasAmount },
   credit: { kind: 'money', appliesTo: hasAmount },
+  fee: { kind: 'money', appliesTo: hasAmount },
   direction: { kind: 'text', parseKeyword: parseDirection, appliesTo: hasAmount },
   balance: { kind: 'money', appliesTo: ({ listFields }) => listFields !== undefined },
   currency: {
     kind: 'text',
-    parseKeyword: (text) => [text, normalizeKeyword(text).toUpperCase()].find(isCurrencyMarker),
+    parseKeyword: parseCurrencyMarker,
   },
   unit: { kind: 'text', appliesTo: createFieldTest('weight') },
+  wholePounds: { kind: 'weight', appliesTo: createFieldTest('weight') },
   time: { kind: 'text', parseKeyword: parseTimeText },
   latitude: { kind: 'decimal' },
   longitude: { kind: 'decimal' },

@@ -13,7 +13,7 @@ export function escapeFormula(text: string): string {
 }
 
 export function unescapeFormula(text: string): string {
-  return text.startsWith("'") && FORMULA_PATTERN.test(text) ? text.slice(1) : text;
+  return text[0] === "'" && FORMULA_PATTERN.test(text) ? text.slice(1) : text;
 }
 
 /** Joins with " | ". A backslash escapes a pipe or a backslash inside a part. */

@@ -17,7 +17,7 @@ export interface ColumnName {
 const MAX_NAME_LENGTH = 200;
 const BRACKETED_SUFFIX_PATTERN = /^([^]+?) ?[([]([^()[\]]+)[)\]]$/;
 const WORD_SUFFIX_PATTERN = /^([^]+?)(?:[ _]in)?[ _](\S+)$/;
-const UNIT_PATTERN = /^(k?g|grams?|oz|ounces?|lbs?|k?m|mi|miles)$/i;
+const UNIT_PATTERN = /^(k?g|(kilo)?grams?|oz|ounces?|lbs?|pounds?|k?m|mi|miles)$/i;
 
 /** Keeps only letters and digits, in lower case and without accents. */
 export function normalizeName(text: string): string {
@@ -39,7 +39,7 @@ export function parseColumnName(text: string): ColumnName {
 
   const kind = FIELD_KIND_IDS.find((kindId) => text.endsWith(` (${kindId})`));
   if (kind) return { key: normalizeName(text), dataColumn: { name, kind } };
-  const unit = suffix.replace(/^in /i, '');
+  const unit = suffix.replace(/^in |\.$/gi, '');
   return isMeasurementUnit(unit) || isCurrencyMarker(unit)
     ? { key: normalizeName(name), unit }
     : { key: normalizeName(text) };

@@ -16,7 +16,7 @@ export const ADDRESS_GROUPS = ['address1', 'home', 'business', 'other'];
  */
 export const COLUMN_SYNONYMS: Readonly<Record<string, readonly string[] | undefined>> = {
   title: splitNames(
-    'title task taskname todo name fullname displayname itemname item items product productname article subject summary purpose expense activity event waypoint gear description transactiondescription desc payee payeename merchant merchantname counterparty auftraggeberempfanger begunstigterzahlungspflichtiger namezahlungsbeteiligter zahlungsempfangerin zahlungsempfanger empfanger narrative particulars beschreibung buchungstext libelle concepto omschrijving naamomschrijving place text titel artikel',
+    'title task taskname todo name fullname displayname itemname item items product productname article subject summary purpose expense activity event waypoint gear description transactiondescription desc payee payeename merchant merchantname partnername counterparty auftraggeberempfanger begunstigterzahlungspflichtiger beguenstigterzahlungspflichtiger namezahlungsbeteiligter zahlungsempfangerin zahlungsempfanger empfanger narrative particulars beschreibung buchungstext libelle concepto omschrijving naamomschrijving place text titel artikel',
   ),
   'account.title': splitNames('name payee description'),
   content: splitNames(
@@ -45,20 +45,22 @@ export const COLUMN_SYNONYMS: Readonly<Record<string, readonly string[] | undefi
   birthday: splitNames('birthdate dateofbirth dob geburtstag'),
 
   amount: splitNames(
-    'transactionamount betrag umsatz montant importe bedrag importo netamount sum',
+    'transactionamount betrag umsatz montant importe bedrag importo netamount totalamount amounttotal sum',
   ),
   'expenditures.amount': splitNames('cost spent total price'),
   debit: splitNames(
-    'debits debitamount withdrawal withdrawals withdrawalamount amountdebit moneyout paidout outflow out payment soll ausgang',
+    'debits debitamount withdrawal withdrawals withdrawalamount withdrawalamt debitamt amountdebit moneyout paidout outflow out payment soll ausgang',
   ),
   credit: splitNames(
-    'credits creditamount deposit deposits depositamount amountcredit moneyin paidin inflow in haben eingang',
+    'credits creditamount deposit deposits depositamount depositamt creditamt amountcredit moneyin paidin inflow in haben eingang',
   ),
+  fee: splitNames('fees totalfees amountfee gebuhr gebuhren'),
+  openingBalance: splitNames('beginningbalance'),
   direction: splitNames(
     'transactiontype debitcredit creditdebit creditdebitindicator drcr crdr sollhaben afbij type',
   ),
   balance: splitNames(
-    'runningbalance runningbal accountbalance kontostand saldo saldonachbuchung saldonamutatie solde',
+    'runningbalance runningbal accountbalance closingbalance endingbalance kontostand saldo saldonachbuchung saldonamutatie solde',
   ),
   currency: splitNames('currencycode ccy wahrung waehrung devise moneda'),
   referenceNumber: splitNames('checknumber checkno check checkorslip chequenumber reference ref'),
@@ -70,7 +72,9 @@ export const COLUMN_SYNONYMS: Readonly<Record<string, readonly string[] | undefi
   unit: splitNames('units uom weightunit einheit'),
   price: splitNames('unitprice cost preis prix'),
   storeName: splitNames('store shop'),
-  weight: splitNames('unitweight wt mass gewicht grams ounces oz'),
+  weight: splitNames(
+    'unitweight itemweight weighteach weightperitem wt mass gewicht grams g ounces oz kg lbs lb pounds',
+  ),
   consumable: splitNames('consumed'),
   odometerStart: splitNames('startodometer odostart startodo startmileage startingmileage start'),
   odometerEnd: splitNames('endodometer odoend endodo endmileage endingmileage end'),
@@ -93,8 +97,9 @@ export const COLUMN_SYNONYMS: Readonly<Record<string, readonly string[] | undefi
   state: splitNames(
     'status done completed complete checked packed bought purchased gotit cleared erledigt',
   ),
+  'account.state': splitNames('status info'),
   level: splitNames('indent depth'),
-  section: splitNames('group heading'),
+  section: splitNames('sectioncolumn group heading'),
   category: splitNames('categories kategorie aisle'),
   subitems: splitNames('subtasks checklist'),
   'multiList.subitems': splitNames('steps'),
@@ -104,11 +109,16 @@ export const COLUMN_SYNONYMS: Readonly<Record<string, readonly string[] | undefi
 /** Header names that mean something else in the exports of one program. */
 export interface SourceProfile {
   requiredNames: readonly string[];
-  /** The target for a header name. Null keeps the column in the content. */
-  targetKeysByName: Readonly<Record<string, string | null | undefined>>;
+  /** The name that each header name stands for. An empty one keeps the column in the content. */
+  meaningsByName: Readonly<Record<string, string | undefined>>;
 }
 
 export const SOURCE_PROFILES: readonly SourceProfile[] = [
   // In a contacts export, "Title" is an honorific.
-  { requiredNames: ['firstname', 'lastname'], targetKeysByName: { title: null } },
+  { requiredNames: ['firstname', 'lastname'], meaningsByName: { title: '' } },
+  // PayPal. Elsewhere "Net" and "Value" need not be money.
+  { requiredNames: ['gross', 'fee', 'net'], meaningsByName: { net: 'amount' } },
+  { requiredNames: ['brutto', 'gebuhr', 'netto'], meaningsByName: { netto: 'amount' } },
+  // NatWest and RBS.
+  { requiredNames: ['date', 'value', 'balance'], meaningsByName: { value: 'amount' } },
 ];

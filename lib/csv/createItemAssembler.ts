@@ -14,7 +14,7 @@ import {
   type Subitem,
 } from '@/lib/model/item';
 import type { FieldValue, Money } from '@/lib/model/values';
-import { fromSumUnits, toSumUnits } from '@/lib/money/money';
+import { toDecimalText } from '@/lib/money/money';
 import { clamp } from '@/lib/numbers/clamp';
 import { formatPlainNumber } from '@/lib/numbers/formatNumber';
 
@@ -23,6 +23,7 @@ import { splitParts } from './cellText';
 import type { RowValues } from './createRowReader';
 import { resolveCurrency } from './currencyMarkers';
 import { findMappedColumn } from './mapColumns';
+import { addMoney, getOutflowSign } from './moneyFlow';
 import { splitNumberText } from './numberText';
 import type { ColumnPlan } from './planColumns';
 
@@ -33,6 +34,9 @@ interface TypedValues extends Partial<
   amount?: Money;
   debit?: Money;
   credit?: Money;
+  fee?: Money;
+  weight?: number;
+  wholePounds?: number;
   direction?: 'debit' | 'credit';
   currency?: string;
   date?: string;
@@ -52,17 +56,6 @@ interface TypedValues extends Partial<
 
 const NAME_PART_KEYS = ['firstName', 'middleName', 'lastName'];
 
-function addMoney(
-  first: Money | undefined,
-  second: Money | undefined,
-  sign: number,
-): Money | undefined {
-  if (!second) return first;
-  const exponent = Math.max(first?.exponent ?? 0, second.exponent);
-  const sumUnits = (first ? toSumUnits(first) : 0) + sign * toSumUnits(second);
-  return fromSumUnits(sumUnits, exponent);
-}
-
 function readRepeat(text: string, date: string | undefined): Item['repeat'] {
   const [frequency, anchorDate = date] = text.split(' from ');
   return frequency && anchorDate ? ({ frequency, anchorDate } as Item['repeat']) : undefined;
@@ -78,8 +71,7 @@ export function createItemAssembler(
   const { t, currency } = listContext;
   const definition = listTypes[plan.type];
   const itemFields = getItemFields({ type: plan.type, columns: plan.dataColumns });
-  // Money that leaves is negative in an account, and positive in a list of expenses.
-  const creditSign = definition.listFields ? 1 : -1;
+  const creditSign = -getOutflowSign(plan.type);
   const debitSamples = findMappedColumn(plan.mapping, 'debit')?.samples ?? [];
   const negativeCount = debitSamples.filter((text) => splitNumberText(text)?.isNegative).length;
   const hasSignedDebits =
@@ -91,7 +83,7 @@ export function createItemAssembler(
   );
   const firstLevel = findMappedColumn(plan.mapping, 'level')?.samples.includes('0') ? 0 : 1;
 
-  /** Adds up all mapped columns, so that a fee mapped to "Money out" counts too. */
+  /** Adds up all mapped columns, so that a tax mapped to "Money out" counts too. */
   function getAmount({ amount, debit, credit, direction }: TypedValues): Money | undefined {
     const isDirected = direction !== undefined && amount !== undefined && amount.minorUnits > 0;
     const directionSign = direction === 'credit' ? creditSign : -creditSign;
@@ -140,6 +132,10 @@ export function createItemAssembler(
     }
 
     values.amount = getAmount(values);
+    if (values.fee?.minorUnits) {
+      labelledLines.unshift(`${t('fileImport.targets.fee')}: ${toDecimalText(values.fee)}`);
+    }
+    if (values.wholePounds !== undefined) values.weight = (values.weight ?? 0) + values.wholePounds;
     if (values.time && values.date) values.date = `${getDay(values.date)}T${values.time}`;
     else if (values.time) labelledLines.push(`${t('fileImport.targets.time')}: ${values.time}`);
     if (values.latitude !== undefined || values.longitude !== undefined) {
@@ -156,7 +152,7 @@ export function createItemAssembler(
     for (const { key, property, storageKey = key } of itemFields) {
       const value = valuesByKey[key];
       if (value === undefined) continue;
-      if (property) Object.assign(item, { [property]: value });
+      if (property) (item as Record<typeof property, unknown>)[property] = value;
       else fields[storageKey] = value;
     }
     assignProperties(item, values);

@@ -5,6 +5,8 @@ import { reportProgress, ROW_BATCH_SIZE } from '@/lib/import/importProgress';
 import type { ImportContext, ImportOptions } from '@/lib/import/importTypes';
 import { listTypes } from '@/lib/listTypes/listTypes';
 import type { FieldValue } from '@/lib/model/values';
+import { FRACTION_SOURCE } from '@/lib/numbers/fractions';
+import { convertPoundsAndOunces } from '@/lib/units/convertPoundsAndOunces';
 
 import { unescapeFormula } from './cellText';
 import type { ColumnReader } from './columnReader';
@@ -28,7 +30,7 @@ interface MappedColumn {
   column: CsvColumn;
   target: ColumnTarget;
   reader: ColumnReader;
-  getText(cells: readonly string[]): string;
+  getText(cell?: string): string;
 }
 
 const PROGRESS_FRACTION = 0.3;
@@ -36,19 +38,32 @@ const PROGRESS_FRACTION = 0.3;
 /** What programs write in place of a missing number or date. */
 const EMPTY_VALUE_PATTERN = /^([-–—]+|0\/0\/00|0000-00-00)$/;
 /** "2 cups" in a quantity column. */
-const QUANTITY_WITH_UNIT_PATTERN = /^([\d.,]+) ?(\p{L}[\p{L} .]*)$/u;
+const QUANTITY_WITH_UNIT_PATTERN = new RegExp(
+  String.raw`^(${FRACTION_SOURCE}|[\d.,]+) ?(\p{L}[\p{L} .]*)$`,
+  'u',
+);
 /** Google Contacts joins several values of one cell with this. */
 const VALUE_SEPARATOR = ' ::: ';
 
 function readCellText(cell = ''): string {
   if (cell === '') return cell;
-  const text = unescapeFormula(cleanText(cell));
+  const text = cleanText(cell);
   // Programs write ="007" to keep a spreadsheet from dropping the zeros.
-  return cell.startsWith('="') && cell.endsWith('"') ? text.slice(2, -1) : text;
+  if (text[0] === '=' && /^="[^]*"$/.test(text)) return text.slice(2, -1);
+  return unescapeFormula(text);
 }
 
 function readVerbatimText(cell = ''): string {
   return cell.trim() === '' ? '' : unescapeFormula(cell);
+}
+
+/** Returns the different non-empty texts of `column`. */
+function collectTexts(
+  rows: readonly CsvRow[],
+  { index }: CsvColumn,
+  getText: MappedColumn['getText'],
+): string[] {
+  return [...new Set(rows.map(({ cells }) => cells[index]))].map(getText).filter(Boolean);
 }
 
 function getAddressGroup({ key }: CsvColumn): string {
@@ -75,14 +90,12 @@ export async function createRowReader(
     const isText = isTextKind(field.kind);
     const readText =
       isOwnExport && isText && !target.parseKeyword ? readVerbatimText : readCellText;
-    const getText = (cells: readonly string[]) => {
-      const text = readText(cells[column.index]);
+    const getText = (cell?: string) => {
+      const text = readText(cell);
       return !isText && EMPTY_VALUE_PATTERN.test(text) ? '' : text;
     };
     if (!isText && rows.length > ROW_BATCH_SIZE) await reportProgress(context, PROGRESS_FRACTION);
-    const texts = isText
-      ? []
-      : [...new Set(rows.map(({ cells }) => getText(cells)))].filter(Boolean);
+    const texts = isText ? [] : collectTexts(rows, column, getText);
     const reader = createColumnReader({
       column,
       field,
@@ -96,7 +109,9 @@ export async function createRowReader(
   }
 
   function splitQuantity(text: string): { text: string; unit?: string } {
-    const [, number = text, unit] = (hasUnitField && QUANTITY_WITH_UNIT_PATTERN.exec(text)) || [];
+    if (!hasUnitField) return { text };
+    const [, number = text, unit] =
+      QUANTITY_WITH_UNIT_PATTERN.exec(convertPoundsAndOunces(text)) ?? [];
     return { text: number, unit };
   }
 
@@ -114,7 +129,7 @@ export async function createRowReader(
     }
 
     for (const { column, target, reader, getText } of mappedColumns) {
-      const text = getText(cells);
+      const text = getText(cells[column.index]);
       if (text === '') continue;
       const { key, kind, isDayOnly } = target.field;
 

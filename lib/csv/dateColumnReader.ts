@@ -1,6 +1,7 @@
 import { getDay } from '@/lib/dates/localDate';
 import { acceptValue, rejectValue } from '@/lib/fields/fieldKind';
 import { createExcerpt } from '@/lib/import/cleanText';
+import type { LocalDate } from '@/lib/model/values';
 
 import type { ColumnInput, ColumnReader } from './columnReader';
 import {
@@ -50,26 +51,25 @@ export function createDateColumnReader(input: ColumnInput): ColumnReader {
   const { column, field, texts, context } = input;
   const { t } = context;
   const maxYear = context.now.getFullYear() + (field.isDayOnly ? 0 : MAX_FUTURE_YEAR_COUNT);
-  const cells = texts.flatMap((text): DateCell | [] => {
+  const datesByText = new Map<string, LocalDate | undefined>();
+  const unorderedCells: DateCell[] = [];
+  // A spreadsheet adds midnight to every date of a column that has no times.
+  let hasTimes = input.isOwnExport;
+  for (const text of texts) {
     const parts = splitDateCell(text);
-    return parts ? { text, parts } : [];
-  });
-  const unorderedCells = cells.filter(({ parts }) => !parts.order);
+    if (!parts) continue;
+    hasTimes ||= parts.time !== undefined && parts.time !== '00:00';
+    if (parts.order) datesByText.set(text, joinDateParts(parts, parts.order, maxYear));
+    else unorderedCells.push({ text, parts });
+  }
 
   const id = `dateOrder:${column.index}`;
   const chosenOrder = DATE_ORDERS.find((order) => order === input.answersByQuestionId[id]);
   const inference = inferDateOrder(unorderedCells, context.languageTag, maxYear);
   const order = chosenOrder ?? inference.order;
-
-  // A spreadsheet adds midnight to every date of a column that has no times.
-  const hasTimes =
-    input.isOwnExport || cells.some(({ parts }) => parts.time && parts.time !== '00:00');
-  const datesByText = new Map(
-    cells.map(({ text, parts }) => {
-      const date = joinDateParts(parts, order, maxYear);
-      return [text, date && (hasTimes && !field.isDayOnly ? date : getDay(date))];
-    }),
-  );
+  for (const { text, parts } of unorderedCells) {
+    datesByText.set(text, joinDateParts(parts, order, maxYear));
+  }
 
   const question = {
     id,
@@ -89,7 +89,7 @@ export function createDateColumnReader(input: ColumnInput): ColumnReader {
     questions: unorderedCells.length > 0 ? [question] : [],
     parseCell(text) {
       const date = datesByText.get(text);
-      if (date) return acceptValue(date);
+      if (date) return acceptValue(hasTimes && !field.isDayOnly ? date : getDay(date));
       return rejectValue(t('fields.errors.notDate', { text: createExcerpt(text) }));
     },
   };

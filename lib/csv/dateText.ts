@@ -3,6 +3,8 @@ import { millisecondsInMinute, minutesInDay } from 'date-fns/constants';
 import { getDay, isLocalDate, toLocalDateTime } from '@/lib/dates/localDate';
 import type { LocalDate } from '@/lib/model/values';
 
+import { parseMonthName } from './monthNames';
+
 export const DATE_ORDERS = ['mdy', 'dmy', 'ymd'] as const;
 export type DateOrder = (typeof DATE_ORDERS)[number];
 
@@ -17,16 +19,16 @@ export interface DateParts {
 const MAX_DATE_TEXT_LENGTH = 60;
 const SERIAL_EPOCH_MS = Date.UTC(1899, 11, 30);
 const SERIAL_DATE_PATTERN = /^[2-5]\d{4}([.,]\d+)?$/;
-const MONTH_NAMES =
-  'january february march april may june july august september october november december'.split(
-    ' ',
-  );
+const ISO_PATTERN = /^(\d{4})-(\d\d)-(\d\d)(?:[T ](\d\d:\d\d)(?::\d\d)?)?$/;
+/** Notion appends the zone in which the time is shown. */
+const ZONE_NAME_PATTERN = / \([a-z]{3,4}[-+\d:]*\)$/;
 const WEEKDAY_PATTERN = /^(mon|tue|wed|thu|fri|sat|sun)[a-z]*\.?,? +/;
 const TIME_PATTERN = /^(\d\d?)(?::(\d\d)(?::\d\d(?:[.,]\d+)?)?)? ?(?:([ap])\.?m\.?)?$/;
 const DATE_TIME_PATTERN = /^(.*?\d\.?)(?:t|,? +(?:at )?)(\d\d?:\d\d.*?) ?(z|utc|[+-]\d\d:?\d\d)?$/;
 const NUMERIC_DATE_PATTERN = /^(\d{1,4}) ?[-/.年 ] ?(\d\d?) ?[-/.月 ] ?(\d{1,4})[.日]?$/;
 const COMPACT_DATE_PATTERN = /^((?:19|20)\d\d)(\d\d)(\d\d)$/;
-const DAY_FIRST_PATTERN = /^(\d\d?)(?:st|nd|rd|th|\.)?[-/ ]?([a-z]{3,9})\.?[-/, ]*(\d{4}|\d\d)$/;
+const DAY_FIRST_PATTERN =
+  /^(\d\d?)(?:st|nd|rd|th|\.| de)?[-/ ]?([a-zäéû]{3,10})(?:\.| de)?[-/, ]*(\d{4}|\d\d)$/;
 const MONTH_FIRST_PATTERN = /^([a-z]{3,9})\.?[-/ ]?(\d\d?)(?:st|nd|rd|th)?[-/, ]+(\d{4}|\d\d)$/;
 
 /** Reads "14:30", "2:30:15 PM" or "2pm" as `HH:mm`. */
@@ -47,14 +49,21 @@ function splitDay(text: string): DateParts | undefined {
   const [, first = '', second = '', year = ''] =
     dayFirstMatch ?? MONTH_FIRST_PATTERN.exec(text) ?? [];
   const [day, monthName] = dayFirstMatch ? [first, second] : [second, first];
-  const month = MONTH_NAMES.findIndex((name) => name.startsWith(monthName)) + 1;
-  return year && month ? { numbers: [day, String(month), year], order: 'dmy' } : undefined;
+  const month = year && parseMonthName(monthName);
+  return month ? { numbers: [day, String(month), year], order: 'dmy' } : undefined;
 }
 
 /** Returns undefined if `text` is not spelled like a date with a year. */
 export function splitDateText(text: string): DateParts | undefined {
   if (text.length > MAX_DATE_TEXT_LENGTH) return undefined;
-  const plainText = text.normalize('NFKC').toLowerCase().replace(WEEKDAY_PATTERN, '');
+  const isoMatch = ISO_PATTERN.exec(text);
+  if (isoMatch) return { numbers: isoMatch.slice(1, 4), order: 'ymd', time: isoMatch[4] };
+
+  const plainText = text
+    .normalize('NFKC')
+    .toLowerCase()
+    .replace(WEEKDAY_PATTERN, '')
+    .replace(ZONE_NAME_PATTERN, '');
   const [, dayText = plainText, timeText, zone] = DATE_TIME_PATTERN.exec(plainText) ?? [];
   const parts = splitDay(dayText);
   if (!parts || !timeText) return parts;

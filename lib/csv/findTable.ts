@@ -3,7 +3,7 @@ import type { TFunction } from 'i18next';
 import { cleanText } from '@/lib/import/cleanText';
 
 import { unescapeFormula } from './cellText';
-import { countKnownNames, parseColumnName, type ColumnName } from './columnName';
+import { countKnownNames, isMeasurementUnit, parseColumnName, type ColumnName } from './columnName';
 import { isCurrencyMarker } from './currencyMarkers';
 import { splitDateText } from './dateText';
 import { splitNumberText } from './numberText';
@@ -131,6 +131,11 @@ export function findTable(allRows: readonly CsvRow[], t: TFunction, hasHeader?: 
     return { ...parseColumnName(name), index, label, samples: collectSamples(rows, index) };
   });
   if (!header) inferColumnKeys(columns);
+  // The name "Weight" often spans a column of numbers and a column of units.
+  const unitColumn = columns.find(
+    ({ key, samples }) => !key && samples.length > 0 && samples.every(isMeasurementUnit),
+  );
+  if (unitColumn) unitColumn.key = 'unit';
 
   const preambleRows = allRows.slice(0, match?.index ?? 0);
   return { header, isHeaderUncertain: match?.isCertain === false, preambleRows, rows, columns };

@@ -6,7 +6,7 @@ import type { ListTypeId } from '@/lib/model/list';
 import { NO_DATA_COLUMNS_NAME } from './cellText';
 import { getColumnTargets } from './columnTargets';
 import type { CsvColumn } from './findTable';
-import { findMappedColumn, hasNegativeSample, mapColumns } from './mapColumns';
+import { findMappedColumn, hasSignedSample, mapColumns } from './mapColumns';
 
 interface TypeRule {
   type: ListTypeId;
@@ -27,7 +27,7 @@ const TYPE_RULES: readonly TypeRule[] = [
   { type: 'account', targetKeys: ['date|title', 'debit|credit'] },
   { type: 'account', targetKeys: ['amount', 'balance|direction|openingBalance'] },
   { type: 'expenditures', targetKeys: ['amount', 'paymentMethod'] },
-  { type: 'expenditures', targetKeys: ['date', 'amount', 'category'], isUnsigned: true },
+  { type: 'expenditures', targetKeys: ['date', 'amount'], isUnsigned: true },
   { type: 'account', targetKeys: ['date', 'amount'] },
   { type: 'business', targetKeys: ['openingHours|rating', 'address|addressPart|phone'] },
   { type: 'waypoints', targetKeys: ['coordinate|latitude|mileMarker'] },
@@ -80,7 +80,7 @@ export function inferListType(columns: readonly CsvColumn[], context: FormatCont
   const rule = TYPE_RULES.find(({ type, targetKeys, names, isUnsigned }) => {
     if (names && !columns.some(({ key }) => names.includes(key))) return false;
     const mapping = mapColumns(columns, getColumnTargets(type, context), context);
-    if (isUnsigned && hasNegativeSample(findMappedColumn(mapping, 'amount'))) return false;
+    if (isUnsigned && hasSignedSample(findMappedColumn(mapping, 'amount'))) return false;
     return targetKeys.every((keys) =>
       keys.split('|').some((key) => findMappedColumn(mapping, key)),
     );

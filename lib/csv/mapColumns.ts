@@ -1,5 +1,6 @@
 import { fieldKinds } from '@/lib/fields/fieldKinds';
 import type { FormatContext } from '@/lib/i18n/formatContext';
+import { FRACTION_SOURCE } from '@/lib/numbers/fractions';
 
 import { SOURCE_PROFILES } from './columnSynonyms';
 import type { ColumnTarget } from './columnTargets';
@@ -13,17 +14,26 @@ export type ColumnMapping = Map<CsvColumn, ColumnTarget>;
 /** These take every matching column, because a contact has several or has them in parts. */
 const REPEATABLE_TARGET_KEYS = new Set(['phone', 'email', 'addressPart']);
 
+const LEADING_NUMBER_PATTERN = new RegExp(
+  String.raw`^(${FRACTION_SOURCE}|\d*[.,]?\d+)( ?\p{L}|[.,]|$)`,
+  'u',
+);
+
 /** A name such as "Type" or "Level" selects a target only if the values fit it too. */
 function fitsValues(target: ColumnTarget, { samples }: CsvColumn, context: FormatContext): boolean {
   const { field, parseKeyword } = target;
+  // A board has its own words for open tasks, so one word such as "Done" identifies the column.
+  const isStateWord = (text: string) => text.length > 3 && parseKeyword?.(text);
+  if (field.key === 'state' && samples.some(isStateWord)) return true;
   if (parseKeyword)
     return samples.filter((text) => parseKeyword(text)).length * 2 >= samples.length;
   return samples.some((text) => {
     if (field.kind === 'date') return splitDateCell(text) !== undefined;
     if (field.kind === 'money') return isNumberText(text);
+    if (field.key === 'quantity' && LEADING_NUMBER_PATTERN.test(text)) return true;
     if (field.kind === 'integer' || field.kind === 'decimal') return splitNumberText(text);
     if (field.kind === 'weight' || field.kind === 'distance')
-      return /^\d*[.,]?\d+( ?\p{L}|[.,]|$)/u.test(text);
+      return LEADING_NUMBER_PATTERN.test(text);
     return (
       field.kind === 'boolean' || fieldKinds[field.kind].parseCsv(text, field, context).isValid
     );
@@ -44,16 +54,15 @@ export function mapColumns(
   const profile = SOURCE_PROFILES.find(({ requiredNames }) =>
     requiredNames.every((name) => columns.some(({ key }) => key === name)),
   );
-  const candidates = columns.filter(
-    ({ key, dataColumn }) => !dataColumn && profile?.targetKeysByName[key] !== null,
-  );
+  const candidates = columns.filter(({ dataColumn }) => !dataColumn);
+  const getName = ({ key }: CsvColumn) => profile?.meaningsByName[key] ?? key;
   const hasNoValues = columns.every(({ samples }) => samples.length === 0);
   const mapping: ColumnMapping = new Map();
   const usedTargets = new Set<ColumnTarget>();
 
   function assignColumns(target: ColumnTarget, name: string, isExactName: boolean) {
     for (const column of candidates) {
-      if (column.key !== name || mapping.has(column)) continue;
+      if (getName(column) !== name || mapping.has(column)) continue;
       if (usedTargets.has(target) && !REPEATABLE_TARGET_KEYS.has(target.field.key)) return;
       // One bad value under a field's own name is a row error, not a different kind of column.
       const isTrusted = isExactName && column.samples.length <= (target.parseKeyword ? 0 : 1);
@@ -82,6 +91,8 @@ export function findMappedColumn(mapping: ColumnMapping, targetKey: string): Csv
   return [...mapping].find(([, { field }]) => field.key === targetKey)?.[0];
 }
 
-export function hasNegativeSample(column: CsvColumn | undefined): boolean {
-  return column?.samples.some((text) => splitNumberText(text)?.isNegative) ?? false;
+/** True if a minus sign, "DR" or "CR" gives the direction of an amount in `column`. */
+export function hasSignedSample(column: CsvColumn | undefined): boolean {
+  const parts = column?.samples.map(splitNumberText) ?? [];
+  return parts.some((part) => part?.isNegative || part?.isCredit);
 }

@@ -2,6 +2,7 @@ import { rejectValue } from '@/lib/fields/fieldKind';
 import { fieldKinds } from '@/lib/fields/fieldKinds';
 import { createExcerpt } from '@/lib/import/cleanText';
 import type { ImportQuestion } from '@/lib/import/importTypes';
+import { parseFraction } from '@/lib/numbers/fractions';
 
 import { isMeasurementUnit } from './columnName';
 import type { ColumnInput, ColumnReader } from './columnReader';
@@ -110,6 +111,13 @@ function decideUnit(input: ColumnInput, hasBareNumbers: boolean) {
   return { answer, questions: input.hasUnitColumn ? [] : [question] };
 }
 
+/** Where "CR" marks the credits and nothing marks the debits, every other amount is a debit. */
+function negateUnmarkedAmounts(amounts: readonly (NumberParts | undefined)[]): void {
+  if (!amounts.some((parts) => parts?.isCredit) || amounts.some((parts) => parts?.isNegative))
+    return;
+  for (const parts of amounts) if (parts) parts.isNegative = !parts.isCredit;
+}
+
 /** Decides the decimal separator and the unit once for the whole column. */
 export function createNumberColumnReader(input: ColumnInput): ColumnReader {
   const { field, texts, context } = input;
@@ -119,17 +127,27 @@ export function createNumberColumnReader(input: ColumnInput): ColumnReader {
   const isDegrees = isDegreeColumn(input);
   const partsByText = new Map(texts.map((text) => [text, splitNumberText(text)]));
   const separator = decideSeparator(input, partsByText);
-  const unit = decideUnit(
-    input,
-    [...partsByText.values()].some((parts) => parts && !parts.unit),
-  );
+  const isBareNumber = (text: string) => {
+    const parts = partsByText.get(text);
+    return parts ? !parts.unit : parseFraction(text) !== undefined;
+  };
+  const unit = decideUnit(input, texts.some(isBareNumber));
+  if (field.key === 'amount') negateUnmarkedAmounts([...partsByText.values()]);
 
   return {
     questions: [...separator.questions, ...unit.questions],
     parseCell(text, rowUnit) {
       const parts = partsByText.get(text);
-      // The kind reads a compound value such as "2 lb 3 oz", and words the error for anything else.
-      if (!parts) return kind.parseCsv(createExcerpt(text), field, context);
+      const defaultUnit = rowUnit ?? unit.answer;
+      // The kind reads "1/2" and "2 lb 3 oz", and words the error for anything else.
+      if (!parts) {
+        const needsUnit = isMeasurement && isBareNumber(text);
+        return kind.parseCsv(
+          needsUnit ? `${text} ${defaultUnit}` : createExcerpt(text),
+          field,
+          context,
+        );
+      }
       const digits = joinNumberParts(
         parts,
         isDegrees ? getOwnSeparator(parts.digits) : separator.answer,
@@ -137,7 +155,7 @@ export function createNumberColumnReader(input: ColumnInput): ColumnReader {
       if (!digits) return rejectValue(t('fileImport.errors.otherSeparator', { text }));
 
       if (isMeasurement) {
-        return kind.parseCsv(`${digits} ${parts.unit ?? rowUnit ?? unit.answer}`, field, context);
+        return kind.parseCsv(`${digits} ${parts.unit ?? defaultUnit}`, field, context);
       }
       if (!parts.unit) return kind.parseCsv(digits, field, context);
       if (isDegrees && DEGREE_UNIT_PATTERN.test(parts.unit)) {

@@ -6,6 +6,8 @@ export type DecimalSeparator = (typeof DECIMAL_SEPARATORS)[number];
 /** A number whose points and commas have not been assigned a meaning yet. */
 export interface NumberParts {
   isNegative: boolean;
+  /** True if "CR" follows the number. */
+  isCredit?: boolean;
   /** Digits, points and commas. */
   digits: string;
   exponent?: string;
@@ -14,7 +16,7 @@ export interface NumberParts {
 }
 
 const MAX_NUMBER_TEXT_LENGTH = 60;
-const SIMPLE_PATTERN = /^-?\d+(?:[.,]\d+)*$/;
+const SIMPLE_PATTERN = /^(-?)([$€£]?)(\d+(?:[.,]\d+)*)$/;
 const NUMBER_PATTERN =
   /^([^\d.,]*)([.,]?\d+(?:[.,]\d+|[ '’]\d{3}(?!\d))*)(e[+-]?\d\d?)?[.,]?(\D*)$/i;
 const GROUPED_PATTERNS = {
@@ -25,10 +27,9 @@ const GROUPED_PATTERNS = {
 /** Accepts a currency or unit on either side, and "-5", "5-", "(5)" and "5 DR" as negative. */
 export function splitNumberText(text: string): NumberParts | undefined {
   if (text.length > MAX_NUMBER_TEXT_LENGTH) return undefined;
-  if (SIMPLE_PATTERN.test(text)) {
-    const isNegative = text.startsWith('-');
-    return { isNegative, digits: isNegative ? text.slice(1) : text };
-  }
+  const match = SIMPLE_PATTERN.exec(text);
+  if (match)
+    return { isNegative: match[1] === '-', digits: match[3] ?? '', unit: match[2] || undefined };
 
   // NFKC would turn the "½" of "1½" into more digits.
   if (/\p{No}/u.test(text)) return undefined;
@@ -43,6 +44,7 @@ export function splitNumberText(text: string): NumberParts | undefined {
   const hasMinusSuffix = /-|\bDR\b/i.test(suffix) && !plainText.includes(',-');
   return {
     isNegative: /[-(]/.test(prefix) || hasMinusSuffix,
+    isCredit: /\bCR\b/i.test(suffix),
     digits: digits.replace(/[ '’]/g, ''),
     exponent,
     unit: suffixUnit || prefixUnit || undefined,

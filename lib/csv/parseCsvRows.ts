@@ -6,7 +6,7 @@ import {
   MAX_COLUMN_COUNT,
   MAX_ROW_COUNT,
 } from '@/lib/import/importLimits';
-import { reportProgress, ROW_BATCH_SIZE } from '@/lib/import/importProgress';
+import { reportProgress } from '@/lib/import/importProgress';
 import type { ImportContext, RowError } from '@/lib/import/importTypes';
 
 import { detectDelimiter } from './detectDelimiter';
@@ -14,7 +14,19 @@ import { detectDelimiter } from './detectDelimiter';
 export interface CsvRow {
   /** The row number that a spreadsheet shows. */
   number: number;
-  cells: string[];
+  cells: readonly string[];
+  /** True for the title of one of several tables that have the same header. */
+  isAboveHeader?: boolean;
+}
+
+type Newline = '\n' | '\r\n';
+
+interface Batch {
+  rows: string[][];
+  /** The number of characters in `rows`. */
+  length: number;
+  /** The error of the row after `rows`. */
+  errorCode?: Papa.ParseError['code'];
 }
 
 /** The rows that are searched for the header. They do not count toward `MAX_ROW_COUNT`. */
@@ -23,16 +35,22 @@ export const MAX_PREAMBLE_ROW_COUNT = 30;
 /** Each unbalanced quote costs a scan of the remaining text. */
 const MAX_QUOTE_ERROR_COUNT = 20;
 const PROGRESS_SHARE = 0.3;
+/** The characters that are parsed between two yields to the event loop. */
+const BATCH_LENGTH = 65_536;
 const QUOTED_FIELD = '"[^"]*(?:""[^"]*)*"';
 const DELIMITER_LINE_PATTERN = /^"?sep=([,;\t|])"?[,;\t]*(?:\r\n?|\n)/i;
 
 /** Papa takes one kind of line ending per file, and no space before an opening quote. */
-function normalizeSyntax(text: string, delimiter: string): string {
-  if (!text.includes('\r') && !text.includes(' "')) return text;
+function normalizeSyntax(text: string, delimiter: string): { text: string; newline: Newline } {
+  const hasPaddedQuote = new RegExp(`(^|[${delimiter}\\r\\n]) +"`).test(text);
+  if (!hasPaddedQuote && !text.includes('\r')) return { text, newline: '\n' };
+  if (!hasPaddedQuote && !/\r(?!\n)|(?<!\r)\n/.test(text)) return { text, newline: '\r\n' };
+
   const pattern = new RegExp(`(^|[${delimiter}\\n]|\\r\\n?) *(${QUOTED_FIELD})|\\r\\n?`, 'g');
-  return text.replace(pattern, (_match, separator = '\r', field = '') =>
+  const normalizedText = text.replace(pattern, (_match, separator = '\r', field = '') =>
     separator.startsWith('\r') ? `\n${field}` : separator + field,
   );
+  return { text: normalizedText, newline: '\n' };
 }
 
 /** Counts without parsing, so that an oversized file is refused at once. */
@@ -49,28 +67,35 @@ function hasTooManyRows(text: string): boolean {
   return false;
 }
 
-/** Parses up to `ROW_BATCH_SIZE` rows, and stops before a row with a quote error. */
-function parseBatch(text: string, delimiter: string) {
-  const batch = { rows: [] as string[][], length: 0, errorCodes: [] as string[] };
-  Papa.parse<string[]>(text, {
-    delimiter,
-    newline: '\n',
+/** Parses the rows in about `maxLength` characters, and stops before a row with a quote error. */
+function parseBatch(
+  text: string,
+  offset: number,
+  syntax: { delimiter: string; newline: Newline },
+  maxLength = BATCH_LENGTH,
+): Batch {
+  const batchText = text.slice(offset, offset + maxLength);
+  const isCut = offset + maxLength < text.length;
+  const batch: Batch = { rows: [], length: 0 };
+  Papa.parse<string[]>(batchText, {
+    ...syntax,
     fastMode: false,
     step({ data, errors, meta }, parser) {
-      batch.errorCodes = errors.map(({ code }) => code);
-      if (errors.length === 0) {
-        batch.rows.push(data);
-        batch.length = meta.cursor;
-      }
-      if (errors.length > 0 || batch.rows.length === ROW_BATCH_SIZE) parser.abort();
+      if (isCut && meta.cursor === batchText.length) return;
+      batch.errorCode = errors[0]?.code;
+      if (batch.errorCode) return parser.abort();
+      batch.rows.push(data);
+      batch.length = meta.cursor;
     },
   });
-  return batch;
+  const isRowTooLong = isCut && batch.rows.length === 0 && !batch.errorCode;
+  return isRowTooLong ? parseBatch(text, offset, syntax, maxLength * 2) : batch;
 }
 
 function isBlankRow(cells: readonly string[]): boolean {
-  // A table copied from a chat keeps its code fence.
-  return cells.every((cell) => cell.trim() === '' || (/^```\w*$/.test(cell) && cells.length === 1));
+  // A table copied from a chat keeps its code fence, and a Markdown table has a row of dashes.
+  if (cells.length === 1 && /^```\w*$/.test(cells[0] ?? '')) return true;
+  return cells.every((cell) => /^\s*(:?-{2,}:?\s*)?$/.test(cell));
 }
 
 /** Splits `fileText` into its non-blank rows. A row with an unbalanced quote becomes an error. */
@@ -80,7 +105,7 @@ export async function parseCsvRows(fileText: string, context: ImportContext) {
   // Excel obeys and hides a first line such as "sep=;".
   const [delimiterLine = '', delimiter = detectDelimiter(fileText)] =
     DELIMITER_LINE_PATTERN.exec(fileText) ?? [];
-  const text = normalizeSyntax(fileText.slice(delimiterLine.length), delimiter);
+  const { text, newline } = normalizeSyntax(fileText.slice(delimiterLine.length), delimiter);
   const hasFinalLineBreak = text.endsWith('\n');
 
   const rows: CsvRow[] = [];
@@ -89,23 +114,21 @@ export async function parseCsvRows(fileText: string, context: ImportContext) {
   let offset = 0;
   while (offset < text.length) {
     if (offset > 0) await reportProgress(context, (PROGRESS_SHARE * offset) / text.length);
-    const batch = parseBatch(text.slice(offset), delimiter);
+    const batch = parseBatch(text, offset, { delimiter, newline });
     for (const cells of batch.rows) {
       rowNumber += 1;
-      if (cells.slice(MAX_COLUMN_COUNT).some(Boolean)) {
+      if (cells.length > MAX_COLUMN_COUNT && cells.slice(MAX_COLUMN_COUNT).some(Boolean)) {
         const maxCount = MAX_COLUMN_COUNT;
         throw new ImportRefusedError(t('fileImport.refusals.tooManyColumns', { maxCount }));
       }
       if (!isBlankRow(cells)) rows.push({ number: rowNumber, cells });
     }
     offset += batch.length;
-    if (batch.errorCodes.length === 0) {
-      if (batch.rows.length < ROW_BATCH_SIZE) break;
-      continue;
-    }
+    if (!batch.errorCode && batch.length === 0) break;
+    if (!batch.errorCode) continue;
 
     rowNumber += 1;
-    if (batch.errorCodes[0] === 'MissingQuotes' && !hasFinalLineBreak) {
+    if (batch.errorCode === 'MissingQuotes' && !hasFinalLineBreak) {
       throw new ImportRefusedError(t('fileImport.refusals.truncatedRow', { row: rowNumber }));
     }
     errors.push({ row: rowNumber, message: t('fileImport.errors.unbalancedQuote') });

@@ -4,6 +4,7 @@ import type { ImportContext, ImportOptions, TableLayout } from '@/lib/import/imp
 import { truncateText } from '@/lib/lists/names';
 import { listTypes } from '@/lib/listTypes/listTypes';
 import { MAX_NAME_LENGTH, type DataColumn, type ListTypeId } from '@/lib/model/list';
+import { OUNCES_PER_POUND } from '@/lib/units/convertPoundsAndOunces';
 
 import {
   DATA_COLUMN_TARGET_KEY,
@@ -16,7 +17,7 @@ import { resolveCurrency } from './currencyMarkers';
 import { splitDateText } from './dateText';
 import { isNumberText, type CsvColumn, type CsvTable } from './findTable';
 import { inferListType, isOwnExport } from './inferListType';
-import { findMappedColumn, hasNegativeSample, mapColumns, type ColumnMapping } from './mapColumns';
+import { findMappedColumn, hasSignedSample, mapColumns, type ColumnMapping } from './mapColumns';
 import { splitNumberText } from './numberText';
 import { createTargetChoices } from './targetChoices';
 
@@ -24,6 +25,8 @@ import { createTargetChoices } from './targetChoices';
 export interface ColumnPlan {
   type: ListTypeId;
   isOwnExport: boolean;
+  /** True if the type's items are transactions. */
+  hasAmounts: boolean;
   mapping: ColumnMapping;
   labelledColumns: readonly CsvColumn[];
   dataColumns: readonly DataColumn[];
@@ -56,6 +59,29 @@ function findCurrency(mapping: ColumnMapping, preferredCurrency: string): string
   )[0];
 }
 
+/** Two columns are the parts of one weight if the pounds are whole and the ounces below 16. */
+function mapPoundsAndOunces(
+  { columns }: CsvTable,
+  targets: readonly ColumnTarget[],
+  mapping: ColumnMapping,
+): void {
+  const [weightTarget, poundsTarget] = ['weight', 'wholePounds'].map((key) =>
+    targets.find(({ field }) => field.key === key),
+  );
+  if (!weightTarget || !poundsTarget) return;
+  const findByUnit = (pattern: RegExp) => columns.find(({ key, unit = key }) => pattern.test(unit));
+  const poundsColumn = findByUnit(/^(lbs?|pounds?)$/i);
+  const ouncesColumn = findByUnit(/^(oz|ounces?)$/i);
+  const isSplitWeight =
+    poundsColumn?.samples.every((text) => /^\d+$/.test(text)) &&
+    ouncesColumn?.samples.every((text) => !(Number.parseFloat(text) >= OUNCES_PER_POUND));
+
+  if (!poundsColumn || !ouncesColumn || !isSplitWeight) return;
+  const weightColumn = findMappedColumn(mapping, 'weight');
+  if (weightColumn) mapping.delete(weightColumn);
+  mapping.set(ouncesColumn, weightTarget).set(poundsColumn, poundsTarget);
+}
+
 /** Maps by header names, then corrects the mapping where columns only make sense together. */
 function inferMapping(table: CsvTable, targets: readonly ColumnTarget[], context: ImportContext) {
   const mapping = mapColumns(table.columns, targets, context.formatContext);
@@ -64,8 +90,10 @@ function inferMapping(table: CsvTable, targets: readonly ColumnTarget[], context
     const column = findColumn(targetKey);
     if (column) mapping.delete(column);
   };
-  if (!findColumn('amount') || hasNegativeSample(findColumn('amount'))) unmapColumn('direction');
+  if (!findColumn('amount') || hasSignedSample(findColumn('amount'))) unmapColumn('direction');
   if (findColumn('amount')) ['debit', 'credit'].forEach(unmapColumn);
+  if (!['amount', 'debit', 'credit'].some(findColumn)) unmapColumn('fee');
+  mapPoundsAndOunces(table, targets, mapping);
   if (!findColumn('date')) unmapColumn('time');
   if (!findColumn('longitude')) unmapColumn('latitude');
   if (!findColumn('latitude')) unmapColumn('longitude');
@@ -148,6 +176,7 @@ export function planColumns(
     // A padded header shows that the file was retyped, so its spaces are not part of its values.
     isOwnExport:
       isOwnExport(table.columns) && !table.header?.cells.some((name) => name !== name.trim()),
+    hasAmounts: targets.some(({ field }) => field.key === 'amount'),
     mapping,
     labelledColumns,
     dataColumns,

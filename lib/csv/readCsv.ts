@@ -1,7 +1,6 @@
 import { withListCurrency } from '@/lib/i18n/createFormatContext';
 import { createExcerpt } from '@/lib/import/cleanText';
 import { ImportRefusedError } from '@/lib/import/importLimits';
-import { visitInBatches } from '@/lib/import/importProgress';
 import type {
   FileContents,
   ImportContext,
@@ -10,30 +9,25 @@ import type {
 } from '@/lib/import/importTypes';
 import { ListBuilder } from '@/lib/import/listBuilder';
 import { listTypes } from '@/lib/listTypes/listTypes';
-import type { FieldValue, Money } from '@/lib/model/values';
 
-import { createItemAssembler } from './createItemAssembler';
-import { createRowReader, type RowValues } from './createRowReader';
+import { applyHeadings } from './applyHeadings';
+import { findHeadings } from './findHeadings';
 import { findTable } from './findTable';
-import { deriveOpeningBalance, isNewestFirst, type StatementRow } from './openingBalance';
 import { parseCsvRows } from './parseCsvRows';
-import { planColumns } from './planColumns';
+import { planColumns, type ColumnPlan } from './planColumns';
+import { readEntries } from './readEntries';
+import { describeSkippedRows } from './rowNotices';
 import { selectDataRows } from './selectDataRows';
+import { separateVoidRows, settleStatement } from './settleStatement';
 import { convertTodoistRows } from './todoist';
+import { separateSubtotals } from './totalRows';
 
-/** A row with only these values describes the list or an empty section, and is no item. */
-const NON_ITEM_KEYS = new Set([
-  'section',
-  'sectionNumber',
-  'currency',
-  'listCategories',
-  'openingBalance',
-]);
-const PROGRESS_START_FRACTION = 0.4;
-
-function describesItem({ valuesByKey, addressParts, labelledLines }: RowValues): boolean {
-  if (labelledLines.length > 0 || addressParts.length > 0) return true;
-  return Object.keys(valuesByKey).some((key) => !NON_ITEM_KEYS.has(key));
+function describeLabelledColumns(plan: ColumnPlan, { formatContext }: ImportContext): string[] {
+  const labels = plan.labelledColumns
+    .filter(({ samples }) => samples.length > 0)
+    .map(({ label }) => createExcerpt(label));
+  const values = { count: labels.length, columns: labels.join(', ') };
+  return labels.length > 0 ? [formatContext.t('fileImport.notices.labelledColumns', values)] : [];
 }
 
 export async function readCsv(
@@ -50,79 +44,48 @@ export async function readCsv(
   }
 
   const selection = selectDataRows(findTable(fileRows, t, options.hasHeader), file, t);
-  const { table } = selection;
-  const plan = planColumns(table, options, context);
-  const { listFields = [], hasColumns } = listTypes[plan.type];
+  const plan = planColumns(selection.table, options, context);
+  const { rows, voidRows } = separateVoidRows(selection.table, plan);
+  const headings = findHeadings(rows, plan, options, t);
+
+  const builder = new ListBuilder(context);
   const listContext = withListCurrency(formatContext, plan.currency);
-  const { readRow, questions } = await createRowReader(
-    table.rows,
+  const reading = await readEntries(rows, headings.textsByRow, {
+    plan,
+    options,
+    builder,
+    listContext,
+    context,
+  });
+  const { entries, totalRows } = separateSubtotals(reading.entries, plan, listContext);
+  const statement = settleStatement(
+    applyHeadings(entries, plan, builder),
     plan,
     options,
     listContext,
-    context,
   );
-
-  const builder = new ListBuilder(context);
-  const assembleItem = createItemAssembler(plan, builder, listContext, context);
-  const errors = [...file.errors, ...selection.errors];
-  const listValues: Record<string, FieldValue | undefined> = {};
-  const statementRows: StatementRow[] = [];
-
-  await visitInBatches(table.rows, context, PROGRESS_START_FRACTION, ({ number, cells }) => {
-    const row = readRow(cells);
-    if (!row.isValid) return void errors.push({ row: number, message: row.message });
-
-    const { valuesByKey } = row.value;
-    const { section, sectionNumber, listCategories, balance } = valuesByKey;
-    for (const { key } of listFields) listValues[key] ??= valuesByKey[key];
-    if (typeof listCategories === 'string') {
-      for (const category of listCategories.split(',')) builder.ensureCategory(category.trim());
-    }
-    const sectionId =
-      typeof section === 'string'
-        ? builder.ensureSection(section, `${sectionNumber}:${section}`)
-        : undefined;
-    if (!describesItem(row.value)) return;
-
-    const result = assembleItem(row.value);
-    if (!result.isValid) return void errors.push({ row: number, message: result.message });
-    if (sectionId) result.value.sectionId = sectionId;
-    builder.addItem(result.value);
-    if (listFields.length > 0)
-      statementRows.push({ item: result.value, balance: balance as Money | undefined });
-  });
-
-  const notices = [...selection.notices];
-  if (!plan.isOwnExport && isNewestFirst(statementRows)) {
-    // The running balance orders the transactions of one day by their manual order.
-    const orders = statementRows.map(({ item }) => item.order);
-    statementRows
-      .reverse()
-      .forEach(({ item }, index) => (item.order = orders[index] ?? item.order));
-  }
-  const derivation = deriveOpeningBalance(statementRows);
-  if (derivation) listValues.openingBalance ??= derivation.openingBalance;
-  if (derivation?.isConsistent === false) notices.push(t('fileImport.notices.balanceMismatch'));
-
-  const labels = plan.labelledColumns
-    .filter(({ samples }) => samples.length)
-    .map(({ label }) => label);
-  if (labels.length > 0) {
-    const columns = labels.map(createExcerpt).join(', ');
-    notices.push(t('fileImport.notices.labelledColumns', { count: labels.length, columns }));
-  }
-  if (table.rows.length === 0 && errors.length === 0) notices.push(t('fileImport.notices.noRows'));
+  for (const { item } of statement.entries) builder.addItem(item);
 
   const contents = builder.build(source.defaultName, plan.type, {
     currency: plan.currency,
-    fields: listValues,
-    ...(hasColumns && { columns: plan.dataColumns }),
+    fields: { ...statement.listValues, ...reading.listValues },
+    ...(listTypes[plan.type].hasColumns && { columns: plan.dataColumns }),
   });
+  const errors = [...file.errors, ...selection.errors, ...reading.errors];
+  const isEmpty = selection.table.rows.length === 0 && errors.length === 0;
   return {
     lists: [contents],
     errors: errors.sort((first, second) => first.row - second.row),
-    notices: [...notices, ...builder.notices],
-    questions,
+    notices: [
+      ...selection.notices,
+      ...describeSkippedRows('totalRows', [...selection.totalRows, ...totalRows], t),
+      ...describeSkippedRows('voidRows', voidRows, t),
+      ...statement.notices,
+      ...describeLabelledColumns(plan, context),
+      ...(isEmpty ? [t('fileImport.notices.noRows')] : []),
+      ...builder.notices,
+    ],
+    questions: [...headings.questions, ...reading.questions, ...statement.questions],
     table: plan.layout,
   };
 }

@@ -1,24 +1,19 @@
 import type { TFunction } from 'i18next';
 
-import { createExcerpt } from '@/lib/import/cleanText';
 import { ImportRefusedError } from '@/lib/import/importLimits';
 import type { RowError } from '@/lib/import/importTypes';
 
 import { isMeasurementUnit } from './columnName';
 import { isCurrencyMarker } from './currencyMarkers';
-import { getFilledCells, isNumberText, type CsvTable } from './findTable';
+import { getFilledCells, type CsvTable } from './findTable';
 import type { CsvRow } from './parseCsvRows';
+import { createRowExcerpt, type RowExcerpt } from './rowNotices';
+import { isTotalRow } from './totalRows';
+
+type RowNoticeKey = 'preambleRow' | 'uncertainHeader' | 'shortLastRow' | 'unitsRow';
 
 /** People who type a narrow table by hand leave trailing cells out. Programs do not. */
 const MIN_EXPORTED_COLUMN_COUNT = 4;
-const TOTAL_PATTERN = /^((grand |sub)?totals?|sum|summe|gesamt):?$/i;
-
-/** Loading a row of totals would count every amount twice. */
-function isTotalRow(row: CsvRow): boolean {
-  if (!row.cells.some((cell) => TOTAL_PATTERN.test(cell))) return false;
-  const cells = getFilledCells(row);
-  return cells.length > 1 && cells.filter((cell) => !isNumberText(cell)).length === 1;
-}
 
 function parseUnit(cell = ''): string | undefined {
   const unit = cell.trim().replace(/^[([]|[)\]]$/g, '');
@@ -35,6 +30,26 @@ function findShortLastRow({ header, rows }: CsvTable): CsvRow | undefined {
   return rows.length > 1 && shortRow === rows.at(-1) ? shortRow : undefined;
 }
 
+function isRepeatedHeader({ cells }: CsvRow, header: CsvRow | undefined): boolean {
+  if (!header || header.cells.length < 2) return false;
+  return header.cells.every((name, index) => name === cells[index]);
+}
+
+/** Marks the one-cell row above each repeated header. Returns the first header's, if it has one. */
+function markTableTitles({ header, preambleRows, rows }: CsvTable): CsvRow | undefined {
+  const isTitle = (row: CsvRow | undefined): row is CsvRow =>
+    row !== undefined && getFilledCells(row).length === 1;
+  const firstTitle = preambleRows.at(-1);
+  if (!isTitle(firstTitle)) return undefined;
+  const laterTitles = rows.filter((row, index) => {
+    const nextRow = rows[index + 1];
+    return nextRow && isRepeatedHeader(nextRow, header) && isTitle(row);
+  });
+  if (laterTitles.length === 0) return undefined;
+  for (const row of [firstTitle, ...laterTitles]) row.isAboveHeader = true;
+  return firstTitle;
+}
+
 /** Sets aside the rows that are no items, and says so for each of them. */
 export function selectDataRows(
   table: CsvTable,
@@ -43,49 +58,41 @@ export function selectDataRows(
 ) {
   const { header, columns } = table;
   const cutRow = file.hasFinalLineBreak ? undefined : findShortLastRow(table);
-  if (cutRow && columns.length >= MIN_EXPORTED_COLUMN_COUNT && !isTotalRow(cutRow)) {
+  if (cutRow && columns.length >= MIN_EXPORTED_COLUMN_COUNT && !isTotalRow(cutRow, columns)) {
     throw new ImportRefusedError(t('fileImport.refusals.truncatedRow', { row: cutRow.number }));
   }
 
-  const describeRow = (row: CsvRow) => ({
-    row: row.number,
-    text: createExcerpt(getFilledCells(row).join(', ')),
-  });
-  const notices: string[] = table.preambleRows.map((row) =>
-    t('fileImport.notices.preambleRow', describeRow(row)),
-  );
-  if (header && table.isHeaderUncertain)
-    notices.push(t('fileImport.notices.uncertainHeader', describeRow(header)));
+  const firstTitle = markTableTitles(table);
+  const notices: string[] = [];
+  const addNotice = (key: RowNoticeKey, row: CsvRow) =>
+    notices.push(t(`fileImport.notices.${key}`, { ...createRowExcerpt(row) }));
+  for (const row of table.preambleRows) if (row !== firstTitle) addNotice('preambleRow', row);
+  if (header && table.isHeaderUncertain) addNotice('uncertainHeader', header);
+  if (cutRow) addNotice('shortLastRow', cutRow);
 
-  if (cutRow) notices.push(t('fileImport.notices.shortLastRow', describeRow(cutRow)));
-
+  const rows = firstTitle ? [firstTitle] : [];
+  const totalRows: RowExcerpt[] = [];
   const errors: RowError[] = [];
-  const rows = table.rows.flatMap((row, index): CsvRow | [] => {
+  table.rows.forEach((row, index) => {
     const { number, cells } = row;
-    if (header && index === 0 && isUnitsRow(row)) {
-      notices.push(t('fileImport.notices.unitsRow', describeRow(row)));
-      for (const column of columns) column.unit ??= parseUnit(cells[column.index]);
-      return [];
-    }
+    const hasExtraCells =
+      cells.length > columns.length && cells.slice(columns.length).some((cell) => cell.trim());
     // Joined exports repeat their header.
-    if (
-      header &&
-      columns.length > 1 &&
-      header.cells.every((name, cellIndex) => name === cells[cellIndex])
-    )
-      return [];
-    if (isTotalRow(row)) {
-      notices.push(t('fileImport.notices.totalRow', describeRow(row)));
-      return [];
+    if (isRepeatedHeader(row, header)) return;
+    if (header && index === 0 && isUnitsRow(row)) {
+      addNotice('unitsRow', row);
+      for (const column of columns) column.unit ??= parseUnit(cells[column.index]);
+    } else if (isTotalRow(row, columns)) {
+      totalRows.push(createRowExcerpt(row));
+    } else if (!hasExtraCells) {
+      rows.push(row);
+    } else if (columns.length === 1) {
+      rows.push({ number, cells: [cells.join(file.delimiter)] });
+    } else {
+      // The cells after an unquoted delimiter are under the wrong names.
+      const counts = { cellCount: cells.length, columnCount: columns.length };
+      errors.push({ row: number, message: t('fileImport.errors.extraCells', counts) });
     }
-    if (cells.length <= columns.length || !cells.slice(columns.length).some((cell) => cell.trim()))
-      return row;
-    if (columns.length === 1) return { number, cells: [cells.join(file.delimiter)] };
-
-    // The cells after an unquoted delimiter are under the wrong names.
-    const counts = { cellCount: cells.length, columnCount: columns.length };
-    errors.push({ row: number, message: t('fileImport.errors.extraCells', counts) });
-    return [];
   });
-  return { table: { ...table, rows }, errors, notices };
+  return { table: { ...table, rows }, totalRows, errors, notices };
 }

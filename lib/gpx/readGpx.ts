@@ -12,6 +12,7 @@ import {
   getChildText,
   getDescendantTexts,
   parseXml,
+  XML_PROGRESS_FRACTION,
   type XmlElement,
 } from '@/lib/import/parseXml';
 import { NO_CATEGORY, type Item } from '@/lib/model/item';
@@ -23,7 +24,8 @@ export async function readGpx(source: TextSource, context: ImportContext): Promi
   const { formatContext } = context;
   const { t } = formatContext;
   enforceRowLimit(source.text, /<(?:wpt|rtept)\b/, t);
-  const gpx = parseXml(removeTrackPoints(source.text), 'gpx', t);
+  const layout = { rootName: 'gpx', childName: 'wpt' };
+  const gpx = await parseXml(removeTrackPoints(source.text), layout, context);
   const builder = new ListBuilder(context);
 
   const routePoints = getChildren(gpx, 'rte').flatMap((route, index) => {
@@ -42,7 +44,7 @@ export async function readGpx(source: TextSource, context: ImportContext): Promi
   if (trackCount > 0) builder.notices.add(t('fileImport.notices.tracks', { count: trackCount }));
 
   const errors: RowError[] = [];
-  await visitInBatches(points, context, 0.5, ({ point, sectionId }, index) => {
+  await visitInBatches(points, context, XML_PROGRESS_FRACTION, ({ point, sectionId }, index) => {
     const result = parseCoordinate(point, formatContext);
     if (!result.isValid) {
       errors.push({ row: index + 1, message: result.message });

@@ -94,6 +94,7 @@ export function appendToList(
   const firstOrder = getOrderAfter(storedItems);
   const newItems = sortByOrder(items).map((item, index) => ({
     ...applyDefaultDateKind(item, list.type),
+    id: context.createId(),
     listId,
     order: firstOrder + index * ORDER_GAP,
     sectionId:

@@ -5,7 +5,8 @@ const TERMINAL_STYLE_PATTERN = /\x1B\[[\d;]*m/g;
 
 /** Trims, composes accents, and removes control characters other than tabs and line breaks. */
 export function cleanText(text: string): string {
-  if (!/[^ -~]/.test(text)) return text.trim();
+  // Printable Latin characters need none of the slow steps below.
+  if (!/[^ -~\u00A1-\u024F]/.test(text)) return text.trim();
   return text
     .replace(TERMINAL_STYLE_PATTERN, '')
     .replace(/[^\P{Cc}\t\n\r]|\uFEFF/gu, '')

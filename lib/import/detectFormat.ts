@@ -7,6 +7,8 @@ import { ImportRefusedError } from './importLimits';
 import type { TextFormat } from './importTypes';
 
 const SAMPLE_LENGTH = 8192;
+/** The row of dashes below the header of a Markdown table. */
+const TABLE_RULE_PATTERN = /^\|? *:?-{2,}:? *\| *:?-{2,}/;
 
 /** The first bytes of the files that are most often renamed or picked by mistake. */
 const BINARY_SIGNATURES = [
@@ -43,11 +45,13 @@ export function detectFormat(text: string, extension: string, t: TFunction): Tex
   if (/^(\[\s*)?\{\s*"|^\{\\rtf|^BEGIN:V/.test(sample)) {
     throw new ImportRefusedError(t('fileImport.refusals.otherFormat'));
   }
+  const lines = sample.split(/[\r\n]+/);
+  const listLineCount = lines.filter(isListLine).length;
+  if (listLineCount === 0 && lines.some((line) => TABLE_RULE_PATTERN.test(line))) return 'csv';
   if (/^(md|markdown)$/.test(extension)) return 'markdown';
 
   const likelihood = getTableLikelihood(sample);
   if (likelihood === 'namedColumns') return 'csv';
-  const lines = sample.split(/[\r\n]+/);
-  if (lines.filter(isListLine).length * 3 >= lines.length) return 'markdown';
+  if (listLineCount * 3 >= lines.length) return 'markdown';
   return likelihood === 'regularColumns' || /^[ct]sv$/.test(extension) ? 'csv' : 'text';
 }

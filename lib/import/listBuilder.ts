@@ -13,12 +13,14 @@ import type { ImportContext } from './importTypes';
 
 /** Collects the sections and items that a reader finds, and keeps them within the model's rules. */
 export class ListBuilder {
-  readonly items: Item[] = [];
+  private readonly items: Item[] = [];
   readonly notices = new Set<string>();
   private readonly sectionsByKey = new Map<string, Section>();
   private readonly categoriesByKey = new Map<string, string>();
   private readonly listId: string;
   private readonly createdAt: string;
+  private createdItemCount = 0;
+  private previousLevel = 0;
 
   constructor(private readonly context: ImportContext) {
     this.listId = context.createId();
@@ -58,16 +60,19 @@ export class ListBuilder {
     if (depth > OUTLINE_LEVELS.length) {
       this.notices.add(this.context.formatContext.t('fileImport.notices.levelsClamped'));
     }
-    const maxLevel = Math.min((this.items.at(-1)?.level ?? 0) + 1, OUTLINE_LEVELS.length);
-    return OUTLINE_LEVELS[Math.min(depth, maxLevel) - 1] ?? 1;
+    const maxLevel = Math.min(this.previousLevel + 1, OUTLINE_LEVELS.length);
+    const level = OUTLINE_LEVELS[Math.min(depth, maxLevel) - 1] ?? 1;
+    this.previousLevel = level;
+    return level;
   }
 
-  /** Returns the next item without adding it, so that it can be validated first. */
+  /** Returns the next item without adding it. Its id is provisional: loading gives new ids. */
   createItem(values: Partial<Item>): Item {
+    this.createdItemCount += 1;
     return createItem({
-      id: this.context.createId(),
+      id: String(this.createdItemCount),
       listId: this.listId,
-      order: (this.items.length + 1) * ORDER_GAP,
+      order: this.createdItemCount * ORDER_GAP,
       createdAt: this.createdAt,
       ...values,
     });

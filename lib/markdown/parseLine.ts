@@ -11,6 +11,10 @@ export type ParsedLine =
   | { kind: 'text'; indent: number; text: string };
 
 const TAB_WIDTH = 4;
+/** A line that is all bold heads a section, and never names the list. */
+const BOLD_HEADING_DEPTH = 2;
+/** "**bold**" and "~~struck~~", unless a backslash escapes the mark. */
+const EMPHASIS_PATTERN = /(?<!\\)(\*\*|~~)(?=\S)(.{1,500}?)\1/g;
 const BULLET_PATTERN = /^(?:[-*+•◦▪–]|\d{1,6}[.)])(?:\s+|$|(?=\[[ xX]?\]))/;
 const CHECK_BOX_PATTERN = /^(?:\[([ xX-]?)\](?!\()|([☐☑☒✓✔])\uFE0F?)\s*/;
 
@@ -25,7 +29,10 @@ export function parseLine(line: string): ParsedLine {
   if (/^(={3,}|-{3,})$/.test(text)) return { kind: 'underline', depth: text[0] === '=' ? 1 : 2 };
 
   const [, hashes, headingText] = /^(#{1,6})\s+(\S.*)$/.exec(text) ?? [];
-  if (hashes && headingText) return { kind: 'heading', depth: hashes.length, text: headingText };
+  if (hashes && headingText)
+    return { kind: 'heading', depth: hashes.length, text: headingText.replace(/ #+$/, '') };
+  const [, boldText] = /^\*\*([^*]+?):?\*\*:?$/.exec(line.trimEnd()) ?? [];
+  if (boldText) return { kind: 'heading', depth: BOLD_HEADING_DEPTH, text: cleanText(boldText) };
 
   const indentText = line.slice(0, line.length - line.trimStart().length);
   const indent = indentText.replaceAll('\t', ' '.repeat(TAB_WIDTH)).length;
@@ -42,13 +49,18 @@ export function isListLine(line: string): boolean {
   return parseLine(line).kind === 'listItem';
 }
 
-/** Adds a backslash where `parseLine` would take the start of `text` for syntax. */
+/** Adds backslashes where `parseLine` or `removeMarkup` would take `text` for syntax. */
 export function escapeLine(text: string): string {
-  const isSyntax = text !== '' && (text.startsWith('\\') || parseLine(text).kind !== 'text');
+  const escapedText = text.replace(EMPHASIS_PATTERN, (match) => match.replace(/[*~]/g, '\\$&'));
+  const isSyntax = text !== '' && (text.startsWith('\\') || parseLine(escapedText).kind !== 'text');
   // In "1. Step" the backslash goes before the point, as Markdown requires.
-  return isSyntax ? text.replace(/^\d*/, '$&\\') : text;
+  return isSyntax ? escapedText.replace(/^\d*/, '$&\\') : escapedText;
 }
 
-export function unescapeLine(text: string): string {
-  return text.replace(/^(\d*)\\(?=[^\p{L}\p{N}])/u, '$1');
+/** Removes emphasis marks and the backslashes of `escapeLine`. */
+export function removeMarkup(text: string): string {
+  return text
+    .replace(EMPHASIS_PATTERN, '$2')
+    .replace(/^(\d*)\\(?=[^\p{L}\p{N}])/u, '$1')
+    .replace(/\\([*~])/g, '$1');
 }

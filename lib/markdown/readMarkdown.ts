@@ -12,7 +12,7 @@ import { listTypes } from '@/lib/listTypes/listTypes';
 import type { Item, ItemState, Subitem } from '@/lib/model/item';
 import type { ListTypeId } from '@/lib/model/list';
 
-import { parseLine, unescapeLine, type ParsedLine } from './parseLine';
+import { parseLine, removeMarkup, type ParsedLine } from './parseLine';
 
 interface Entry {
   depth: number;
@@ -22,7 +22,9 @@ interface Entry {
   sectionId?: string;
 }
 
-const LINK_PATTERN = /^\[([^\]]+)\]\((https?:[^\s)]+)\)$/;
+const LINK_PATTERN = /\[([^[\]]+)\]\((https?:[^\s)]+)\)/;
+/** The YAML block with which Obsidian and static site generators start a note. */
+const FRONT_MATTER_PATTERN = /^---\s+[\w-]+:[^]{0,4000}?[\r\n]---\s/;
 
 /** Reads Markdown, and plain text with one item per line. */
 export async function readMarkdown(
@@ -32,7 +34,7 @@ export async function readMarkdown(
 ): Promise<FileContents> {
   const { t } = context.formatContext;
   enforceRowLimit(source.text, /^[^\s#]/m, t);
-  const lines = await parseLines(source.text, context);
+  const lines = await parseLines(source.text.replace(FRONT_MATTER_PATTERN, ''), context);
   const builder = new ListBuilder(context);
   const name = extractListName(lines) ?? source.defaultName;
   const { entries, skippedTexts } = collectEntries(lines, builder);
@@ -119,11 +121,11 @@ function collectEntries(lines: readonly ParsedLine[], builder: ListBuilder) {
   lines.forEach((line, index) => {
     if (line.kind === 'blank' || line.kind === 'underline') return;
     if (line.kind === 'heading') {
-      sectionId = builder.ensureSection(line.text, String(index));
+      sectionId = builder.ensureSection(removeMarkup(line.text), String(index));
       indents = [];
       return;
     }
-    const text = unescapeLine(line.text);
+    const text = removeMarkup(line.text);
     if (line.kind === 'listItem' || isPlainList) {
       indents = [...indents.filter((indent) => indent < line.indent), line.indent];
       const state = line.kind === 'listItem' ? line.state : undefined;
@@ -141,6 +143,7 @@ function collectEntries(lines: readonly ParsedLine[], builder: ListBuilder) {
 }
 
 function toItemValues({ text, state = 'normal', contentLines, sectionId }: Entry): Partial<Item> {
-  const [, title = text, url] = LINK_PATTERN.exec(text) ?? [];
+  const url = LINK_PATTERN.exec(text)?.[2];
+  const title = text.replace(LINK_PATTERN, '$1');
   return { title: title || undefined, url, content: joinLines(contentLines), state, sectionId };
 }

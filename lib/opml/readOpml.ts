@@ -9,6 +9,7 @@ import {
   getChildren,
   getChildText,
   parseXml,
+  XML_PROGRESS_FRACTION,
   type XmlElement,
 } from '@/lib/import/parseXml';
 import type { Item, ItemState } from '@/lib/model/item';
@@ -27,7 +28,7 @@ interface OutlineRow {
 export async function readOpml(source: TextSource, context: ImportContext): Promise<FileContents> {
   const { t } = context.formatContext;
   enforceRowLimit(source.text, /<outline\b/, t);
-  const opml = parseXml(source.text, 'opml', t);
+  const opml = await parseXml(source.text, { rootName: 'opml' }, context);
   const outlines = getChildren(getChildren(opml, 'body')[0], 'outline');
   if (outlines.length === 0) throw new ImportRefusedError(t('fileImport.refusals.noItems'));
 
@@ -46,7 +47,7 @@ export async function readOpml(source: TextSource, context: ImportContext): Prom
     }
   });
 
-  await visitInBatches(rows, context, 0.5, ({ outline, depth, sectionId }) => {
+  await visitInBatches(rows, context, XML_PROGRESS_FRACTION, ({ outline, depth, sectionId }) => {
     const level = builder.clampLevel(depth);
     builder.addItem(builder.createItem({ ...readOutline(outline), level, sectionId }));
   });

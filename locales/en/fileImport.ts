@@ -36,7 +36,12 @@ export const fileImport = {
     labelledColumns_one: 'The column {{columns}} is kept in each item’s note.',
     labelledColumns_other: 'These columns are kept in each item’s note: {{columns}}.',
     preambleRow: 'Row {{row}} (“{{text}}”) is above the column names and was left out.',
-    totalRow: 'Row {{row}} (“{{text}}”) is a total and was left out.',
+    totalRows_one: 'Row {{row}} (“{{text}}”) is a total and was left out.',
+    totalRows_other:
+      '{{count, number}} rows are totals and were left out, starting with row {{row}} (“{{text}}”).',
+    voidRows_one: 'Row {{row}} (“{{text}}”) moved no money and was left out.',
+    voidRows_other:
+      '{{count, number}} rows, such as declined payments, moved no money and were left out, starting with row {{row}}.',
     uncertainHeader:
       'Row {{row}} (“{{text}}”) was read as column names. If it is an item, turn off “Has column names”.',
     unitsRow: 'Row {{row}} (“{{text}}”) gives units and is not an item.',
@@ -66,6 +71,20 @@ export const fileImport = {
     mixedSeparators: '“{{column}}” mixes decimal points and decimal commas.',
     unit: 'Unit of “{{column}}”',
     missingUnit: '“{{column}}” doesn’t give its unit. It was read as {{unit}}.',
+    headings: 'Rows such as “{{text}}” are',
+    ambiguousHeadings: 'A row with only a name can be a heading, or an item without a weight.',
+    positiveAmounts: 'Positive numbers in “{{column}}” are',
+    ambiguousSigns:
+      'Most amounts are positive and were read as money in. On a credit card statement, they can be purchases.',
+    fees: 'Charges in “{{column}}” are',
+    ambiguousFees:
+      'The file doesn’t show whether its amounts include the fees. They were charged on top.',
+  },
+  answers: {
+    headings: 'Headings',
+    items: 'Items',
+    separate: 'On top of the amount',
+    included: 'In the amount',
   },
   dateOrders: { mdy: 'Month first', dmy: 'Day first', ymd: 'Year first' },
   decimalSeparators: { point: 'Point: 1,234.50', comma: 'Comma: 1.234,50' },
@@ -80,10 +99,12 @@ export const fileImport = {
     subitems: 'Subitems',
     debit: 'Money out',
     credit: 'Money in',
+    fee: 'Fee',
     direction: 'Debit or credit',
     balance: 'Running balance',
     currency: 'Currency',
     unit: 'Weight unit',
+    wholePounds: 'Pounds, added to the weight',
     time: 'Time',
     latitude: 'Latitude',
     longitude: 'Longitude',

@@ -108,3 +108,17 @@ test.each([
     message: expect.stringContaining('cut off'),
   });
 });
+
+test.each([
+  ['LF', '\n'],
+  ['CRLF', '\r\n'],
+])('a %s file of many batches keeps every multi-line cell whole', async (_name, lineBreak) => {
+  const notes = [...Array.from({ length: 3000 }, (_, index) => index % 50), 90_000].map(
+    (length) => `a${lineBreak}${'b'.repeat(length)}"c`,
+  );
+  const lines = notes.map((note) => `Tent,"${note.replace('"', '""')}"`);
+
+  const { items } = await importFile(['title,content', ...lines, 'Map,end', ''].join(lineBreak));
+
+  expect(items.map(({ content }) => content)).toEqual([...notes, 'end']);
+});

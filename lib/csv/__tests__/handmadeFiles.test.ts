@@ -38,3 +38,15 @@ test('a DKB statement gives the payee as the title, and a booked row is cleared'
 
   expect(rows).toMatchObject([{ title: 'REWE', state: 'completed', amount: '-23.45' }]);
 });
+
+test('"Done" is completed in a status column whose other words are unknown', async () => {
+  const { rows } = await importFile('Task,Status\nCall,Waiting\nMow,Doing\nPay,Done\n');
+
+  expect(rows.map(({ state }) => state)).toEqual(['normal', 'normal', 'completed']);
+});
+
+test('a day in "Completed At" completes the task', async () => {
+  const { rows } = await importFile('Task,Completed At\nCall,2026-01-05\nMow,\n');
+
+  expect(rows.map(({ state }) => state)).toEqual(['completed', 'normal']);
+});

@@ -64,3 +64,14 @@ test('export then import keeps the names, notes, links and categories', async ()
   expect(imported.list.name).toBe(list.name);
   expect(imported.items).toMatchObject([values]);
 });
+
+test.each([
+  ['waypoints', (text: string) => text, 3000],
+  ['waypoints in a comment', (text: string) => `<!--${text}-->`, 0],
+])('a file of several batches with 3,000 %s gives the right count', async (_name, wrap, count) => {
+  const waypoint = '<wpt lat="46.5" lon="8.25"><name>Hut</name></wpt>';
+
+  const { items } = await importFile(`<gpx>${wrap(waypoint.repeat(3000))}${waypoint}</gpx>`);
+
+  expect(items).toHaveLength(count + 1);
+});

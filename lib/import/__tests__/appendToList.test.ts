@@ -45,6 +45,20 @@ test('appended items follow the stored ones', async () => {
   expect(item?.order).toBeGreaterThan(storedTea.order);
 });
 
+test('two appended files give items with different ids', async () => {
+  const context = buildOperationContext({ lists: [account] });
+  const files = [
+    await importFile(`${HEADER}2026-03-01,Jam,-4,\n`),
+    await importFile(`${HEADER}2026-04-01,Tea,-3,\n`),
+  ];
+
+  const [firstId, secondId] = files.map(
+    (file) => appendToList(context, account.id, file).items?.[0]?.after?.id,
+  );
+
+  expect(firstId).not.toBe(secondId);
+});
+
 test.each([
   ['later', '2026-03-01', 100],
   ['earlier', '2026-01-01', 5400],

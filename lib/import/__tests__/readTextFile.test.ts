@@ -5,7 +5,7 @@ import { buildImportContext, readFileContent } from '@/test/importFile';
 import { MAX_ROW_COUNT, MAX_TEXT_FILE_BYTE_COUNT } from '../importLimits';
 import { readTextFile } from '../readTextFile';
 
-const LONG_FILE = new TextEncoder().encode(`title\n${'Tent\n'.repeat(5000)}`);
+const LONG_FILE = new TextEncoder().encode(`title\n${'Tent\n'.repeat(15_000)}`);
 
 test.each<[string, string | Uint8Array, string]>([
   ['an empty file', ' \n', 'empty'],
@@ -118,4 +118,18 @@ describe('mutated files', () => {
     );
     await fc.assert(property, { seed: 2027, numRuns: 250 });
   });
+});
+
+test('a long OPML file reports progress before it is parsed', async () => {
+  const damagedText = `<opml><body>${'<outline text="Row"/>'.repeat(5000)}</opml>`;
+  const onProgress = jest.fn();
+
+  await readTextFile(
+    new TextEncoder().encode(damagedText),
+    'a.opml',
+    {},
+    buildImportContext({ onProgress }),
+  );
+
+  expect(onProgress).toHaveBeenCalledWith(0.05);
 });

@@ -55,8 +55,8 @@ test.each([
   const list = buildList({ name: 'Hike' });
   const section = buildSection(list.id, { title: 'Gear' });
   const values = {
-    title: '[x] marks the spot',
-    content: '- one\n1. two\n# three\n---',
+    title: '[x] marks **the** spot',
+    content: '- one\n1. two\n# three\n---\n**four**',
     state: 'completed' as const,
   };
   const items = [buildItem(list, { ...values, sectionId: section.id })];
@@ -70,4 +70,30 @@ test.each([
     sections: [{ title: 'Gear' }],
     items: [values],
   });
+});
+
+test('front matter gives no items', async () => {
+  const { items } = await importText('---\ntags:\n  - travel\n---\n- [ ] Boots\n');
+
+  expect(items).toMatchObject([{ title: 'Boots' }]);
+});
+
+test('a bold line heads a section', async () => {
+  const { rows } = await importText('**Clothes**\n- [ ] Boots\n');
+
+  expect(rows).toMatchObject([{ title: 'Boots', section: 'Clothes' }]);
+});
+
+test('emphasis and a link leave their text in the title', async () => {
+  const { items } = await importText('- Print **the** [map](https://example.com) first\n');
+
+  expect(items).toMatchObject([{ title: 'Print the map first', url: 'https://example.com' }]);
+});
+
+test('a Markdown table is read by its columns', async () => {
+  const { rows } = await importFile('# Gear\n\n| Item | Weight |\n|---|--:|\n| Tent | 560 g |\n', {
+    fileName: 'gear.md',
+  });
+
+  expect(rows).toMatchObject([{ title: 'Tent', weight: '560 g' }]);
 });

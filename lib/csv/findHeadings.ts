@@ -1,0 +1,167 @@
+import type { TFunction } from 'i18next';
+
+import { cleanText, createExcerpt } from '@/lib/import/cleanText';
+import type { ImportOptions, ImportQuestion } from '@/lib/import/importTypes';
+
+import { parseState } from './auxiliaryTargets';
+import { splitDateCell } from './dateText';
+import { findMappedColumn } from './mapColumns';
+import type { CsvRow } from './parseCsvRows';
+import type { ColumnPlan } from './planColumns';
+
+/** A row with text in only one cell: a heading, or an item without details. */
+interface Candidate {
+  row: CsvRow;
+  text: string;
+  columnIndex: number;
+  isFirstRow: boolean;
+  /** True if a blank row or a row of totals comes before it. */
+  followsGap: boolean;
+}
+
+const QUESTION_ID = 'headings';
+const DECORATION_PATTERN = /^[-=#*_~> ]+|[-=#*_~<: ]+$/g;
+const GEAR_CATEGORY_PATTERN =
+  /\b(big (3|4|three|four)|shelter|sleep(ing| system)?|kitchen|cooking|clothing|clothes|packing|electronics|hygiene|toiletries|essentials)$/i;
+
+/** A spreadsheet's formulas and check boxes leave "0" and "FALSE" in a heading row. */
+function isUnsetCell(cell: string): boolean {
+  const text = cell.trim();
+  return text === '' || /^(\$?0([.,]0+)?|false)$/i.test(text);
+}
+
+function findOnlyCellIndex(cells: readonly string[]): number | undefined {
+  let onlyIndex: number | undefined;
+  for (let index = 0; index < cells.length; index++) {
+    if (isUnsetCell(cells[index] ?? '')) continue;
+    if (onlyIndex !== undefined) return undefined;
+    onlyIndex = index;
+  }
+  return onlyIndex;
+}
+
+function findCandidates(rows: readonly CsvRow[]): Candidate[] {
+  const candidates: Candidate[] = [];
+  // Nothing follows the last row, so it is no heading.
+  rows.slice(0, -1).forEach((row, index) => {
+    const columnIndex = findOnlyCellIndex(row.cells);
+    if (columnIndex === undefined) return;
+    const text = cleanText(row.cells[columnIndex] ?? '');
+    if (!/\p{L}/u.test(text) || splitDateCell(text) || parseState(text)) return;
+    const followsGap = rows[index - 1]?.number !== row.number - 1;
+    candidates.push({ row, text, columnIndex, isFirstRow: index === 0, followsGap });
+  });
+  return candidates;
+}
+
+function isDecorated(text: string): boolean {
+  return /^([-=#*_~>])\1|^# |:$/.test(text);
+}
+
+function isUpperCase(text: string): boolean {
+  return text === text.toUpperCase() && text !== text.toLowerCase();
+}
+
+/** Where most `candidates` follow a gap, one that does not is an item such as "GPS". */
+function keepSeparatedCandidates(candidates: readonly Candidate[]): readonly Candidate[] {
+  const separated = candidates.filter(({ followsGap }) => followsGap);
+  return separated.length > 1 && separated.length * 2 > candidates.length ? separated : candidates;
+}
+
+/** Returns the headings that their spelling marks, such as "SHELTER" or "Shelter:". */
+function findMarkedHeadings(candidates: readonly Candidate[], plan: ColumnPlan) {
+  const titles = findTitleSamples(plan);
+  const isUpperCaseUsual = titles.filter(isUpperCase).length * 4 > titles.length * 3;
+  const headings = keepSeparatedCandidates(
+    candidates.filter(({ text }) => isDecorated(text) || (!isUpperCaseUsual && isUpperCase(text))),
+  );
+  const isPattern =
+    headings.length > 1
+      ? headings[0]?.isFirstRow || headings.every(({ followsGap }) => followsGap)
+      : headings.some(
+          ({ isFirstRow, text }) => isFirstRow && (isDecorated(text) || isGearCategory(text)),
+        );
+  return isPattern ? headings : [];
+}
+
+function isGearCategory(text: string): boolean {
+  return GEAR_CATEGORY_PATTERN.test(text);
+}
+
+function findTitleColumn({ mapping }: ColumnPlan) {
+  return [...mapping].find(([, { field }]) => field.property === 'title')?.[0];
+}
+
+function findTitleSamples(plan: ColumnPlan): readonly string[] {
+  return findTitleColumn(plan)?.samples ?? [];
+}
+
+/**
+ * Decides among the rows that have only a title. Without a mark in the spelling, only a gear sheet
+ * that starts with such a row can have headings, because its items normally have weights.
+ */
+function inferTitleHeadings(candidates: readonly Candidate[], plan: ColumnPlan) {
+  const markedHeadings = findMarkedHeadings(candidates, plan);
+  if (markedHeadings.length > 0)
+    return { headings: markedHeadings, isLikely: true, isCertain: true };
+
+  const [first] = candidates;
+  if (plan.type !== 'packWeight' || !first?.isFirstRow) return undefined;
+  const separated = candidates.filter(({ followsGap }) => followsGap);
+  const hasGaps = separated.length > 1;
+  const headings = hasGaps ? separated : candidates;
+  const hasCategoryName = headings.some(({ text }) => isGearCategory(text));
+  return { headings, isLikely: hasGaps || hasCategoryName, isCertain: hasGaps && hasCategoryName };
+}
+
+/** True for a column in which text alone cannot be an item: its category, or its date. */
+function isHeadingColumn(columnIndex: number, { mapping }: ColumnPlan): boolean {
+  return ['category', 'date'].some((key) => findMappedColumn(mapping, key)?.index === columnIndex);
+}
+
+/** Finds the rows that name the group of the rows below them, as "SHELTER" does in a gear sheet. */
+export function findHeadings(
+  rows: readonly CsvRow[],
+  plan: ColumnPlan,
+  { answersByQuestionId = {} }: ImportOptions,
+  t: TFunction,
+): { textsByRow: Map<CsvRow, string>; questions: ImportQuestion[] } {
+  const hasColumns = plan.layout.columns.length > 1;
+  const candidates = hasColumns && !plan.isOwnExport ? findCandidates(rows) : [];
+  const isCertainHeading = ({ row, columnIndex }: Candidate) =>
+    row.isAboveHeader || isHeadingColumn(columnIndex, plan);
+  // A heading that spans the table is saved in the first column, whichever that is.
+  const titleIndex = findTitleColumn(plan)?.index;
+  const inference = inferTitleHeadings(
+    candidates.filter(
+      (candidate) =>
+        !isCertainHeading(candidate) && [0, titleIndex].includes(candidate.columnIndex),
+    ),
+    plan,
+  );
+
+  const chosenAnswer = answersByQuestionId[QUESTION_ID];
+  const answer = chosenAnswer ?? (inference?.isLikely ? 'headings' : 'items');
+  const titleHeadings = inference && answer === 'headings' ? inference.headings : [];
+  const textsByRow = new Map(
+    [...candidates.filter(isCertainHeading), ...titleHeadings].map(({ row, text }) => [
+      row,
+      text.replace(DECORATION_PATTERN, ''),
+    ]),
+  );
+  if (!inference) return { textsByRow, questions: [] };
+
+  const text = createExcerpt(inference.headings[0]?.text ?? '');
+  const question: ImportQuestion = {
+    id: QUESTION_ID,
+    title: t('fileImport.questions.headings', { text }),
+    choices: (['headings', 'items'] as const).map((value) => ({
+      value,
+      label: t(`fileImport.answers.${value}`),
+    })),
+    answer,
+    openMessage:
+      chosenAnswer || inference.isCertain ? undefined : t('fileImport.questions.ambiguousHeadings'),
+  };
+  return { textsByRow, questions: [question] };
+}

@@ -1,0 +1,134 @@
+import type { FormatContext } from '@/lib/i18n/formatContext';
+import { createExcerpt } from '@/lib/import/cleanText';
+import { formatAmount } from '@/lib/listTypes/formatTotals';
+import { listTypes } from '@/lib/listTypes/listTypes';
+import { getAmount } from '@/lib/listTypes/storedValues';
+import { NO_CATEGORY, type Item } from '@/lib/model/item';
+
+import { isMeasurementUnit } from './columnName';
+import { isCurrencyMarker } from './currencyMarkers';
+import { splitDateText } from './dateText';
+import { getFilledCells, type CsvColumn } from './findTable';
+import type { CsvRow } from './parseCsvRows';
+import type { ColumnPlan } from './planColumns';
+import type { Entry } from './readEntries';
+import type { RowExcerpt } from './rowNotices';
+
+const TOTAL_LABELS = [
+  '(grand |sub[- ]?)?totals?( (base |pack |worn )?(weight|cost|amount|price|spent|expenses|debits|credits|worn|consumables?))?',
+  '(base|pack|worn|consumables?|skin[- ]?out) weight',
+  'sum|summe|zwischensumme|gesamt',
+];
+const TOTAL_LABEL_PATTERN = new RegExp(`^ *(${TOTAL_LABELS.join('|')})( ?\\(.*\\))?[ :]*$`, 'i');
+/** "Shelter total" is a total, but "Total cereal" is not, so this word alone decides nothing. */
+const TOTAL_WORD_PATTERN = /^(sub[- ]?)?totals?\b:?|\b(sub[- ]?)?totals?:?$/i;
+/** Our export writes an empty section or list as a row with only these, and either can be "Total". */
+const NAME_COLUMN_KEYS = ['section', 'listcategories'];
+/** Sheets round each weight and its total separately. */
+const WEIGHT_TOLERANCE = 0.01;
+
+function isFigure(cell: string): boolean {
+  if (isMeasurementUnit(cell) || isCurrencyMarker(cell)) return true;
+  return /^\P{L}*(\p{L}{1,3} ?)?[\d¼-¾]/u.test(cell) && !splitDateText(cell);
+}
+
+/** True for a row of figures whose only text is a label such as "Total" or "Base weight". */
+export function isTotalRow(row: CsvRow, columns: readonly CsvColumn[]): boolean {
+  const labelIndex = row.cells.findIndex((cell) => TOTAL_LABEL_PATTERN.test(cell));
+  if (labelIndex < 0 || NAME_COLUMN_KEYS.includes(columns[labelIndex]?.key ?? '')) return false;
+  const cells = getFilledCells(row);
+  return cells.length > 1 && cells.filter((cell) => !isFigure(cell)).length === 1;
+}
+
+/** The value that the list adds up, and how it is compared with a sum. */
+function createMeasure({ type }: ColumnPlan) {
+  const tolerance = type === 'packWeight' ? WEIGHT_TOLERANCE : 0;
+  const { subtotal } = listTypes[type];
+  return {
+    getValue: (item: Item) => getAmount(item, 'amount') ?? subtotal?.getValue(item) ?? 0,
+    formatValue: subtotal?.format ?? formatAmount,
+    equalsSum: (value: number, sum: number) =>
+      value !== 0 && Math.abs(value - sum) <= Math.abs(value) * tolerance,
+  };
+}
+
+/**
+ * Returns the entries that head a group and hold its total, as in "Shelter 620, Tent 560, Stakes
+ * 60". One such sum can be chance, so the whole table must divide into several groups.
+ */
+function findSummingHeadings(entries: readonly Entry[], plan: ColumnPlan): Entry[] {
+  const { getValue, equalsSum } = createMeasure(plan);
+  const groups: { heading: Entry; sum: number; itemCount: number; isComplete: boolean }[] = [];
+  for (const entry of entries) {
+    const group = groups.at(-1);
+    const value = getValue(entry.item);
+    if (
+      !group ||
+      (group.isComplete && !equalsSum(getValue(group.heading.item), group.sum + value))
+    ) {
+      groups.push({ heading: entry, sum: 0, itemCount: 0, isComplete: false });
+      continue;
+    }
+    group.sum += value;
+    group.itemCount += 1;
+    group.isComplete = equalsSum(getValue(group.heading.item), group.sum);
+  }
+  const isPattern =
+    groups.every(({ isComplete }) => isComplete) &&
+    groups.filter(({ itemCount }) => itemCount > 1).length > 1;
+  return isPattern ? groups.map(({ heading }) => heading) : [];
+}
+
+/** Sets aside the totals that `isTotalRow` cannot tell from items without the rows above them. */
+export function separateSubtotals(
+  allEntries: readonly Entry[],
+  plan: ColumnPlan,
+  context: FormatContext,
+) {
+  const totalRows: RowExcerpt[] = [];
+  if (plan.isOwnExport) return { entries: allEntries, totalRows };
+
+  const { getValue, formatValue, equalsSum } = createMeasure(plan);
+  const isLedger = plan.hasAmounts && allEntries.some(({ item }) => item.date);
+  let group = { name: '', sum: 0, itemCount: 0, hasTitles: true };
+  const table = { sum: 0, itemCount: 0 };
+
+  function isSubtotal(item: Item): boolean {
+    const { title, date } = item;
+    if (title !== undefined && !TOTAL_WORD_PATTERN.test(title)) return false;
+    const value = getValue(item);
+    if (value === 0) return false;
+    const sumsRows = (minCount: number) =>
+      [group, table].some(({ sum, itemCount }) => itemCount >= minCount && equalsSum(value, sum));
+    if (title === undefined) return !date && group.hasTitles && sumsRows(1);
+    if (date) return sumsRows(2);
+    const namesGroup = title.replace(TOTAL_WORD_PATTERN, '').trim().toLowerCase() === group.name;
+    return isLedger || namesGroup || TOTAL_LABEL_PATTERN.test(title) || sumsRows(2);
+  }
+
+  const entries = allEntries.filter(({ item, isHeading, rowNumber }) => {
+    const isTotal = !isHeading && isSubtotal(item);
+    const category = item.category === NO_CATEGORY ? undefined : item.category;
+    const name = (isHeading ? item.title : category)?.toLowerCase() ?? group.name;
+    if (isTotal || isHeading || name !== group.name) {
+      group = { name, sum: 0, itemCount: 0, hasTitles: true };
+    }
+    if (isTotal) {
+      const text = createExcerpt(item.title ?? formatValue(getValue(item), context));
+      totalRows.push({ row: rowNumber, text });
+    } else if (!isHeading) {
+      const value = getValue(item);
+      group.hasTitles &&= item.title !== undefined;
+      group.sum += value;
+      group.itemCount += 1;
+      table.sum += value;
+      table.itemCount += 1;
+    }
+    return !isTotal;
+  });
+
+  if (plan.type === 'packWeight') {
+    for (const entry of findSummingHeadings(entries, plan)) entry.isHeading = true;
+  }
+  return { entries, totalRows };
+}
