@@ -80,3 +80,13 @@ test('a tap on the middle of a 12 s waveform plays from there', async ({ page })
 
   await expect(scrubber).toHaveAttribute('aria-valuenow', /^[789]$/);
 });
+
+test('a recording that a reload interrupts is attached at the next start', async ({ page }) => {
+  await openPreview(page, '/lists/sample-standard/items/new?sampleData');
+  await page.getByRole('button', { name: 'Audio', exact: true }).click();
+  await expect(page.getByRole('timer')).toHaveText(/0:0[1-9]/);
+
+  await openPreview(page, '/');
+
+  await expect(page.getByRole('button', { name: 'Open Recording' })).toBeVisible();
+});

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useDebouncedCallback } from 'use-debounce';
 
 import { useAppStore } from '@/contexts/StoreContext';
@@ -29,6 +29,7 @@ export function useDraft<Value>(draftName: DraftName): Draft<Value> {
   const { repository } = store.services;
   const key = getDraftKey(draftName);
   const [loaded, setLoaded] = useState<{ value?: Value }>();
+  const isAppActive = useRef(true);
 
   useEffect(() => {
     repository.readValue(key).then(
@@ -52,13 +53,18 @@ export function useDraft<Value>(draftName: DraftName): Draft<Value> {
 
   useEffect(() => () => writeLater.flush(), [writeLater]);
   useAppStateChange((status) => {
-    if (status !== 'active') writeLater.flush();
+    isAppActive.current = status === 'active';
+    if (!isAppActive.current) writeLater.flush();
   });
 
   return {
     isLoading: loaded === undefined,
     restoredValue: loaded?.value,
-    write: writeLater,
+    write(value) {
+      writeLater(value);
+      // Timers stop in the background, where an interrupted recording still joins its form.
+      if (!isAppActive.current) writeLater.flush();
+    },
     remove() {
       writeLater.cancel();
       writeNow(undefined);

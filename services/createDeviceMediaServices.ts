@@ -2,6 +2,7 @@ import { lazy } from 'react';
 import { Platform } from 'react-native';
 
 import { createAudioPlayer } from './audioPlayer/audioPlayer';
+import { deleteRecording, readRecording } from './audioRecorder/recordingFiles';
 import { deviceImageEncoder } from './imageEncoder/deviceImageEncoder';
 import { deviceImagePicker } from './imagePicker/deviceImagePicker';
 import type { MediaServices } from './mediaServices';
@@ -15,6 +16,8 @@ export function createDeviceMediaServices(): MediaServices {
     ),
     audioRecorder: {
       start: async () => (await import('./audioRecorder/deviceRecording')).startDeviceRecording(),
+      readRecording,
+      deleteRecording,
     },
     imageEncoder: deviceImageEncoder,
     imagePicker: deviceImagePicker,

@@ -5,25 +5,35 @@ import { getHumLevel, synthesizeHum } from './synthesizeHum';
 
 const INTERRUPTION_DELAY_MS = 2000;
 
-/** Records a synthesized hum, so the preview needs no microphone. */
+/**
+ * Records a synthesized hum, so the preview needs no microphone. Its duration stands in for the
+ * recorder's file, and survives a reload.
+ */
 export function createSyntheticRecorder(microphoneState: string | null): AudioRecorder {
   return {
     async start() {
       if (microphoneState === 'denied') return 'denied';
       const startTimeMs = Date.now();
-      const getDurationMs = () => Date.now() - startTimeMs;
+      const recordingPath = `recording-${startTimeMs}.wav`;
       return {
-        getStatus: () => ({
-          durationMs: getDurationMs(),
-          level: getHumLevel(getDurationMs()),
-          isRecording: microphoneState !== 'interrupted' || getDurationMs() < INTERRUPTION_DELAY_MS,
-        }),
-        stop: async () => ({
-          uri: URL.createObjectURL(synthesizeHum(getDurationMs())),
-          extension: '.wav',
-        }),
+        recordingPath,
+        getStatus() {
+          const durationMs = Date.now() - startTimeMs;
+          localStorage.setItem(recordingPath, String(durationMs));
+          return {
+            durationMs,
+            level: getHumLevel(durationMs),
+            isRecording: microphoneState !== 'interrupted' || durationMs < INTERRUPTION_DELAY_MS,
+          };
+        },
+        stop: async () => undefined,
       };
     },
+    async readRecording(recordingPath) {
+      const durationMs = Number(localStorage.getItem(recordingPath));
+      return new Uint8Array(durationMs ? await synthesizeHum(durationMs).arrayBuffer() : []);
+    },
+    deleteRecording: async (recordingPath) => localStorage.removeItem(recordingPath),
   };
 }
 

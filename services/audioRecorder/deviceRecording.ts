@@ -11,19 +11,28 @@ import { RECORDING_BITS_PER_SECOND } from '@/lib/media/limits';
 import { convertDecibelsToLevel } from '@/lib/media/waveform';
 
 import type { RecordingSession } from './audioRecorder';
+import { getRecordingPath } from './recordingFiles';
 
 const KEEP_AWAKE_TAG = 'recording';
 
-/** AAC in MPEG-4, which both platforms play. */
 const PRESET = RecordingPresets.HIGH_QUALITY;
+
+/**
+ * AAC as an ADTS stream, which is readable up to its last whole frame if the process dies. An
+ * unfinished MPEG-4 file is not. iOS takes the container from the extension.
+ */
+const EXTENSION = '.aac';
+const ANDROID_OPTIONS = { ...PRESET.android, outputFormat: 'aac_adts' } as const;
 
 /** `useAudioRecorder` is not used: on unmount it releases the recorder with its file unfinished. */
 export async function startDeviceRecording(): Promise<RecordingSession | 'denied'> {
   if (!(await requestRecordingPermissionsAsync()).granted) return 'denied';
   const recorder = new AudioModule.AudioRecorder({
     ...PRESET,
-    ...(Platform.OS === 'ios' ? PRESET.ios : PRESET.android),
-    extension: PRESET.extension,
+    ...(Platform.OS === 'ios' ? PRESET.ios : ANDROID_OPTIONS),
+    extension: EXTENSION,
+    // The system can empty the cache before the next start has recovered a recording.
+    directory: 'document',
     sampleRate: PRESET.sampleRate,
     numberOfChannels: 1,
     bitRate: RECORDING_BITS_PER_SECOND,
@@ -45,6 +54,7 @@ export async function startDeviceRecording(): Promise<RecordingSession | 'denied
     ]);
   }
 
+  let recordingPath: string;
   try {
     // The screen's automatic lock would send the app to the background and end the recording.
     await activateKeepAwakeAsync(KEEP_AWAKE_TAG);
@@ -54,6 +64,8 @@ export async function startDeviceRecording(): Promise<RecordingSession | 'denied
       interruptionMode: 'doNotMix',
     });
     await recorder.prepareToRecordAsync();
+    if (!recorder.uri) throw new Error('The prepared recorder has no file');
+    recordingPath = getRecordingPath(recorder.uri);
     recorder.record();
   } catch (error) {
     await releaseRecorder();
@@ -61,6 +73,7 @@ export async function startDeviceRecording(): Promise<RecordingSession | 'denied
   }
 
   return {
+    recordingPath,
     getStatus() {
       const { durationMillis, metering, isRecording } = recorder.getStatus();
       return {
@@ -72,8 +85,6 @@ export async function startDeviceRecording(): Promise<RecordingSession | 'denied
     async stop() {
       try {
         await recorder.stop();
-        if (!recorder.uri) throw new Error('The recorder stopped without a file');
-        return { uri: recorder.uri, extension: PRESET.extension };
       } finally {
         await releaseRecorder();
       }

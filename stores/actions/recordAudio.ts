@@ -3,13 +3,20 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { MAX_RECORDING_MINUTES } from '@/lib/media/limits';
 import { createWaveform, WAVEFORM_BAR_COUNT } from '@/lib/media/waveform';
-import { t } from '@/locales/i18n';
 import type { RecordingSession } from '@/services/audioRecorder/audioRecorder';
 
 import type { AppStore } from '../appStore';
-import { storeMedia } from './attachFiles';
+import type { EditorAddress } from './pendingAttachments';
+import {
+  discardRecording,
+  rememberRecording,
+  storeRecording,
+  type UnsavedRecording,
+} from './unsavedRecordings';
 
 const POLL_INTERVAL_MS = 100;
+/** A recovered recording has the waveform that was last stored. */
+const POLLS_PER_STORED_WAVEFORM = 20;
 const MAX_DURATION_MS = MAX_RECORDING_MINUTES * millisecondsInMinute;
 
 /** Android writes no playable file for a recording that stops at once. */
@@ -18,9 +25,11 @@ const MIN_DURATION_MS = 500;
 export type RecordingEnd = 'stopped' | 'interrupted' | 'limitReached';
 
 export interface FinishedRecording {
-  end: RecordingEnd | 'tooShort';
-  /** Stores the recording and resolves to its media id. It can be called again after a failure. */
-  save(): Promise<string>;
+  /**
+   * Stores the recording, passes its media id to `attach` and resolves to how it ended. After a
+   * failure it can be called again, and otherwise the next start recovers the recording.
+   */
+  save(attach: (mediaId: string) => Promise<void>): Promise<RecordingEnd | 'tooShort'>;
 }
 
 export interface ActiveRecording {
@@ -30,13 +39,20 @@ export interface ActiveRecording {
   finished: Promise<FinishedRecording>;
 }
 
-export async function startRecording(store: AppStore): Promise<ActiveRecording | 'denied'> {
+export async function startRecording(
+  store: AppStore,
+  editor: EditorAddress,
+): Promise<ActiveRecording | 'denied'> {
   store.services.audioPlayer.stop();
   const session = await store.services.audioRecorder.start();
-  return session === 'denied' ? session : monitorSession(store, session);
+  return session === 'denied' ? session : monitorSession(store, session, editor);
 }
 
-function monitorSession(store: AppStore, session: RecordingSession): ActiveRecording {
+function monitorSession(
+  store: AppStore,
+  session: RecordingSession,
+  editor: EditorAddress,
+): ActiveRecording {
   const levels: number[] = [];
   const progressStore: ActiveRecording['progressStore'] = createStore(() => ({
     durationMs: 0,
@@ -44,6 +60,12 @@ function monitorSession(store: AppStore, session: RecordingSession): ActiveRecor
   }));
   let stop: ActiveRecording['stop'] = () => undefined;
   const stopped = new Promise<RecordingEnd>((resolve) => (stop = resolve));
+
+  function describeRecording(): UnsavedRecording {
+    const { durationMs } = progressStore.getState();
+    const { recordingPath } = session;
+    return { recordingPath, editor, durationMs, waveform: createWaveform(levels) };
+  }
 
   function pollStatus() {
     const { durationMs, level, isRecording } = session.getStatus();
@@ -53,20 +75,30 @@ function monitorSession(store: AppStore, session: RecordingSession): ActiveRecor
       durationMs: Math.max(progress.durationMs, durationMs),
       recentLevels: [...progress.recentLevels.slice(1), level],
     }));
+    if (levels.length % POLLS_PER_STORED_WAVEFORM === 0) {
+      void rememberRecording(store, describeRecording());
+    }
     if (!isRecording) stop('interrupted');
     else if (durationMs >= MAX_DURATION_MS) stop('limitReached');
   }
+  void rememberRecording(store, describeRecording());
   const interval = setInterval(pollStatus, POLL_INTERVAL_MS);
 
   async function finishRecording(end: RecordingEnd): Promise<FinishedRecording> {
     clearInterval(interval);
-    const file = await session.stop();
-    const { durationMs } = progressStore.getState();
-    const displayName = t('attachments.names.audio');
-    const waveform = createWaveform(levels);
+    // What the recorder has written is playable even if it fails to stop.
+    await session
+      .stop()
+      .catch((error: unknown) => console.warn('Stopping the recorder failed', error));
+    const recording = describeRecording();
     return {
-      end: durationMs < MIN_DURATION_MS ? 'tooShort' : end,
-      save: () => storeMedia(store, { ...file, kind: 'audio', displayName, durationMs, waveform }),
+      async save(attach) {
+        const isLongEnough = recording.durationMs >= MIN_DURATION_MS;
+        const mediaId = isLongEnough ? await storeRecording(store, recording) : undefined;
+        if (mediaId) await attach(mediaId);
+        await discardRecording(store, recording.recordingPath);
+        return mediaId ? end : 'tooShort';
+      },
     };
   }
 

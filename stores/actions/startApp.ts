@@ -4,6 +4,7 @@ import { NewerDatabaseError } from '@/services/database/listRepository';
 
 import type { AppStore } from '../appStore';
 import { commitChangeSet } from '../commitChangeSet';
+import { recoverSubmittedText } from './submittedText';
 
 /** Opens the database and loads the overview. A failure sets `status` and changes no data. */
 export function startApp(store: AppStore): Promise<void> {
@@ -11,6 +12,7 @@ export function startApp(store: AppStore): Promise<void> {
     try {
       await store.services.repository.open();
       await loadOverview(store);
+      await recoverSubmittedText(store);
       store.setState({ status: 'ready' });
     } catch (error) {
       console.warn('Opening the database failed', error);

@@ -1,8 +1,10 @@
+import { SAMPLES_PER_FRAME } from '@/lib/media/parseAdts';
 import { createAudioPlayer, type PlaybackListener } from '@/services/audioPlayer/audioPlayer';
 import type { RecorderStatus } from '@/services/audioRecorder/audioRecorder';
 import type { PickedImage } from '@/services/imagePicker/imagePicker';
 import type { ImageViewProps } from '@/services/imageViewer/imageViewer';
 
+import { buildAdtsStream } from '../adts';
 import type { InMemoryFileStore } from './inMemoryFileStore';
 
 /** The content of every image that the fake encoder writes. */
@@ -12,7 +14,7 @@ export function createFakeMediaServices(fileStore: InMemoryFileStore) {
   const openedPdfUris: string[] = [];
   return {
     audioPlayer: createFakeAudioPlayer(),
-    audioRecorder: createFakeAudioRecorder(fileStore),
+    audioRecorder: createFakeAudioRecorder(),
     imagePicker: createFakeImagePicker(fileStore),
     imageEncoder: {
       async encodeWithoutMetadata(uri: string) {
@@ -43,23 +45,30 @@ function createFakeImagePicker(fileStore: InMemoryFileStore) {
   return picker;
 }
 
-function createFakeAudioRecorder(fileStore: InMemoryFileStore) {
+function createFakeAudioRecorder() {
   /** What the running session reports. A test changes it to advance or interrupt the recording. */
   const status: RecorderStatus = { durationMs: 0, level: 0.5, isRecording: false };
+  const filesByPath = new Map<string, Uint8Array>();
   const recorder = {
     status,
+    filesByPath,
     isDenied: false,
     async start() {
       if (recorder.isDenied) return 'denied' as const;
       status.isRecording = true;
+      const recordingPath = `Audio/recording-${filesByPath.size}.aac`;
       return {
-        getStatus: () => ({ ...status }),
-        async stop() {
-          status.isRecording = false;
-          return { uri: fileStore.addExternalFile('recording', 'sound').uri, extension: '.m4a' };
+        recordingPath,
+        getStatus() {
+          const frameCount = Math.round((status.durationMs * 44.1) / SAMPLES_PER_FRAME);
+          if (status.isRecording) filesByPath.set(recordingPath, buildAdtsStream(frameCount));
+          return { ...status };
         },
+        stop: async () => void (status.isRecording = false),
       };
     },
+    readRecording: async (path: string) => filesByPath.get(path) ?? new Uint8Array(),
+    deleteRecording: async (path: string) => void filesByPath.delete(path),
   };
   return recorder;
 }

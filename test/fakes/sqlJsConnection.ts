@@ -1,4 +1,4 @@
-import initSqlJs, { type Database } from 'sql.js';
+import initSqlJs, { type Database, type Statement } from 'sql.js';
 
 import type { SqlConnection } from '@/services/database/sqlDriver';
 
@@ -11,9 +11,14 @@ export async function createSqlJsDatabase(fileBytes?: Uint8Array): Promise<Datab
 
 /** Closing the connection leaves `database` open, as it would leave a file in place. */
 export function connectToSqlJs(database: Database): SqlConnection {
+  const statementsBySql = new Map<string, Statement>();
   return {
     runScript: async (sql) => void database.exec(sql),
-    run: async (sql, parameters) => void database.run(sql, parameters),
+    async run(sql, parameters) {
+      const statement = statementsBySql.get(sql) ?? database.prepare(sql);
+      statementsBySql.set(sql, statement);
+      statement.run(parameters);
+    },
     async query<Row>(sql: string, parameters: (string | number | null)[]) {
       const statement = database.prepare(sql, parameters);
       try {

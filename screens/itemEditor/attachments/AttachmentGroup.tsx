@@ -36,7 +36,7 @@ export function AttachmentGroup(editor: EditorAddress) {
   const [problem, setProblem] = useState<AttachmentProblem>();
   const { mediaIds, addAttachment, removeAttachment } = useFormAttachments(editor);
   const { pickPhotos, takePhoto, pickPdfs } = useFilePickers(editor, { addAttachment, setProblem });
-  const recordAudio = useRecorder({ addAttachment, setProblem });
+  const recordAudio = useRecorder(editor, { addAttachment, setProblem });
   const attachments = useAttachments(mediaIds);
   const openMedia = useMediaViewer(attachments);
   const maxSize = formatByteCount(MAX_ATTACHMENT_BYTE_COUNT, context);

@@ -6,6 +6,7 @@ import { useAppStore } from '@/contexts/StoreContext';
 import { useSingleFlight } from '@/hooks/useSingleFlight';
 import { MAX_RECORDING_MINUTES } from '@/lib/media/limits';
 import { describeAttachmentError } from '@/stores/actions/attachFiles';
+import type { EditorAddress } from '@/stores/actions/pendingAttachments';
 import {
   startRecording,
   type ActiveRecording,
@@ -16,7 +17,10 @@ import type { AttachmentSink } from './attachmentSink';
 import { RecorderSheet } from './RecorderSheet';
 
 /** Returns a function that records in a sheet. However the recording ends, it goes to `sink`. */
-export function useRecorder({ addAttachment, setProblem }: AttachmentSink): () => void {
+export function useRecorder(
+  editor: EditorAddress,
+  { addAttachment, setProblem }: AttachmentSink,
+): () => void {
   const { t } = useTranslation();
   const store = useAppStore();
   const { showOverlay } = useOverlays();
@@ -32,10 +36,9 @@ export function useRecorder({ addAttachment, setProblem }: AttachmentSink): () =
   }, []);
 
   async function attachRecording(recording: FinishedRecording) {
-    const { end, save } = recording;
     setProblem(undefined);
     try {
-      if (end !== 'tooShort') await addAttachment(await save());
+      const end = await recording.save(addAttachment);
       if (end === 'stopped') return;
       setProblem({ message: t(`attachments.problems.${end}`, { minutes: MAX_RECORDING_MINUTES }) });
     } catch (error) {
@@ -48,7 +51,7 @@ export function useRecorder({ addAttachment, setProblem }: AttachmentSink): () =
     setProblem(undefined);
     let closeSheet: (() => void) | undefined;
     try {
-      const recording = await startRecording(store);
+      const recording = await startRecording(store, editor);
       if (recording === 'denied') {
         const message = t('attachments.problems.microphoneDenied');
         setProblem({ message, isPermissionDenied: true });

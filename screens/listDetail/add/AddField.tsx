@@ -4,10 +4,13 @@ import { StyleSheet, type TextInput } from 'react-native';
 
 import { IconButton } from '@/components/IconButton';
 import { OutlinedInput } from '@/components/OutlinedInput';
+import { useAppStore } from '@/contexts/StoreContext';
+import { submitRecoverably } from '@/stores/actions/submittedText';
 
 const LINE_BREAK_PATTERN = /[\n\r\u2028\u2029]/;
 
 interface AddFieldProps {
+  listId: string;
   /** The caller owns the text, so that it can show previews and suggestions for it. */
   text: string;
   setText: Dispatch<SetStateAction<string>>;
@@ -23,6 +26,7 @@ interface AddFieldProps {
 
 /** Submits on Return and keeps the keyboard open. Pasted lines are submitted at once. */
 export function AddField({
+  listId,
   text,
   setText,
   onSubmit,
@@ -33,6 +37,7 @@ export function AddField({
   inputRef,
 }: AddFieldProps) {
   const { t } = useTranslation();
+  const store = useAppStore();
 
   async function submitText(submittedText: string) {
     const lines = submittedText
@@ -41,7 +46,9 @@ export function AddField({
       .filter(Boolean);
     // Clearing before the write lets the user type the next item without waiting.
     setText('');
-    if (lines.length === 0 || (await onSubmit(lines))) return;
+    if (lines.length === 0) return;
+    const submission = { listId, text: lines.join('\n') };
+    if (await submitRecoverably(store, submission, () => onSubmit(lines))) return;
     setText((newText) => [...lines, newText].filter(Boolean).join('\n'));
   }
 

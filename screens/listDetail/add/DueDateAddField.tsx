@@ -33,6 +33,7 @@ export function DueDateAddField({ list, onAdded }: ListAddFieldProps) {
   return (
     <>
       <AddField
+        listId={list.id}
         text={text}
         setText={setText}
         onSubmit={(lines) => addItems(lines.map(toItemValues))}

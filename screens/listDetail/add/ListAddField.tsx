@@ -16,6 +16,7 @@ export function ListAddField({ list, onAdded }: ListAddFieldProps) {
   const addItems = useAddItems(list.id, onAdded);
   return (
     <AddField
+      listId={list.id}
       text={text}
       setText={setText}
       onSubmit={(lines) => addItems(lines.map((title) => ({ title })))}

@@ -104,6 +104,7 @@ export function OutlineAddBar({
         />
         <View style={styles.fill}>
           <AddField
+            listId={list.id}
             inputRef={inputRef}
             label={t('listDetail.outline.addLabel')}
             placeholder={t('listDetail.outline.addPlaceholder')}

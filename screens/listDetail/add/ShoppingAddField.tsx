@@ -49,6 +49,7 @@ export function ShoppingAddField({ list, onAdded }: ListAddFieldProps) {
   return (
     <>
       <AddField
+        listId={list.id}
         text={text}
         setText={setText}
         onSubmit={(lines) => addEntries(lines.flatMap(parseLine))}

@@ -37,6 +37,7 @@ export function ValueAddField({ list, onAdded }: ListAddFieldProps) {
   return (
     <>
       <AddField
+        listId={list.id}
         text={text}
         setText={setText}
         placeholder={addFieldParser?.getPlaceholder(context)}

@@ -5,10 +5,12 @@ import { createTestStore } from '@/test/createTestStore';
 import { createFakeServices } from '@/test/fakes/createFakeServices';
 import { ENCODED_IMAGE_TEXT } from '@/test/fakes/fakeMediaServices';
 
+import type { AppStore } from '../../appStore';
 import { storeImage, storePdf } from '../attachFiles';
 import { pickRecoverably, recoverPickedImages } from '../imagePickRecovery';
 import { readPendingAttachments } from '../pendingAttachments';
 import { startRecording } from '../recordAudio';
+import { recoverRecordings } from '../unsavedRecordings';
 
 async function setUp() {
   const services = createFakeServices();
@@ -76,30 +78,34 @@ test('a photo taken while the app was ended waits for its editor', async () => {
 });
 
 describe('a recording', () => {
+  const editor = { listId: 'list', itemId: 'item' };
+  const attach = async () => undefined;
+  const getMedia = (store: AppStore) => [...store.getState().media.values()];
+
   async function recordFor(durationMs: number) {
-    const { store, audioRecorder } = await setUp();
+    const { store, audioRecorder, fileStore } = await setUp();
     jest.useFakeTimers();
-    const recording = await startRecording(store);
+    const recording = await startRecording(store, editor);
     if (recording === 'denied') throw new Error('The fake recorder denied the permission');
     audioRecorder.status.durationMs = durationMs;
     jest.advanceTimersByTime(100);
-    return { store, recording, status: audioRecorder.status };
+    return { store, recording, audioRecorder, fileStore };
   }
 
   test('keeps its duration when the system stops it and reports 0', async () => {
-    const { store, recording, status } = await recordFor(4000);
+    const { store, recording, audioRecorder } = await recordFor(4000);
 
-    Object.assign(status, { isRecording: false, durationMs: 0 });
+    Object.assign(audioRecorder.status, { isRecording: false, durationMs: 0 });
     jest.advanceTimersByTime(100);
 
-    const mediaId = await (await recording.finished).save();
-    expect(store.getState().media.get(mediaId)?.durationMs).toBe(4000);
+    await (await recording.finished).save(attach);
+    expect(getMedia(store)[0].durationMs).toBeCloseTo(4000, -2);
   });
 
   test('stops at the maximum duration', async () => {
     const { recording } = await recordFor(MAX_RECORDING_MINUTES * 60_000);
 
-    expect((await recording.finished).end).toBe('limitReached');
+    expect(await (await recording.finished).save(attach)).toBe('limitReached');
   });
 
   test('of 100 ms is too short', async () => {
@@ -107,6 +113,35 @@ describe('a recording', () => {
 
     recording.stop('stopped');
 
-    expect((await recording.finished).end).toBe('tooShort');
+    expect(await (await recording.finished).save(attach)).toBe('tooShort');
+  });
+
+  test('that was running when the app ended waits for its editor as an M4A file', async () => {
+    const { store } = await recordFor(4000);
+
+    expect(await recoverRecordings(store)).toEqual(editor);
+
+    const [mediaId] = await readPendingAttachments(store, editor);
+    expect(getMedia(store)).toMatchObject([{ id: mediaId, fileName: `${mediaId}.m4a` }]);
+  });
+
+  test('that a full disk refused is recovered at the next start', async () => {
+    const { store, recording, fileStore } = await recordFor(4000);
+    recording.stop('stopped');
+    fileStore.isFull = true;
+    await expect((await recording.finished).save(attach)).rejects.toBeInstanceOf(DiskFullError);
+    fileStore.isFull = false;
+
+    expect(await recoverRecordings(store)).toEqual(editor);
+  });
+
+  test('that was saved leaves nothing to recover', async () => {
+    const { store, recording, audioRecorder } = await recordFor(4000);
+    recording.stop('stopped');
+
+    await (await recording.finished).save(attach);
+
+    expect(await recoverRecordings(store)).toBeUndefined();
+    expect(audioRecorder.filesByPath.size).toBe(0);
   });
 });
