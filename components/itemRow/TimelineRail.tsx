@@ -15,7 +15,7 @@ export function TimelineRail({ timeline }: { timeline: RowTimeline }) {
   const { colors } = useTheme();
   const isLargeText = useIsLargeText();
   // "8:00 AM" takes two lines, so that the column is as narrow as with a 24-hour clock.
-  const [clockText, periodText] = timeline.timeText?.split(' ') ?? [];
+  const [clockText, periodText] = timeline.timeText?.split(/\s/) ?? [];
   return (
     <View aria-hidden style={[styles.rail, isLargeText && styles.stackedRail]}>
       <View style={[styles.time, isLargeText && styles.stackedTime]}>

@@ -11,9 +11,9 @@ export function formatDay(localDate: LocalDate, { now }: FormatContext): string 
   return format(date, date.getFullYear() === now.getFullYear() ? 'EEE, MMM d' : 'MMM d, yyyy');
 }
 
-/** Formats an `HH:mm` time. */
+/** Formats an `HH:mm` time. A no-break space keeps AM or PM on the same line. */
 export function formatTime(time: string, { uses24HourClock }: FormatContext): string {
-  return uses24HourClock ? time : format(timeToDate(time), 'h:mm a');
+  return uses24HourClock ? time : format(timeToDate(time), 'h:mm\u00A0a');
 }
 
 export function formatLocalDate(localDate: LocalDate, context: FormatContext): string {

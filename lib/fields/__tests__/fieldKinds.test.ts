@@ -158,7 +158,7 @@ describe('dates', () => {
   });
 
   test('02:30 on the day that daylight saving starts shows as entered', () => {
-    expect(formatValue('date', '2027-03-14T02:30')).toBe('Sun, Mar 14 · 2:30 AM');
+    expect(formatValue('date', '2027-03-14T02:30')).toBe('Sun, Mar 14 · 2:30\u00A0AM');
   });
 
   test('a date in another year shows its year', () => {

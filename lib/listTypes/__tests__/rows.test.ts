@@ -61,7 +61,7 @@ test('a condensed flag left from another type does not affect a contact', () => 
 
 test.each<[Partial<Item>, string[]]>([
   [{ date: '2027-01-09', dateKind: 'due' }, ['Overdue · Yesterday']],
-  [{ date: '2027-01-16T09:00', dateKind: 'reservation' }, ['Reservation · Jan 16 · 9:00 AM']],
+  [{ date: '2027-01-16T09:00', dateKind: 'reservation' }, ['Reservation · Jan 16 · 9:00\u00A0AM']],
   [
     {
       date: '2027-01-11',

@@ -139,7 +139,7 @@ describe('an itinerary', () => {
       { date: '2027-06-19T17:05', fields: { endDate: '2027-06-19T16:55' } },
     ]);
 
-    expect(rows[0]?.pills.map(({ text }) => text)).toEqual(['Until 4:55 PM']);
+    expect(rows[0]?.pills.map(({ text }) => text)).toEqual(['Until 4:55\u00A0PM']);
   });
 
   test('draws the timeline only between plans of the same day', () => {

@@ -41,7 +41,7 @@ test('a reminder names its item, date and list, and fires its lead time before t
   expect(await notifier.getScheduledReminders()).toMatchObject([
     {
       title: 'Dentist',
-      body: 'Appointment · Sun, Jan 10 · 2:30 PM · Family',
+      body: 'Appointment · Sun, Jan 10 · 2:30\u00A0PM · Family',
       fireAtMs: new Date(2027, 0, 10, 14, 0).getTime(),
     },
   ]);
