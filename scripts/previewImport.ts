@@ -6,7 +6,7 @@ import { webCryptography } from '@/dev/webCryptography';
 import { openAppFile } from '@/lib/appFile/openAppFile';
 import { openArchive } from '@/lib/archive/openArchive';
 import { ignoreProgress } from '@/lib/async/progress';
-import { createCsvTable } from '@/lib/csv/writeCsv';
+import { createCsvRecords } from '@/lib/csv/writeCsv';
 import type { ByteSource } from '@/lib/files/bytes';
 import { detectFileFormat } from '@/lib/files/detectFileFormat';
 import { FileRefusedError } from '@/lib/files/fileRefusal';
@@ -29,22 +29,14 @@ const formatContext: FormatContext = {
 };
 
 function describeList(contents: ListContents) {
-  const { list, sections, items } = contents;
-  const sectionsById = new Map(sections.map((section) => [section.id, section]));
-  const exportRows = items.map((item) => ({
-    item,
-    section: sectionsById.get(item.sectionId ?? ''),
-  }));
-  const listContext = withListCurrency(formatContext, list.currency);
-  const { header, rows } = createCsvTable(contents, exportRows, listContext);
-
+  const { list } = contents;
+  const records = createCsvRecords(contents, withListCurrency(formatContext, list.currency));
   // The time of this run is not from the file, and would make two previews of it differ.
   const runTime = formatContext.now.toISOString();
-  const describeRow = (cells: string[]) =>
-    Object.fromEntries(
-      header.flatMap((name, index) => (cells[index] === runTime ? [] : [[name, cells[index]]])),
-    );
-  return { name: list.name, type: list.type, rows: rows.map(describeRow) };
+  const rows = records.map((record) =>
+    Object.fromEntries(Object.entries(record).filter(([, cell]) => cell !== runTime)),
+  );
+  return { name: list.name, type: list.type, rows };
 }
 
 async function readAppFile(

@@ -1,4 +1,5 @@
-import { createCsvTable } from '@/lib/csv/writeCsv';
+import { createCsvRecords, writeCsv } from '@/lib/csv/writeCsv';
+import type { ListContents } from '@/lib/files/listContents';
 import { withListCurrency } from '@/lib/i18n/createFormatContext';
 import type { FormatContext } from '@/lib/i18n/formatContext';
 import type { ImportContext, ImportOptions } from '@/lib/import/importTypes';
@@ -34,14 +35,11 @@ export async function importFile(content: string | Uint8Array, setup: ImportSetu
   const contents = result.status === 'read' ? result.lists[0] : undefined;
   if (result.status !== 'read' || !contents) throw new Error(`Not read: ${JSON.stringify(result)}`);
 
-  const exportRows = contents.items.map((item) => ({
-    item,
-    section: contents.sections.find(({ id }) => id === item.sectionId),
-  }));
   const listContext = withListCurrency(buildFormatContext(), contents.list.currency);
-  const { header, rows: cellRows } = createCsvTable(contents, exportRows, listContext);
-  const rows = cellRows.map((cells) =>
-    Object.fromEntries(header.map((name, index) => [name, cells[index]])),
-  );
+  const rows = createCsvRecords(contents, listContext);
   return { ...result, ...contents, rows, openQuestions: getOpenQuestionMessages(result) };
+}
+
+export function exportCsvText(contents: ListContents, context: FormatContext): string {
+  return Array.from(writeCsv(contents, context), ({ text }) => text).join('');
 }

@@ -9,7 +9,7 @@ const FORMULA_PATTERN = /^'*(?:[\t\r]|\s*[=+\-@＝＋－＠])/;
 
 /** Prefixes an apostrophe to text that a spreadsheet would run as a formula. */
 export function escapeFormula(text: string): string {
-  return FORMULA_PATTERN.test(text) ? `'${text}` : text;
+  return text !== '' && FORMULA_PATTERN.test(text) ? `'${text}` : text;
 }
 
 export function unescapeFormula(text: string): string {

@@ -1,6 +1,8 @@
 import Papa from 'papaparse';
 
+import { indexById } from '@/lib/collections/indexById';
 import { getSectionGroups } from '@/lib/export/listLayout';
+import type { TextChunk } from '@/lib/export/textChunk';
 import { getFieldValue } from '@/lib/fields/fieldAccess';
 import type { FieldDefinition, FieldKindId } from '@/lib/fields/fieldDefinition';
 import { fieldKinds } from '@/lib/fields/fieldKinds';
@@ -15,7 +17,7 @@ import { toDecimalText } from '@/lib/money/money';
 import { escapeFormula, formatRepeat, joinParts, NO_DATA_COLUMNS_NAME } from './cellText';
 
 /** A row without an item carries an empty section, or the values of an empty list. */
-export interface ExportRow {
+interface ExportRow {
   item?: Item;
   section?: Section;
 }
@@ -28,6 +30,7 @@ interface ExportColumn {
 }
 
 const BYTE_ORDER_MARK = '\uFEFF';
+const CHUNK_ROW_COUNT = 1000;
 
 /** A leading minus sign in these kinds is part of a number, and is not escaped. */
 const SIGNED_KINDS: readonly FieldKindId[] = ['integer', 'decimal', 'money', 'coordinate'];
@@ -134,30 +137,49 @@ function getColumns(contents: ListContents, context: FormatContext): ExportColum
   ];
 }
 
-/** Returns the header and the cells of `rows`. `context.currency` must be the list's. */
-export function createCsvTable(
+/** Returns the header of `rows` and their formatter. `context.currency` must be the list's. */
+function createTableFormat(
   contents: ListContents,
   rows: readonly ExportRow[],
   context: FormatContext,
 ) {
-  const columns = getColumns(contents, context)
-    .map(({ name, isRequired, formatCell }) => ({
-      name,
-      isRequired,
-      cells: rows.map((row, rowIndex) => formatCell(row, rowIndex) ?? ''),
-    }))
-    .filter(({ isRequired, cells }) => isRequired || cells.some(Boolean));
+  const columns = getColumns(contents, context).filter(
+    ({ isRequired, formatCell }) => isRequired || rows.some(formatCell),
+  );
   return {
     header: columns.map(({ name }) => escapeFormula(name)),
-    rows: rows.map((_row, rowIndex) => columns.map(({ cells }) => cells[rowIndex] ?? '')),
+    formatRow: (row: ExportRow, rowIndex: number) =>
+      columns.map(({ formatCell }) => formatCell(row, rowIndex) ?? ''),
   };
 }
 
-export function writeCsv(contents: ListContents, context: FormatContext): string {
-  const exportRows = getSectionGroups(contents).flatMap(({ section, items }): ExportRow[] =>
+/** Returns each item as a map from column name to cell, in the order of `contents.items`. */
+export function createCsvRecords(contents: ListContents, context: FormatContext) {
+  const sectionsById = indexById(contents.sections);
+  const rows = contents.items.map((item) => ({
+    item,
+    section: sectionsById.get(item.sectionId ?? ''),
+  }));
+  const { header, formatRow } = createTableFormat(contents, rows, context);
+  return rows
+    .map(formatRow)
+    .map((cells) => Object.fromEntries(header.map((name, index) => [name, cells[index]])));
+}
+
+export function* writeCsv(contents: ListContents, context: FormatContext): Iterable<TextChunk> {
+  const listRows = getSectionGroups(contents).flatMap(({ section, items }): ExportRow[] =>
     section && items.length === 0 ? [{ section }] : items.map((item) => ({ item, section })),
   );
-  const { header, rows } = createCsvTable(contents, exportRows.length ? exportRows : [{}], context);
-  const filledRows = rows.filter((cells) => cells.some(Boolean));
-  return `${BYTE_ORDER_MARK}${Papa.unparse([header, ...filledRows])}\r\n`;
+  const rows = listRows.length > 0 ? listRows : [{}];
+  const { header, formatRow } = createTableFormat(contents, rows, context);
+  yield { text: `${BYTE_ORDER_MARK}${Papa.unparse([header])}\r\n`, fraction: 0 };
+
+  for (let start = 0; start < rows.length; start += CHUNK_ROW_COUNT) {
+    const cellRows = rows
+      .slice(start, start + CHUNK_ROW_COUNT)
+      .map((row, index) => formatRow(row, start + index))
+      .filter((cells) => cells.some(Boolean));
+    const fraction = Math.min((start + CHUNK_ROW_COUNT) / rows.length, 1);
+    if (cellRows.length > 0) yield { text: `${Papa.unparse(cellRows)}\r\n`, fraction };
+  }
 }

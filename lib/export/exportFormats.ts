@@ -9,6 +9,8 @@ import { writeMarkdown, writePlainText } from '@/lib/markdown/writeMarkdown';
 import type { List } from '@/lib/model/list';
 import { writeOpml } from '@/lib/opml/writeOpml';
 
+import type { TextChunk } from './textChunk';
+
 export interface ExportFormat {
   id: TextFormat;
   label: string;
@@ -17,9 +19,14 @@ export interface ExportFormat {
   /** Without the dot. */
   extension: string;
   mimeType: string;
-
   /** Returns the file's text, to be saved as UTF-8. */
-  writeText(contents: ListContents): string;
+  writeChunks(contents: ListContents): Iterable<TextChunk>;
+}
+
+function toSingleChunk(write: (contents: ListContents, context: FormatContext) => string) {
+  return (contents: ListContents, context: FormatContext): TextChunk[] => [
+    { text: write(contents, context), fraction: 1 },
+  ];
 }
 
 const FORMATS = [
@@ -33,25 +40,25 @@ const FORMATS = [
     id: 'gpx',
     extension: 'gpx',
     mimeType: 'application/gpx+xml',
-    write: writeGpx,
+    write: toSingleChunk(writeGpx),
   },
   {
     id: 'opml',
     extension: 'opml',
     mimeType: 'text/x-opml',
-    write: writeOpml,
+    write: toSingleChunk(writeOpml),
   },
   {
     id: 'markdown',
     extension: 'md',
     mimeType: 'text/markdown',
-    write: writeMarkdown,
+    write: toSingleChunk(writeMarkdown),
   },
   {
     id: 'text',
     extension: 'txt',
     mimeType: 'text/plain',
-    write: writePlainText,
+    write: toSingleChunk(writePlainText),
   },
 ] as const;
 
@@ -64,7 +71,7 @@ export function getExportFormats(list: List, context: FormatContext): ExportForm
       ...format,
       label: context.t(`fileExport.formats.${format.id}.label`),
       description: context.t(`fileExport.formats.${format.id}.description`),
-      writeText: (contents) => write(contents, listContext),
+      writeChunks: (contents) => write(contents, listContext),
     }),
   );
 }

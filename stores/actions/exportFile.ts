@@ -65,15 +65,24 @@ export function createTextFileExport(
     extension: `.${format.extension}`,
     async write({ directory, fileName }, reportProgress) {
       const source = await createExportSource(store, { bundles: [], lists: [list], media: [] });
-      const countItems = createProgressCounter(reportProgress, source.itemCount);
+      const countItems = createProgressCounter(
+        scaleProgress(reportProgress, 0, 0.5),
+        source.itemCount,
+      );
       const pages: (readonly Item[])[] = [];
       await source.readItemPages(list.id, (page) => {
         pages.push(page);
         return countItems(page.length);
       });
       const sections = source.lists.flatMap((entry) => entry.sections);
-      const text = format.writeText({ list, sections, items: pages.flat() });
-      await store.services.fileStore.writeFile(directory, fileName, encodeUtf8(text));
+      const chunks = format.writeChunks({ list, sections, items: pages.flat() });
+      const reportWriting = scaleProgress(reportProgress, 0.5, 1);
+      await store.services.fileStore.writeChunks(directory, fileName, async (appendChunk) => {
+        for (const { text, fraction } of chunks) {
+          await appendChunk(encodeUtf8(text));
+          await reportWriting(fraction);
+        }
+      });
     },
   };
 }

@@ -18,9 +18,7 @@ import { LIST_TYPE_IDS, type List, type ListTypeId } from '@/lib/model/list';
 import type { FieldValue } from '@/lib/model/values';
 import { getCurrencyExponent } from '@/lib/money/money';
 import { buildFormatContext, buildItem, buildList, buildSection } from '@/test/builders';
-import { importFile } from '@/test/importFile';
-
-import { writeCsv } from '../writeCsv';
+import { exportCsvText, importFile } from '@/test/importFile';
 
 const FRAGMENTS = [
   'a',
@@ -197,7 +195,10 @@ function describeContents(contents: ListContents) {
 
 test.each(LIST_TYPE_IDS)('a list of type %s is the same after export and import', async (type) => {
   const property = fc.asyncProperty(generateContents(type), async (contents) => {
-    const csv = writeCsv(contents, withListCurrency(buildFormatContext(), contents.list.currency));
+    const csv = exportCsvText(
+      contents,
+      withListCurrency(buildFormatContext(), contents.list.currency),
+    );
 
     const imported = await importFile(csv);
 

@@ -1,8 +1,7 @@
 import type { Item } from '@/lib/model/item';
 import type { ListTypeId } from '@/lib/model/list';
 import { buildFormatContext, buildItem, buildList } from '@/test/builders';
-
-import { writeCsv } from '../writeCsv';
+import { exportCsvText, importFile } from '@/test/importFile';
 
 function exportLines(type: ListTypeId, values: Partial<Item>): string[] {
   const list = buildList({ type });
@@ -11,7 +10,9 @@ function exportLines(type: ListTypeId, values: Partial<Item>): string[] {
     decimalSeparator: ',',
     currency: 'EUR',
   });
-  return writeCsv({ list, sections: [], items: [buildItem(list, values)] }, context).split('\r\n');
+  return exportCsvText({ list, sections: [], items: [buildItem(list, values)] }, context).split(
+    '\r\n',
+  );
 }
 
 test('the file starts with a byte order mark and the field names', () => {
@@ -41,4 +42,17 @@ test('subitems are joined with a pipe, and a pipe inside one is escaped', () => 
   expect(exportLines('miniList', { subitems })[1]).toContain(
     'Tea \\| coffee | Milk,completed | normal',
   );
+});
+
+test('a list of 2,500 items, which takes several chunks, imports whole and in order', async () => {
+  const list = buildList();
+  const items = Array.from({ length: 2500 }, (_, order) =>
+    buildItem(list, { title: `Item ${order}`, order }),
+  );
+
+  const imported = await importFile(
+    exportCsvText({ list, sections: [], items }, buildFormatContext()),
+  );
+
+  expect(imported.items.map(({ title }) => title)).toEqual(items.map(({ title }) => title));
 });

@@ -26,8 +26,8 @@ test('an export uses the list’s own currency', () => {
   const items = [buildItem(list, { fields: { price: { minorUnits: 250, exponent: 2 } } })];
 
   expect(
-    getExportFormats(list, context).at(-1)?.writeText({ list, sections: [], items }),
-  ).toContain('€2.50');
+    getExportFormats(list, context).at(-1)?.writeChunks({ list, sections: [], items }),
+  ).toMatchObject([{ text: expect.stringContaining('€2.50') }]);
 });
 
 test('the printed page escapes every text of the user', () => {
