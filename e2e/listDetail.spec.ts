@@ -15,6 +15,15 @@ test('the add field keeps the focus, and its items survive a reload', async ({ p
   await expect(page.getByRole('button', { name: 'Earplugs' })).toBeAttached();
 });
 
+test('typing in the add field scrolls to where the item will appear', async ({ page }) => {
+  await page.setViewportSize({ width: 390, height: 420 });
+  await openPreview(page, '/lists/sample-outline?sampleData');
+
+  await page.getByRole('textbox', { name: 'Add a row' }).pressSequentially('P');
+
+  await expect(page.getByRole('button', { name: '3.2, Trip notes' })).toBeInViewport();
+});
+
 test('a swipe offers Indent, which renumbers the row', async ({ page }) => {
   await openPreview(page, '/lists/sample-outline?sampleData');
 

@@ -31,8 +31,11 @@ export interface ItemLoading {
   retry(): void;
 }
 
-/** Loads the list's items and keeps them in memory while the component is mounted. */
-export function useItemLoading(listId: string): ItemLoading {
+/**
+ * Loads the list's items and keeps them in memory while the component is mounted. A long list
+ * stays `partial` until `firstRowsShown` resolves or times out.
+ */
+export function useItemLoading(listId: string, firstRowsShown?: Promise<void>): ItemLoading {
   const store = useAppStore();
   const [failedListId, setFailedListId] = useState<string>();
   const hasFailed = failedListId === listId;
@@ -45,12 +48,14 @@ export function useItemLoading(listId: string): ItemLoading {
   useEffect(() => {
     if (!needsLoading) return;
     const controller = new AbortController();
-    openList(store, listId, controller.signal).catch((error: unknown) => {
-      console.warn(`Loading the items of list ${listId} failed`, error);
-      setFailedListId(listId);
-    });
+    openList(store, listId, { signal: controller.signal, firstRowsShown }).catch(
+      (error: unknown) => {
+        console.warn(`Loading the items of list ${listId} failed`, error);
+        setFailedListId(listId);
+      },
+    );
     return () => controller.abort();
-  }, [store, listId, needsLoading]);
+  }, [store, listId, needsLoading, firstRowsShown]);
 
   const retry = () => setFailedListId(undefined);
   if (isComplete) return { status: 'complete', retry };

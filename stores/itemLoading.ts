@@ -7,8 +7,8 @@ import type { AppStore } from './appStore';
 export const MAX_SINGLE_LOAD_ITEM_COUNT = 200;
 export const OPENING_ITEM_COUNT = 30;
 const PAGE_SIZE = 1000;
-/** Parsing the remaining items sooner would delay the first rows, which take several frames. */
-const FIRST_PAINT_DURATION_MS = 150;
+/** The first rows never show if all opening items are hidden. */
+export const FIRST_ROWS_TIMEOUT_MS = 1000;
 
 const OPENING_ITEMS_KEY_PREFIX = 'openingItems:';
 
@@ -38,20 +38,49 @@ export function retainItems({ retainCountsByListId }: AppStore, listId: string):
   return () => changeRetainCount(-1);
 }
 
-/**
- * Loads a list for display, in a time to the first rows that does not depend on its length.
- * `signal` stops the loading of the remaining items, which every other queued task waits for.
- */
-export function openList(store: AppStore, listId: string, signal?: AbortSignal): Promise<void> {
-  return store.enqueue(async () => {
-    const { itemIndexesByListId, totalsByListId } = store.getState();
-    const itemCount = totalsByListId.get(listId)?.itemCount ?? 0;
-    if (!itemIndexesByListId.has(listId) && itemCount > MAX_SINGLE_LOAD_ITEM_COUNT) {
-      const openingIndex = createItemIndex(await loadOpeningItems(store, listId), false);
-      publishItemIndex(store, listId, openingIndex, [listId]);
-      await new Promise((resolve) => setTimeout(resolve, FIRST_PAINT_DURATION_MS));
-    }
+interface OpeningOptions {
+  /** Stops the loading of the remaining items, which every other queued task waits for. */
+  signal?: AbortSignal;
+  /** The remaining items wait for this, because parsing them would delay the first rows. */
+  firstRowsShown?: Promise<void>;
+}
+
+/** Loads a list for display, in a time to the first rows that does not depend on its length. */
+export async function openList(
+  store: AppStore,
+  listId: string,
+  { signal, firstRowsShown }: OpeningOptions = {},
+): Promise<void> {
+  const isPartial = await store.enqueue(() => loadFirstItems(store, listId, signal));
+  if (!isPartial) return;
+  // This wait is outside the queue, so that no operation waits for the screen.
+  if (firstRowsShown) await waitUntilResolved(firstRowsShown, FIRST_ROWS_TIMEOUT_MS);
+  await store.enqueue(() => ensureItemsLoaded(store, [listId], signal));
+}
+
+/** Loads a short list, or the opening items of a long one. Resolves to true if items remain. */
+async function loadFirstItems(store: AppStore, listId: string, signal?: AbortSignal) {
+  const { itemIndexesByListId, totalsByListId } = store.getState();
+  const index = itemIndexesByListId.get(listId);
+  if (index) return !index.isComplete;
+
+  if ((totalsByListId.get(listId)?.itemCount ?? 0) <= MAX_SINGLE_LOAD_ITEM_COUNT) {
     await ensureItemsLoaded(store, [listId], signal);
+    return false;
+  }
+  const openingIndex = createItemIndex(await loadOpeningItems(store, listId), false);
+  publishItemIndex(store, listId, openingIndex, [listId]);
+  return true;
+}
+
+/** Resolves with `promise`, or after `timeoutMs`. */
+function waitUntilResolved(promise: Promise<void>, timeoutMs: number): Promise<void> {
+  return new Promise((resolve) => {
+    const timeout = setTimeout(resolve, timeoutMs);
+    void promise.then(() => {
+      clearTimeout(timeout);
+      resolve();
+    });
   });
 }
 

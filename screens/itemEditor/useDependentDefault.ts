@@ -2,7 +2,7 @@ import { useEffect, useEffectEvent, useRef } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 
 import { useFormatContext } from '@/contexts/FormatContext';
-import { useManualItems } from '@/hooks/useListData';
+import { useAppStore } from '@/contexts/StoreContext';
 import { getFieldValue } from '@/lib/fields/fieldAccess';
 import { fieldKinds } from '@/lib/fields/fieldKinds';
 import type { EditorTarget } from '@/lib/itemForm/editedItem';
@@ -10,6 +10,7 @@ import { getTextName, type ItemFormValues } from '@/lib/itemForm/itemFormValues'
 import { listTypes } from '@/lib/listTypes/listTypes';
 import type { List } from '@/lib/model/list';
 import type { FieldValue } from '@/lib/model/values';
+import { getItemSource } from '@/stores/actions/itemEditor';
 
 /** Keeps the type's `dependentDefault` of a new item up to date, until the user types over it. */
 export function useDependentDefault(
@@ -18,7 +19,7 @@ export function useDependentDefault(
   form: UseFormReturn<ItemFormValues>,
 ) {
   const context = useFormatContext(list);
-  const items = useManualItems(list.id);
+  const store = useAppStore();
   const rule = isNew ? listTypes[list.type].dependentDefault : undefined;
   const currentDefault = useRef(rule && getFieldValue(initialItem, rule.field));
 
@@ -28,7 +29,8 @@ export function useDependentDefault(
     const formatValue = (value?: FieldValue) =>
       value === undefined ? '' : fieldKinds[field.kind].formatForEditing(value, field, context);
     if (form.getValues(getTextName(field)) !== formatValue(currentDefault.current)) return;
-    currentDefault.current = getValue(items, form.getValues(getTextName(sourceField)));
+    const { orderedItems } = getItemSource(store).getItemIndex(list.id);
+    currentDefault.current = getValue(orderedItems, form.getValues(getTextName(sourceField)));
     form.setValue(getTextName(field), formatValue(currentDefault.current));
   });
 

@@ -11,6 +11,7 @@ import { useNavigator } from '@/hooks/useNavigator';
 import { spacing } from '@/lib/design/metrics';
 import { listTypes } from '@/lib/listTypes/listTypes';
 import type { List } from '@/lib/model/list';
+import { findRowIndexBeforeNewItem } from '@/lib/rows/newItemRow';
 
 import { DueDateAddField } from './add/DueDateAddField';
 import { ListAddField } from './add/ListAddField';
@@ -20,7 +21,9 @@ import { ValueAddField } from './add/ValueAddField';
 import { ListHeader } from './ListHeader';
 import { ListToolbar } from './ListToolbar';
 import { NoRowsState } from './NoRowsState';
+import { HighlightedItemIdContext } from './RowHighlight';
 import { RowList } from './RowList';
+import { scrollIntoView } from './scrollIntoView';
 import type { ItemReveal } from './useItemReveal';
 import type { ListRows } from './useListRows';
 import type { Search } from './useSearch';
@@ -46,8 +49,9 @@ export function BrowseView({ list, listRows, search, reveal, onStartSelecting }:
   const { hasLevels, hasAddField, addFieldReads } = listTypes[list.type];
   const TypeAddField = addFieldReads ? READING_ADD_FIELDS[addFieldReads] : ListAddField;
   const { rows, groups, loading, itemCount } = listRows;
+  const isComplete = loading.status === 'complete';
   // A menu that opens during the load keeps its actions, so it already offers the mode.
-  const canSelect = loading.status === 'complete' ? rows.length > 0 : loading.status !== 'failed';
+  const canSelect = isComplete ? rows.length > 0 : loading.status !== 'failed';
   const canAdd = !search.isOpen && loading.status !== 'failed';
 
   const addBarInput = useRef<TextInput>(null);
@@ -57,14 +61,20 @@ export function BrowseView({ list, listRows, search, reveal, onStartSelecting }:
     addBarInput.current?.focus();
   }, []);
 
+  // The rows around the new item render while the user types, and Return then adds only one row.
+  function scrollToNewItemRow() {
+    const rowIndex = findRowIndexBeforeNewItem(list, rows);
+    if (isComplete && rowIndex !== undefined) scrollIntoView(reveal.listRef, rowIndex);
+  }
+  const addFieldProps = { list, onStartTyping: scrollToNewItemRow, onAdded: reveal.revealItem };
+
   const addBar = canAdd && hasLevels && (
     <OutlineAddBar
+      {...addFieldProps}
       inputRef={addBarInput}
-      list={list}
       groups={groups}
       afterItemId={afterItemId}
       onChangeAfterItemId={setAfterItemId}
-      onAdded={reveal.revealItem}
     />
   );
   const addButton = canAdd && !hasLevels && (
@@ -73,23 +83,26 @@ export function BrowseView({ list, listRows, search, reveal, onStartSelecting }:
 
   return (
     <Screen bottomBar={addBar} floatingButton={addButton}>
-      <ListHeader list={list} canSelect={canSelect} onStartSelecting={onStartSelecting} />
+      <ListHeader list={list} onStartSelecting={canSelect ? onStartSelecting : undefined} />
       <ListToolbar list={list} search={search} />
       {canAdd && hasAddField && !hasLevels && (
         <View style={styles.addField}>
-          <TypeAddField list={list} onAdded={reveal.revealItem} />
+          <TypeAddField {...addFieldProps} />
         </View>
       )}
       <KeyboardClearance>
-        {rows.length > 0 && (loading.status === 'partial' || loading.status === 'complete') ? (
-          <RowList
-            list={list}
-            rows={rows}
-            query={search.query}
-            showsCounts={loading.status === 'complete'}
-            reveal={reveal}
-            onAddBelow={addBar ? startAddingBelow : undefined}
-          />
+        {rows.length > 0 && (isComplete || loading.status === 'partial') ? (
+          <HighlightedItemIdContext value={reveal.highlightedItemId}>
+            <RowList
+              list={list}
+              rows={rows}
+              query={search.query}
+              isComplete={isComplete}
+              listRef={reveal.listRef}
+              onLoad={reveal.onListLoad}
+              onAddBelow={addBar ? startAddingBelow : undefined}
+            />
+          </HighlightedItemIdContext>
         ) : (
           <NoRowsState list={list} loading={loading} query={search.query} itemCount={itemCount} />
         )}

@@ -1,3 +1,4 @@
+import isEqual from 'fast-deep-equal';
 import { memo } from 'react';
 
 import { ItemRow } from '@/components/itemRow/ItemRow';
@@ -7,25 +8,28 @@ import { useFormatContext } from '@/contexts/FormatContext';
 import { useItemActions } from '@/hooks/useItemActions';
 import { useItem } from '@/hooks/useListData';
 import { useNavigator } from '@/hooks/useNavigator';
-import { getItemLabel } from '@/lib/items/itemLabel';
+import { formatItemLabel } from '@/lib/items/itemLabel';
 import { listTypes } from '@/lib/listTypes/listTypes';
 import type { DerivedRowValues } from '@/lib/listTypes/rowDescription';
 import type { Item } from '@/lib/model/item';
 import type { List } from '@/lib/model/list';
 import type { EntryRow } from '@/lib/rows/row';
 
-/** The entry's values are separate props, so a rebuilt but equal entry does not render the row. */
-interface EntryRowViewProps extends EntryRow {
+interface EntryRowViewProps {
   list: List;
+  entry: Omit<EntryRow, 'ordinal'>;
+  /** The entry's ordinal, if the row shows it. An insertion changes it for all following rows. */
+  number?: number;
   query: string;
   derived?: DerivedRowValues;
   onAddBelow?(itemId: string): void;
 }
 
+/** Compares its props by value, because `entry` and `derived` are rebuilt when another item changes. */
 export const EntryRowView = memo(function EntryRowView(props: EntryRowViewProps) {
-  const item = useItem(props.list.id, props.id);
+  const item = useItem(props.list.id, props.entry.id);
   return item && <SwipeableEntry {...props} item={item} />;
-});
+}, isEqual);
 
 function SwipeableEntry({
   list,
@@ -33,25 +37,25 @@ function SwipeableEntry({
   query,
   derived,
   onAddBelow,
-  ...entry
+  entry,
+  number,
 }: EntryRowViewProps & { item: Item }) {
   const { t } = useFormatContext();
   const { openQuickLook } = useNavigator();
   const actions = useItemActions(list, item, {
     onAddBelow: onAddBelow && (() => onAddBelow(item.id)),
   });
-  const label = getItemLabel(item) ?? t('common.untitled');
   const rowProps = { list, item, query, onPress: () => openQuickLook(item) };
 
   return (
-    <SwipeableRow subjectId={item.id} title={label} actions={actions}>
+    <SwipeableRow subjectId={item.id} title={formatItemLabel(item, t)} actions={actions}>
       {(actionProps) =>
         listTypes[list.type].hasLevels ? (
           <OutlineRow {...rowProps} entry={entry} actionProps={actionProps} />
         ) : (
           <ItemRow
             {...rowProps}
-            number={entry.ordinal}
+            number={number}
             derived={derived}
             isGrouped={entry.isGrouped}
             actionProps={actionProps}

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 
 import { NotFoundScreen } from '@/components/screen/NotFoundScreen';
 import { useList } from '@/hooks/useListData';
@@ -27,7 +27,12 @@ function ListDetail({ list, linkedItemId }: { list: List; linkedItemId?: string 
   const [selectionRowIndex, setSelectionRowIndex] = useState<number>();
   const search = useSearch();
   const listRows = useListRows(list, search.query, linkedItemId);
-  const reveal = useItemReveal(list, listRows, linkedItemId);
+  const reveal = useItemReveal(list.id, listRows, linkedItemId);
+  const { listRef } = reveal;
+  const startSelecting = useCallback(
+    () => setSelectionRowIndex(listRef.current?.getFirstVisibleIndex() ?? 0),
+    [listRef],
+  );
 
   if (selectionRowIndex !== undefined && listRows.loading.status === 'complete') {
     return (
@@ -47,9 +52,7 @@ function ListDetail({ list, linkedItemId }: { list: List; linkedItemId?: string 
       listRows={listRows}
       search={search}
       reveal={reveal}
-      onStartSelecting={() =>
-        setSelectionRowIndex(reveal.listRef.current?.getFirstVisibleIndex() ?? 0)
-      }
+      onStartSelecting={startSelecting}
     />
   );
 }

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/AppText';
@@ -18,15 +19,15 @@ const SEPARATOR = ' · ';
 
 interface ListHeaderProps {
   list: List;
-  canSelect: boolean;
-  onStartSelecting(): void;
+  /** Without it the menu offers no selection. */
+  onStartSelecting?(): void;
 }
 
-export function ListHeader({ list, canSelect, onStartSelecting }: ListHeaderProps) {
+export const ListHeader = memo(function ListHeader({ list, onStartSelecting }: ListHeaderProps) {
   const { t } = useTranslation();
   const { showActionSheet } = useOverlays();
   const isSplit = useIsSplitLayout();
-  const menuActions = useListMenuActions(list, canSelect ? onStartSelecting : undefined);
+  const menuActions = useListMenuActions(list, onStartSelecting);
 
   return (
     <ScreenHeader
@@ -43,7 +44,7 @@ export function ListHeader({ list, canSelect, onStartSelecting }: ListHeaderProp
       />
     </ScreenHeader>
   );
-}
+});
 
 function SummaryText({ list }: { list: List }) {
   const totals = useListTotals(list.id);

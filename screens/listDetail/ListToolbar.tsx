@@ -1,4 +1,5 @@
 import { useIsFocused } from 'expo-router';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
@@ -32,7 +33,12 @@ const SORT_ICONS: Record<SortMode, IconName> = {
 const MIN_SEARCH_LABEL_WIDTH = 420;
 const MIN_SORT_LABEL_WIDTH = 384;
 
-export function ListToolbar({ list, search }: { list: List; search: Search }) {
+interface ListToolbarProps {
+  list: List;
+  search: Search;
+}
+
+export const ListToolbar = memo(function ListToolbar({ list, search }: ListToolbarProps) {
   const { t } = useTranslation();
   const store = useAppStore();
   const { showActionSheet } = useOverlays();
@@ -84,7 +90,7 @@ export function ListToolbar({ list, search }: { list: List; search: Search }) {
       {hasLevels && <LevelControl list={list} />}
     </View>
   );
-}
+});
 
 function SearchBar({ search }: { search: Search }) {
   const { t } = useTranslation();

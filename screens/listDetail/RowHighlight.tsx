@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { createContext, use, useEffect } from 'react';
 import { Animated, StyleSheet } from 'react-native';
 
 import { useTheme } from '@/contexts/ThemeContext';
@@ -7,8 +7,15 @@ import { useAnimatedNumber } from '@/hooks/useAnimatedNumber';
 export const HIGHLIGHT_DURATION_MS = 2000;
 const INITIAL_OPACITY = 0.2;
 
-/** A tint over its parent row that fades out. */
-export function RowHighlight() {
+/** A context, so that highlighting an item renders no row again. */
+export const HighlightedItemIdContext = createContext<string | undefined>(undefined);
+
+/** Covers its parent with a tint that fades out, if `itemId` is the highlighted item. */
+export function RowHighlight({ itemId }: { itemId: string }) {
+  return use(HighlightedItemIdContext) === itemId && <FadingTint key={itemId} />;
+}
+
+function FadingTint() {
   const { colors } = useTheme();
   const opacity = useAnimatedNumber(INITIAL_OPACITY);
 

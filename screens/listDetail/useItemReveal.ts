@@ -3,7 +3,6 @@ import { useCallback, useEffect, useRef, useState, type RefObject } from 'react'
 import { useTranslation } from 'react-i18next';
 
 import { useAppState, useAppStore } from '@/contexts/StoreContext';
-import type { List } from '@/lib/model/list';
 import type { HeaderRow, Row } from '@/lib/rows/row';
 import { setGroupCollapsed } from '@/stores/actions/listView';
 import { showNotice } from '@/stores/actions/notices';
@@ -25,8 +24,8 @@ export interface ItemReveal {
 }
 
 export function useItemReveal(
-  { id: listId }: List,
-  { rows, loading }: ListRows,
+  listId: string,
+  { rows, loading, onFirstRowsShown }: ListRows,
   linkedItemId: string | undefined,
 ): ItemReveal {
   const { t } = useTranslation();
@@ -80,12 +79,14 @@ export function useItemReveal(
     initialRowIndex.current = rowIndex;
   }, []);
 
-  function handleListLoad() {
-    const index = Math.min(initialRowIndex.current, rows.length - 1);
+  const handleListLoad = useCallback(() => {
+    const rowCount = listRef.current?.props.data?.length ?? 0;
+    const index = Math.min(initialRowIndex.current, rowCount - 1);
     if (index > 0) void listRef.current?.scrollToIndex({ index });
     initialRowIndex.current = 0;
     setIsListLoaded(true);
-  }
+    onFirstRowsShown();
+  }, [onFirstRowsShown]);
 
   return {
     listRef,

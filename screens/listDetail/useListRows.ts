@@ -1,12 +1,13 @@
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 
 import { useServices } from '@/contexts/ServicesContext';
 import { useAppState } from '@/contexts/StoreContext';
 import { useItemLoading, useManualItems, type ItemLoading } from '@/hooks/useListData';
+import { createDeferred } from '@/lib/async/createDeferred';
 import { getOwnedSections } from '@/lib/changes/operationContext';
 import type { List } from '@/lib/model/list';
 import { buildRows } from '@/lib/rows/buildRows';
-import { groupItems } from '@/lib/rows/groupItems';
+import { createItemGrouper } from '@/lib/rows/groupItems';
 import { createItemMatcher } from '@/lib/rows/itemMatcher';
 import type { EntryGroup, Row } from '@/lib/rows/row';
 import { createItemSorter } from '@/lib/rows/sortItems';
@@ -21,13 +22,16 @@ export interface ListRows {
   rows: Row[];
   /** The number of loaded items, hidden ones included. */
   itemCount: number;
+  /** Call once the first rows are on screen. A long list then loads the rest. */
+  onFirstRowsShown(): void;
 }
 
 /** Loads the list's rows. A tick renders the caller again only in a list with a Completed section. */
 export function useListRows(list: List, query: string, revealedItemId?: string): ListRows {
   const { id: listId, type, sortMode, categories, collapsedGroupKeys } = list;
   const { languageTag } = useServices().locale.getLocale();
-  const loading = useItemLoading(listId);
+  const [firstRowsShown] = useState(createDeferred);
+  const loading = useItemLoading(listId, firstRowsShown.promise);
   const manualItems = useManualItems(listId);
   const allSections = useAppState((state) => state.sections);
   const completionIndex = useAppState((state) =>
@@ -39,10 +43,11 @@ export function useListRows(list: List, query: string, revealedItemId?: string):
     [type, sortMode, categories, languageTag],
   );
   const sortedItems = useMemo(() => sortItems(manualItems), [sortItems, manualItems]);
+  const [groupItems] = useState(createItemGrouper);
   const groups = useMemo(() => {
     const sections = getOwnedSections(allSections, list.id);
     return groupItems({ list, sections, manualItems, sortedItems, revealedItemId });
-  }, [list, allSections, manualItems, sortedItems, revealedItemId]);
+  }, [groupItems, list, allSections, manualItems, sortedItems, revealedItemId]);
 
   const findMatchingIds = useMemo(() => createItemMatcher(list), [list]);
   const matchingIds = useMemo(
@@ -56,5 +61,5 @@ export function useListRows(list: List, query: string, revealedItemId?: string):
 
   const itemCount = manualItems.length;
   useOpeningItemsSaving(listId, rows, !query && itemCount > MAX_SINGLE_LOAD_ITEM_COUNT);
-  return { loading, groups, rows, itemCount };
+  return { loading, groups, rows, itemCount, onFirstRowsShown: firstRowsShown.resolve };
 }

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useDebounce } from 'use-debounce';
 
 const DEBOUNCE_DELAY_MS = 150;
@@ -17,12 +17,16 @@ export function useSearch(): Search {
   const [text, setText] = useState<string>();
   const trimmedText = text?.trim() ?? '';
   const [debouncedText] = useDebounce(trimmedText, DEBOUNCE_DELAY_MS);
-  return {
-    isOpen: text !== undefined,
-    text: text ?? '',
-    query: trimmedText && debouncedText,
-    setText,
-    open: () => setText(''),
-    close: () => setText(undefined),
-  };
+  const query = trimmedText && debouncedText;
+  return useMemo(
+    () => ({
+      isOpen: text !== undefined,
+      text: text ?? '',
+      query,
+      setText,
+      open: () => setText(''),
+      close: () => setText(undefined),
+    }),
+    [text, query],
+  );
 }

@@ -1,8 +1,10 @@
+import { createDeferred } from '@/lib/async/createDeferred';
 import { buildItem, buildList } from '@/test/builders';
 import { createTestStore } from '@/test/createTestStore';
 
 import type { AppStore } from '../appStore';
 import {
+  FIRST_ROWS_TIMEOUT_MS,
   OPENING_ITEM_COUNT,
   openList,
   removeOpeningItemIdsOfDeletedLists,
@@ -51,9 +53,52 @@ test('an aborted opening loads only the opening items', async () => {
   const store = await createTestStore({ lists: [list], items });
   const loadedIds = recordLoadedIds(store);
 
-  await openList(store, list.id, AbortSignal.abort());
+  await openList(store, list.id, { signal: AbortSignal.abort() });
 
   expect(loadedIds.map(({ length }) => length)).toEqual([OPENING_ITEM_COUNT]);
+});
+
+describe('a long list that waits for its first rows', () => {
+  afterEach(() => jest.useRealTimers());
+
+  async function startOpening() {
+    const store = await createTestStore({ lists: [list], items });
+    const firstRows = createDeferred();
+    jest.useFakeTimers();
+    void openList(store, list.id, { firstRowsShown: firstRows.promise });
+    await jest.advanceTimersByTimeAsync(FIRST_ROWS_TIMEOUT_MS / 2);
+    const getItemCount = () => store.getState().itemIndexesByListId.get(list.id).itemsById.size;
+    return { store, firstRows, getItemCount };
+  }
+
+  test('has only its opening items', async () => {
+    const { getItemCount } = await startOpening();
+
+    expect(getItemCount()).toBe(OPENING_ITEM_COUNT);
+  });
+
+  test('does not block the queue', async () => {
+    const { store } = await startOpening();
+
+    await expect(store.enqueue(async () => 'finished')).resolves.toBe('finished');
+  });
+
+  test('loads all items once the rows are shown', async () => {
+    const { firstRows, getItemCount } = await startOpening();
+
+    firstRows.resolve();
+    await jest.advanceTimersByTimeAsync(0);
+
+    expect(getItemCount()).toBe(items.length);
+  });
+
+  test('loads all items after the timeout if the rows are never shown', async () => {
+    const { getItemCount } = await startOpening();
+
+    await jest.advanceTimersByTimeAsync(FIRST_ROWS_TIMEOUT_MS);
+
+    expect(getItemCount()).toBe(items.length);
+  });
 });
 
 test('removing the opening items of deleted lists keeps those of an existing list', async () => {

@@ -13,6 +13,7 @@ import { buildRows } from '../buildRows';
 import { getDropTarget } from '../dropTarget';
 import { createItemGrouper, groupItems } from '../groupItems';
 import { createItemMatcher } from '../itemMatcher';
+import { findRowIndexBeforeNewItem } from '../newItemRow';
 import { createItemSorter } from '../sortItems';
 
 interface ViewOptions {
@@ -216,6 +217,29 @@ describe('outlines', () => {
   test('a search shows a match below a collapsed row, with its ancestors and its own number', () => {
     const items = buildOutline(outline, ['A', 'B', '>C', '>Søren'], { collapsed: true });
     expect(getLines(outline, items, { query: 'soren' })).toEqual(['2 B', '2.2 Søren']);
+  });
+});
+
+describe('findRowIndexBeforeNewItem', () => {
+  function findRowId(listValues: Partial<List>) {
+    const list = buildList({ completedSection: true, ...listValues });
+    const section = buildSection(list.id);
+    const items = [
+      ...buildOutline(list, ['First', 'Last outside sections']),
+      ...buildOutline(list, ['Last in section'], { sectionId: section.id }),
+      ...buildOutline(list, ['Done'], { state: 'completed' }),
+    ];
+    const rows = getRows(list, items, { sections: [section] });
+    return rows[findRowIndexBeforeNewItem(list, rows)]?.id;
+  }
+
+  test.each([
+    [{ type: 'standard' }, 'Last outside sections'],
+    [{ type: 'outline' }, 'Last in section'],
+    [{ sortMode: 'title' }, undefined],
+    [{ type: 'diary', sortMode: 'date' }, undefined],
+  ] as const)('in a list with %j a new item follows row %j', (listValues, expectedId) => {
+    expect(findRowId(listValues)).toBe(expectedId);
   });
 });
 

@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { createDeferred } from '@/lib/async/createDeferred';
 import * as rowDescriptions from '@/lib/listTypes/describeItemRow';
 import type { Item } from '@/lib/model/item';
 import type { List } from '@/lib/model/list';
@@ -89,6 +90,46 @@ test('a row indented in the add bar below a collapsed row comes into view', asyn
   await user.type(screen.getByLabelText('Add a row'), 'Water', { submitEditing: true });
 
   expect(await screen.findByRole('button', { name: '1.1, Water' })).toBeOnTheScreen();
+});
+
+describe('while the rows from the add bar are not yet stored', () => {
+  async function renderOutlineWithPausedCommits(lines: string[]) {
+    const app = await renderList(outline, buildOutline(outline, lines));
+    const { repository } = app.services;
+    const commit = repository.commit.bind(repository);
+    const pause = createDeferred();
+    jest.spyOn(repository, 'commit').mockImplementation(async (...parameters) => {
+      await pause.promise;
+      return commit(...parameters);
+    });
+    const addRow = async (title: string) =>
+      app.user.type(await screen.findByLabelText('Add a row'), title, { submitEditing: true });
+    return { ...app, addRow, resumeCommits: pause.resolve };
+  }
+
+  test('Indent applies to the next row', async () => {
+    const { user, addRow, resumeCommits } = await renderOutlineWithPausedCommits([]);
+    await addRow('Trail');
+    await addRow('Camp');
+
+    await user.press(screen.getByRole('button', { name: 'Indent the new row' }));
+    resumeCommits();
+    await screen.findByRole('button', { name: '2, Camp' });
+    await addRow('Tent');
+
+    expect(await screen.findByRole('button', { name: '2.1, Tent' })).toBeOnTheScreen();
+  });
+
+  test('rows added below another keep the order in which they were typed', async () => {
+    const { user, addRow, resumeCommits } = await renderOutlineWithPausedCommits(['Trail', 'Home']);
+    await chooseRowAction(user, '1, Trail', 'Add row below');
+
+    await addRow('Camp');
+    await addRow('Summit');
+    resumeCommits();
+
+    expect(await screen.findByRole('button', { name: '3, Summit' })).toBeOnTheScreen();
+  });
 });
 
 test('a search shows a match inside a collapsed section', async () => {

@@ -1,21 +1,21 @@
-import type { Dispatch, ReactNode, Ref, SetStateAction } from 'react';
+import { useRef, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, type TextInput } from 'react-native';
 
 import { IconButton } from '@/components/IconButton';
 import { OutlinedInput } from '@/components/OutlinedInput';
-import { useAppStore } from '@/contexts/StoreContext';
-import { submitRecoverably } from '@/stores/actions/submittedText';
+
+import type { AddFieldText } from './useAddFieldText';
 
 const LINE_BREAK_PATTERN = /[\n\r\u2028\u2029]/;
 
 interface AddFieldProps {
-  listId: string;
   /** The caller owns the text, so that it can show previews and suggestions for it. */
-  text: string;
-  setText: Dispatch<SetStateAction<string>>;
-  /** Gets the trimmed, non-empty lines. If it resolves falsy, the text returns to the field. */
-  onSubmit(lines: string[]): Promise<unknown>;
+  fieldText: AddFieldText;
+  /** Gets the trimmed, non-empty lines. If it resolves to false, the text returns to the field. */
+  onSubmit(lines: string[]): Promise<boolean>;
+  /** Called at the first change of the text each time that the field has taken the focus. */
+  onStartTyping?(): void;
   label?: string;
   placeholder?: string;
   leading?: ReactNode;
@@ -26,10 +26,9 @@ interface AddFieldProps {
 
 /** Submits on Return and keeps the keyboard open. Pasted lines are submitted at once. */
 export function AddField({
-  listId,
-  text,
-  setText,
+  fieldText: { text, setText, submitText },
   onSubmit,
+  onStartTyping,
   label,
   placeholder,
   leading,
@@ -37,19 +36,23 @@ export function AddField({
   inputRef,
 }: AddFieldProps) {
   const { t } = useTranslation();
-  const store = useAppStore();
+  const hasTypedSinceFocus = useRef(false);
 
-  async function submitText(submittedText: string) {
+  function submitLines(submittedText: string) {
     const lines = submittedText
       .split(LINE_BREAK_PATTERN)
       .map((line) => line.trim())
       .filter(Boolean);
-    // Clearing before the write lets the user type the next item without waiting.
-    setText('');
-    if (lines.length === 0) return;
-    const submission = { listId, text: lines.join('\n') };
-    if (await submitRecoverably(store, submission, () => onSubmit(lines))) return;
-    setText((newText) => [...lines, newText].filter(Boolean).join('\n'));
+    if (lines.length === 0) setText('');
+    else void submitText(lines.join('\n'), () => onSubmit(lines));
+  }
+
+  function handleTextChange(nextText: string) {
+    if (!hasTypedSinceFocus.current) onStartTyping?.();
+    hasTypedSinceFocus.current = true;
+    const hasNewLineBreak = LINE_BREAK_PATTERN.test(nextText) && !LINE_BREAK_PATTERN.test(text);
+    if (hasNewLineBreak) submitLines(nextText);
+    else setText(nextText);
   }
 
   const submitButton = (
@@ -57,7 +60,7 @@ export function AddField({
       icon="arrow-up-circle"
       color="accentIcon"
       label={t('listDetail.addField.submit')}
-      onPress={() => void submitText(text)}
+      onPress={() => submitLines(text)}
     />
   );
 
@@ -71,12 +74,11 @@ export function AddField({
       multiline
       submitBehavior="submit"
       returnKeyType="done"
-      onChangeText={(nextText) => {
-        const hasNewLineBreak = LINE_BREAK_PATTERN.test(nextText) && !LINE_BREAK_PATTERN.test(text);
-        if (hasNewLineBreak) void submitText(nextText);
-        else setText(nextText);
+      onFocus={() => {
+        hasTypedSinceFocus.current = false;
       }}
-      onSubmitEditing={() => void submitText(text)}
+      onChangeText={handleTextChange}
+      onSubmitEditing={() => submitLines(text)}
       leading={leading}
       trailing={text.trim() ? submitButton : emptyTrailing}
       style={styles.input}

@@ -14,10 +14,11 @@ import { useAddFieldText } from './useAddFieldText';
 import { useAddItems } from './useAddItems';
 
 /** An add field that offers a date phrase in the text as the due date, on a removable chip. */
-export function DueDateAddField({ list, onAdded }: ListAddFieldProps) {
+export function DueDateAddField({ list, onStartTyping, onAdded }: ListAddFieldProps) {
   const context = useFormatContext(list);
   const addItems = useAddItems(list.id, onAdded);
-  const [text, setText] = useAddFieldText(list.id);
+  const fieldText = useAddFieldText(list.id);
+  const { text } = fieldText;
   const [isDateRemoved, setIsDateRemoved] = useState(false);
   if (isDateRemoved && text === '') setIsDateRemoved(false);
 
@@ -33,9 +34,8 @@ export function DueDateAddField({ list, onAdded }: ListAddFieldProps) {
   return (
     <>
       <AddField
-        listId={list.id}
-        text={text}
-        setText={setText}
+        fieldText={fieldText}
+        onStartTyping={onStartTyping}
         onSubmit={(lines) => addItems(lines.map(toItemValues))}
       />
       {dateText ? (

@@ -1,35 +1,27 @@
-import { useState, type Ref } from 'react';
+import type { Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type TextInput } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
 import { IconButton } from '@/components/IconButton';
-import { useAppStore } from '@/contexts/StoreContext';
 import { useItem } from '@/hooks/useListData';
 import { useNavigator } from '@/hooks/useNavigator';
 import { spacing } from '@/lib/design/metrics';
-import { getItemLabel } from '@/lib/items/itemLabel';
-import type { List } from '@/lib/model/list';
-import { getNewRowRefusal } from '@/lib/outline/changeLevel';
-import { clampLevel, getMaxLevelAfter } from '@/lib/outline/levels';
-import { getNextOutlineNumber } from '@/lib/outline/outlineTree';
-import { getNewRowContext } from '@/lib/rows/newOutlineRow';
+import { formatItemLabel } from '@/lib/items/itemLabel';
 import type { EntryGroup } from '@/lib/rows/row';
-import { showLevelRefusal } from '@/stores/actions/outline';
 
 import { AddField } from './AddField';
+import type { ListAddFieldProps } from './ListAddField';
 import { useAddFieldText } from './useAddFieldText';
-import { useAddItems } from './useAddItems';
+import { useNewOutlineRow } from './useNewOutlineRow';
 
-interface OutlineAddBarProps {
+interface OutlineAddBarProps extends ListAddFieldProps {
   inputRef: Ref<TextInput>;
-  list: List;
   groups: readonly EntryGroup[];
   /** New rows follow this one. Without it they go to the end. */
   afterItemId: string | undefined;
   onChangeAfterItemId(itemId: string | undefined): void;
-  onAdded(itemId: string): void;
 }
 
 export function OutlineAddBar({
@@ -38,39 +30,23 @@ export function OutlineAddBar({
   groups,
   afterItemId,
   onChangeAfterItemId,
+  onStartTyping,
   onAdded,
 }: OutlineAddBarProps) {
   const { t } = useTranslation();
-  const store = useAppStore();
   const { createItem } = useNavigator();
-  const [text, setText] = useAddFieldText(list.id);
-  // A chosen level holds for one position. The row after that copies it from the new row.
-  const [choice, setChoice] = useState<{ previousRowId?: string; level: number }>();
+  const fieldText = useAddFieldText(list.id);
   const anchorItem = useItem(list.id, afterItemId ?? '');
-  const addItems = useAddItems(list.id, (itemId) => {
-    if (anchorItem) onChangeAfterItemId(itemId);
-    onAdded(itemId);
-  });
-
-  const isManual = list.sortMode === 'manual';
-  const position = { afterItemId: anchorItem?.id };
-  const context = getNewRowContext(groups, anchorItem?.id);
-  const { previousRow, previousNumber } = context;
-  const chosenLevel = choice?.previousRowId === previousRow?.id ? choice?.level : undefined;
-  const level = clampLevel(Math.min(chosenLevel ?? context.level, getMaxLevelAfter(previousRow)));
-
-  function shiftLevel(difference: 1 | -1) {
-    const refusal = isManual ? getNewRowRefusal(previousRow, level + difference) : 'sorted';
-    if (refusal) showLevelRefusal(store, refusal);
-    else setChoice({ previousRowId: previousRow?.id, level: level + difference });
-  }
-
-  // In another sort the end of the manual order is not in view, so a row there must have no parent.
-  const newRowLevel = isManual || anchorItem ? level : 1;
-  const levelText =
-    list.marker === 'number' && isManual
-      ? getNextOutlineNumber(previousNumber, level)
-      : '›'.repeat(newRowLevel);
+  const { level, outlineNumber, shiftLevel, addRows } = useNewOutlineRow(
+    list,
+    groups,
+    anchorItem?.id,
+    (itemId) => {
+      if (anchorItem) onChangeAfterItemId(itemId);
+      onAdded(itemId);
+    },
+  );
+  const levelText = list.marker === 'number' && outlineNumber ? outlineNumber : '›'.repeat(level);
 
   return (
     <View style={styles.bar}>
@@ -79,7 +55,7 @@ export function OutlineAddBar({
           <Icon name="subdirectory-arrow-right" size={18} />
           <AppText variant="secondary" color="secondaryText" numberOfLines={1} style={styles.fill}>
             {t('listDetail.outline.addingBelow', {
-              label: getItemLabel(anchorItem) ?? t('common.untitled'),
+              label: formatItemLabel(anchorItem, t),
             })}
           </AppText>
           <IconButton
@@ -104,21 +80,15 @@ export function OutlineAddBar({
         />
         <View style={styles.fill}>
           <AddField
-            listId={list.id}
             inputRef={inputRef}
             label={t('listDetail.outline.addLabel')}
             placeholder={t('listDetail.outline.addPlaceholder')}
-            text={text}
-            setText={setText}
-            onSubmit={(lines) =>
-              addItems(
-                lines.map((title) => ({ title, level: newRowLevel })),
-                position,
-              )
-            }
+            fieldText={fieldText}
+            onStartTyping={anchorItem ? undefined : onStartTyping}
+            onSubmit={addRows}
             leading={
               <AppText
-                aria-label={t('listDetail.outline.newRowLevel', { level: newRowLevel })}
+                aria-label={t('listDetail.outline.newRowLevel', { level })}
                 accessibilityLiveRegion="polite"
                 variant="amount"
                 tint={list.tint}
@@ -131,7 +101,7 @@ export function OutlineAddBar({
                 icon="plus"
                 color="accentIcon"
                 label={t('listDetail.outline.newRow')}
-                onPress={() => createItem(list.id, position)}
+                onPress={() => createItem(list.id, { afterItemId: anchorItem?.id })}
               />
             }
           />

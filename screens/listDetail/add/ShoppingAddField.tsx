@@ -13,11 +13,12 @@ import { useAddFieldText } from './useAddFieldText';
 import { useShoppingHistory } from './useShoppingHistory';
 
 /** An add field that reads quantities and suggests what the list has had before. */
-export function ShoppingAddField({ list, onAdded }: ListAddFieldProps) {
+export function ShoppingAddField({ list, onStartTyping, onAdded }: ListAddFieldProps) {
   const store = useAppStore();
   const { decimalSeparator } = useFormatContext(list);
   const history = useShoppingHistory(list.id);
-  const [text, setText] = useAddFieldText(list.id);
+  const fieldText = useAddFieldText(list.id);
+  const { text } = fieldText;
 
   const isKnownTitle = (title: string) => findInHistory(history, title) !== undefined;
   const parseLine = (line: string) => parseShoppingText(line, decimalSeparator, isKnownTitle);
@@ -32,32 +33,30 @@ export function ShoppingAddField({ list, onAdded }: ListAddFieldProps) {
     return changeSet !== undefined;
   }
 
-  async function submitEntries(newEntries: readonly ShoppingEntry[]) {
-    setText('');
-    if (!(await addEntries(newEntries))) setText((newText) => newText || text);
+  function submitEntries(newEntries: readonly ShoppingEntry[]) {
+    void fieldText.submitText(text, () => addEntries(newEntries));
   }
 
   function pickSuggestion({ id, title = '' }: Item, isOnList: boolean) {
     if (isOnList && !isInterpreted) {
-      setText('');
+      fieldText.setText('');
       onAdded(id);
     } else {
-      void submitEntries([...entries.slice(0, -1), { ...lastEntry, title }]);
+      submitEntries([...entries.slice(0, -1), { ...lastEntry, title }]);
     }
   }
 
   return (
     <>
       <AddField
-        listId={list.id}
-        text={text}
-        setText={setText}
+        fieldText={fieldText}
+        onStartTyping={onStartTyping}
         onSubmit={(lines) => addEntries(lines.flatMap(parseLine))}
       />
       {isInterpreted && (
         <ShoppingPreview
           entries={entries}
-          onKeepAsTyped={() => void submitEntries([{ title: text.trim() }])}
+          onKeepAsTyped={() => submitEntries([{ title: text.trim() }])}
         />
       )}
       {lastEntry && (

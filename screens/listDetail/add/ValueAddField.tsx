@@ -13,10 +13,11 @@ import { useAddFieldText } from './useAddFieldText';
 import { useAddItems } from './useAddItems';
 
 /** An add field that reads field values from each line, with the type's `addFieldParser`. */
-export function ValueAddField({ list, onAdded }: ListAddFieldProps) {
+export function ValueAddField({ list, onStartTyping, onAdded }: ListAddFieldProps) {
   const context = useFormatContext(list);
   const addItems = useAddItems(list.id, onAdded);
-  const [text, setText] = useAddFieldText(list.id);
+  const fieldText = useAddFieldText(list.id);
+  const { text } = fieldText;
   const [category, setCategory] = useState(NO_CATEGORY);
   // The categories stay once shown, so that the rows do not shift after each added item.
   const [hasTyped, setHasTyped] = useState(false);
@@ -29,17 +30,14 @@ export function ValueAddField({ list, onAdded }: ListAddFieldProps) {
   const addInCategory = (itemValues: readonly Partial<Item>[]) =>
     addItems(itemValues.map((values) => ({ ...values, category })));
 
-  async function addAsTyped() {
-    setText('');
-    if (!(await addInCategory([{ title: text.trim() }]))) setText((newText) => newText || text);
-  }
+  const addAsTyped = () =>
+    fieldText.submitText(text, () => addInCategory([{ title: text.trim() }]));
 
   return (
     <>
       <AddField
-        listId={list.id}
-        text={text}
-        setText={setText}
+        fieldText={fieldText}
+        onStartTyping={onStartTyping}
         placeholder={addFieldParser?.getPlaceholder(context)}
         onSubmit={(lines) => addInCategory(lines.map((title) => parseLine(title) ?? { title }))}
       />

@@ -10,7 +10,7 @@ import { useServices } from '@/contexts/ServicesContext';
 import { useTheme } from '@/contexts/ThemeContext';
 import { useItem } from '@/hooks/useListData';
 import { sizes, spacing } from '@/lib/design/metrics';
-import { getItemLabel } from '@/lib/items/itemLabel';
+import { formatItemLabel } from '@/lib/items/itemLabel';
 import type { List } from '@/lib/model/list';
 import type { EntryRow } from '@/lib/rows/row';
 
@@ -47,7 +47,7 @@ export function SelectableRow({
   const item = useItem(list.id, entry.id);
   if (!item) return null;
 
-  const label = getItemLabel(item) ?? t('common.untitled');
+  const label = formatItemLabel(item, t);
   const isChecked = isSelected || isInSelectedRow;
   const toggleIcon = isSelected ? 'check-circle' : 'circle-outline';
   const surface = isDragged
