@@ -3,7 +3,12 @@ import type { OperationContext } from '@/lib/changes/operationContext';
 import { withListCurrency } from '@/lib/i18n/createFormatContext';
 import type { FormatContext } from '@/lib/i18n/formatContext';
 import { adaptItemToType } from '@/lib/items/adaptItem';
-import { diffSectionItems, getSectionItems, resolveSectionId } from '@/lib/items/sectionItems';
+import {
+  diffSectionItems,
+  getSectionItems,
+  hasLevels,
+  resolveSectionId,
+} from '@/lib/items/sectionItems';
 import { matchCategory } from '@/lib/lists/categories';
 import { migrateColumnValues } from '@/lib/lists/columns';
 import { createUniqueName } from '@/lib/lists/names';
@@ -13,6 +18,8 @@ import type { DeletedRows, TrashEntry } from '@/lib/model/trashEntry';
 import { sortByOrder } from '@/lib/ordering/order';
 import { closeLevelGaps } from '@/lib/outline/levels';
 
+import { ensureIncreasingOrder, mergeRestoredRows } from './mergeRestoredRows';
+
 /** Puts the entry's rows back and removes the entry. Name `entry.sourceList` in `listIds`. */
 export function restoreFromTrash(
   context: OperationContext,
@@ -21,7 +28,7 @@ export function restoreFromTrash(
 ): ChangeSet {
   const { sourceList, rows } = entry;
   const changeSet = sourceList
-    ? restoreItems(context, sourceList, rows.items, formatContext)
+    ? restoreItems(context, sourceList, entry, formatContext)
     : restoreContainers(context, rows);
   return { ...changeSet, trashEntries: [deleteRow(entry)] };
 }
@@ -55,7 +62,7 @@ function restoreContainers(context: OperationContext, rows: DeletedRows): Change
 function restoreItems(
   context: OperationContext,
   sourceList: List,
-  items: readonly Item[],
+  { rows: { items }, deletedAt }: TrashEntry,
   formatContext: FormatContext,
 ) {
   const list = context.lists.get(sourceList.id);
@@ -73,16 +80,14 @@ function restoreItems(
   }));
   const sectionIds = new Set(restoredItems.map(({ sectionId }) => sectionId));
   return {
-    items: [...sectionIds].flatMap((sectionId) =>
-      diffSectionItems(
-        context,
-        list.id,
-        sortByOrder([
-          ...getSectionItems(context, list.id, sectionId),
-          ...restoredItems.filter((item) => item.sectionId === sectionId),
-        ]),
-      ),
-    ),
+    items: [...sectionIds].flatMap((sectionId) => {
+      const siblings = getSectionItems(context, list.id, sectionId);
+      const sectionItems = restoredItems.filter((item) => item.sectionId === sectionId);
+      const mergedItems = hasLevels(context, list.id)
+        ? mergeRestoredRows(siblings, sectionItems, deletedAt)
+        : sortByOrder([...siblings, ...sectionItems]);
+      return diffSectionItems(context, list.id, mergedItems);
+    }),
   };
 }
 
@@ -98,7 +103,7 @@ function restoreItemsAsNewList(
     id: context.createId(),
     name: createUniqueName(sourceList.name, usedNames),
   };
-  const movedItems = sortByOrder(items).map((item) => ({
+  const movedItems = ensureIncreasingOrder(items).map((item) => ({
     ...item,
     listId: list.id,
     sectionId: undefined,
