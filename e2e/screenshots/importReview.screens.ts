@@ -60,6 +60,26 @@ test('Review with failed rows', async ({ page }) => {
   await captureScreen(page, 'import-review-all-errors');
 });
 
+test('Review of a gear sheet with headings', async ({ page }) => {
+  await openPreview(page, '/files');
+  await openReview(
+    page,
+    'Gear.csv',
+    'Item,Weight\nShelter,\nTent,1 lb 4 oz\nStakes,1 1/2 oz\nSubtotal,21.5 oz\nKitchen,\nStove,3 oz\nSpoon,\nPot,¼ lb\n',
+  );
+  await captureScreen(page, 'import-review-headings');
+});
+
+test('Review of a statement with fees', async ({ page }) => {
+  await openPreview(page, '/files');
+  await openReview(
+    page,
+    'Travel card.csv',
+    'Date,Description,Amount,Fee,State\n2027-01-02,Top-up,300,0,COMPLETED\n2027-01-03,Cash,-100,2,COMPLETED\n2027-01-04,Hotel,-900,0,DECLINED\n2027-01-05,Ferry,-46,0,PENDING\n',
+  );
+  await captureScreen(page, 'import-review-fees');
+});
+
 test('Review of an outline', async ({ page }) => {
   await openPreview(page, '/files');
   await openReview(

@@ -5,9 +5,10 @@ import type { ImportOptions, ImportQuestion } from '@/lib/import/importTypes';
 
 import { parseState } from './auxiliaryTargets';
 import { splitDateCell } from './dateText';
-import { findMappedColumn } from './mapColumns';
+import { findMappedColumn, findTitleColumn } from './mapColumns';
 import type { CsvRow } from './parseCsvRows';
 import type { ColumnPlan } from './planColumns';
+import { isUnsetCell } from './unusedRows';
 
 /** A row with text in only one cell: a heading, or an item without details. */
 interface Candidate {
@@ -24,27 +25,33 @@ const DECORATION_PATTERN = /^[-=#*_~> ]+|[-=#*_~<: ]+$/g;
 const GEAR_CATEGORY_PATTERN =
   /\b(big (3|4|three|four)|shelter|sleep(ing| system)?|kitchen|cooking|clothing|clothes|packing|electronics|hygiene|toiletries|essentials)$/i;
 
-/** A spreadsheet's formulas and check boxes leave "0" and "FALSE" in a heading row. */
-function isUnsetCell(cell: string): boolean {
-  const text = cell.trim();
-  return text === '' || /^(\$?0([.,]0+)?|false)$/i.test(text);
-}
-
-function findOnlyCellIndex(cells: readonly string[]): number | undefined {
+function findOnlyCellIndex(
+  cells: readonly string[],
+  ignoredIndexes: readonly number[],
+): number | undefined {
   let onlyIndex: number | undefined;
   for (let index = 0; index < cells.length; index++) {
-    if (isUnsetCell(cells[index] ?? '')) continue;
+    if (ignoredIndexes.includes(index) || isUnsetCell(cells[index] ?? '')) continue;
     if (onlyIndex !== undefined) return undefined;
     onlyIndex = index;
   }
   return onlyIndex;
 }
 
-function findCandidates(rows: readonly CsvRow[]): Candidate[] {
+/** In a gear sheet, an unknown column without gaps, such as row numbers, runs through headings. */
+function findFilledDownIndexes(rows: readonly CsvRow[], plan: ColumnPlan): number[] {
+  if (plan.type !== 'packWeight') return [];
+  return plan.labelledColumns
+    .map(({ index }) => index)
+    .filter((index) => rows.every(({ cells }) => cells[index]));
+}
+
+function findCandidates(rows: readonly CsvRow[], plan: ColumnPlan): Candidate[] {
+  const ignoredIndexes = findFilledDownIndexes(rows, plan);
   const candidates: Candidate[] = [];
   // Nothing follows the last row, so it is no heading.
   rows.slice(0, -1).forEach((row, index) => {
-    const columnIndex = findOnlyCellIndex(row.cells);
+    const columnIndex = findOnlyCellIndex(row.cells, ignoredIndexes);
     if (columnIndex === undefined) return;
     const text = cleanText(row.cells[columnIndex] ?? '');
     if (!/\p{L}/u.test(text) || splitDateCell(text) || parseState(text)) return;
@@ -70,7 +77,7 @@ function keepSeparatedCandidates(candidates: readonly Candidate[]): readonly Can
 
 /** Returns the headings that their spelling marks, such as "SHELTER" or "Shelter:". */
 function findMarkedHeadings(candidates: readonly Candidate[], plan: ColumnPlan) {
-  const titles = findTitleSamples(plan);
+  const titles = findTitleColumn(plan.mapping)?.samples ?? [];
   const isUpperCaseUsual = titles.filter(isUpperCase).length * 4 > titles.length * 3;
   const headings = keepSeparatedCandidates(
     candidates.filter(({ text }) => isDecorated(text) || (!isUpperCaseUsual && isUpperCase(text))),
@@ -86,14 +93,6 @@ function findMarkedHeadings(candidates: readonly Candidate[], plan: ColumnPlan) 
 
 function isGearCategory(text: string): boolean {
   return GEAR_CATEGORY_PATTERN.test(text);
-}
-
-function findTitleColumn({ mapping }: ColumnPlan) {
-  return [...mapping].find(([, { field }]) => field.property === 'title')?.[0];
-}
-
-function findTitleSamples(plan: ColumnPlan): readonly string[] {
-  return findTitleColumn(plan)?.samples ?? [];
 }
 
 /**
@@ -127,11 +126,11 @@ export function findHeadings(
   t: TFunction,
 ): { textsByRow: Map<CsvRow, string>; questions: ImportQuestion[] } {
   const hasColumns = plan.layout.columns.length > 1;
-  const candidates = hasColumns && !plan.isOwnExport ? findCandidates(rows) : [];
+  const candidates = hasColumns && !plan.isOwnExport ? findCandidates(rows, plan) : [];
   const isCertainHeading = ({ row, columnIndex }: Candidate) =>
     row.isAboveHeader || isHeadingColumn(columnIndex, plan);
   // A heading that spans the table is saved in the first column, whichever that is.
-  const titleIndex = findTitleColumn(plan)?.index;
+  const titleIndex = findTitleColumn(plan.mapping)?.index;
   const inference = inferTitleHeadings(
     candidates.filter(
       (candidate) =>

@@ -16,6 +16,8 @@ interface TypeRule {
   names?: readonly string[];
   /** A statement has withdrawals, whereas a list of expenses has only positive amounts. */
   isUnsigned?: boolean;
+  /** Fewer rows are no evidence for the rule. */
+  minRowCount?: number;
 }
 
 /** The first rule that the columns satisfy gives the type of a file from another program. */
@@ -27,7 +29,8 @@ const TYPE_RULES: readonly TypeRule[] = [
   { type: 'account', targetKeys: ['date|title', 'debit|credit'] },
   { type: 'account', targetKeys: ['amount', 'balance|direction|openingBalance'] },
   { type: 'expenditures', targetKeys: ['amount', 'paymentMethod'] },
-  { type: 'expenditures', targetKeys: ['date', 'amount'], isUnsigned: true },
+  { type: 'expenditures', targetKeys: ['date', 'amount', 'category'], isUnsigned: true },
+  { type: 'expenditures', targetKeys: ['date', 'amount'], isUnsigned: true, minRowCount: 3 },
   { type: 'account', targetKeys: ['date', 'amount'] },
   { type: 'business', targetKeys: ['openingHours|rating', 'address|addressPart|phone'] },
   { type: 'waypoints', targetKeys: ['coordinate|latitude|mileMarker'] },
@@ -77,7 +80,8 @@ export function inferListType(columns: readonly CsvColumn[], context: FormatCont
     return signatureType.id;
   }
 
-  const rule = TYPE_RULES.find(({ type, targetKeys, names, isUnsigned }) => {
+  const rule = TYPE_RULES.find(({ type, targetKeys, names, isUnsigned, minRowCount = 0 }) => {
+    if (columns.every(({ samples }) => samples.length < minRowCount)) return false;
     if (names && !columns.some(({ key }) => names.includes(key))) return false;
     const mapping = mapColumns(columns, getColumnTargets(type, context), context);
     if (isUnsigned && hasSignedSample(findMappedColumn(mapping, 'amount'))) return false;

@@ -91,6 +91,10 @@ export function findMappedColumn(mapping: ColumnMapping, targetKey: string): Csv
   return [...mapping].find(([, { field }]) => field.key === targetKey)?.[0];
 }
 
+export function findTitleColumn(mapping: ColumnMapping): CsvColumn | undefined {
+  return [...mapping].find(([, { field }]) => field.property === 'title')?.[0];
+}
+
 /** True if a minus sign, "DR" or "CR" gives the direction of an amount in `column`. */
 export function hasSignedSample(column: CsvColumn | undefined): boolean {
   const parts = column?.samples.map(splitNumberText) ?? [];

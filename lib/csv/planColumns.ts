@@ -104,14 +104,14 @@ function inferMapping(table: CsvTable, targets: readonly ColumnTarget[], context
   }
   const titleTarget = targets.find(({ field }) => field.property === 'title');
   if (titleTarget && !findColumn(titleTarget.field.key)) {
-    const titleColumn = findTitleColumn(table, mapping);
+    const titleColumn = chooseTitleColumn(table, mapping);
     if (titleColumn) mapping.set(titleColumn, titleTarget);
   }
   return mapping;
 }
 
 /** Chooses the primary text among the unknown columns, where no name says which it is. */
-function findTitleColumn({ columns }: CsvTable, mapping: ColumnMapping): CsvColumn | undefined {
+function chooseTitleColumn({ columns }: CsvTable, mapping: ColumnMapping): CsvColumn | undefined {
   const freeColumns = columns.filter((column) => !mapping.has(column) && column.samples.length > 0);
   if (mapping.size === 0) return freeColumns[0];
   const textColumns = freeColumns.filter(({ samples }) =>

@@ -21,6 +21,7 @@ import { selectDataRows } from './selectDataRows';
 import { separateVoidRows, settleStatement } from './settleStatement';
 import { convertTodoistRows } from './todoist';
 import { separateSubtotals } from './totalRows';
+import { dropUnusedRows } from './unusedRows';
 
 function describeLabelledColumns(plan: ColumnPlan, { formatContext }: ImportContext): string[] {
   const labels = plan.labelledColumns
@@ -45,7 +46,8 @@ export async function readCsv(
 
   const selection = selectDataRows(findTable(fileRows, t, options.hasHeader), file, t);
   const plan = planColumns(selection.table, options, context);
-  const { rows, voidRows } = separateVoidRows(selection.table, plan);
+  const { validRows, voidRows } = separateVoidRows(selection.table, plan);
+  const rows = dropUnusedRows(validRows, plan);
   const headings = findHeadings(rows, plan, options, t);
 
   const builder = new ListBuilder(context);

@@ -29,7 +29,7 @@ interface Statement {
 
 /** Sets aside declined and reverted transactions, which moved no money. */
 export function separateVoidRows({ rows, columns }: CsvTable, plan: ColumnPlan) {
-  if (!plan.hasAmounts || plan.isOwnExport) return { rows, voidRows: [] };
+  if (!plan.hasAmounts || plan.isOwnExport) return { validRows: rows, voidRows: [] };
   const statusColumn = findMappedColumn(plan.mapping, 'state');
   // PayPal lists holds and authorizations, with the balance impact "Memo".
   const impactColumn = columns.find(({ key }) => key === 'balanceimpact');
@@ -39,7 +39,7 @@ export function separateVoidRows({ rows, columns }: CsvTable, plan: ColumnPlan) 
     (impactColumn && /^memo$/i.test(getCell(row, impactColumn.index)));
   const voidRows = new Set(rows.filter(isVoid));
   return {
-    rows: rows.filter((row) => !voidRows.has(row)),
+    validRows: rows.filter((row) => !voidRows.has(row)),
     voidRows: [...voidRows].map(createRowExcerpt),
   };
 }

@@ -95,7 +95,8 @@ export function separateSubtotals(
 
   function isSubtotal(item: Item): boolean {
     const { title, date } = item;
-    if (title !== undefined && !TOTAL_WORD_PATTERN.test(title)) return false;
+    const isLabel = title !== undefined && TOTAL_LABEL_PATTERN.test(title);
+    if (title !== undefined && !isLabel && !TOTAL_WORD_PATTERN.test(title)) return false;
     const value = getValue(item);
     if (value === 0) return false;
     const sumsRows = (minCount: number) =>
@@ -103,7 +104,7 @@ export function separateSubtotals(
     if (title === undefined) return !date && group.hasTitles && sumsRows(1);
     if (date) return sumsRows(2);
     const namesGroup = title.replace(TOTAL_WORD_PATTERN, '').trim().toLowerCase() === group.name;
-    return isLedger || namesGroup || TOTAL_LABEL_PATTERN.test(title) || sumsRows(2);
+    return isLedger || namesGroup || isLabel || sumsRows(2);
   }
 
   const entries = allEntries.filter(({ item, isHeading, rowNumber }) => {

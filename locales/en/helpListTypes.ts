@@ -30,9 +30,9 @@ export const helpListTypes = {
     <p>Enter times as they are on the ticket. They never shift with the time zone, so a flight may land earlier than it left.</p>`,
   packWeight: `
     <p>Type “Tent 850 g” or “Socks 1.6 oz x2 worn” in the add field and press Return, or paste a line for each item. The category you pick there stays for the next items.</p>
-    <p>Enter the weight of one piece and how many you carry. Type any unit, like “1.2 kg” or “3 oz”; Settings decides how weights are shown.</p>
+    <p>Enter the weight of one piece and how many you carry. Type any unit, like “1.2 kg”, “1/2 lb” or “1 lb 4 oz”; Settings decides how weights are shown.</p>
     <p>Mark things <b>Worn</b> or <b>Consumable</b> and the rest is your base weight. The chart splits the total by category. A quantity of 0 keeps an item on the list without counting it.</p>
-    <p>A tick means packed. You can import a LighterPack CSV file as it is.</p>`,
+    <p>A tick means packed. You can import a LighterPack CSV file or your own gear sheet as it is: headings become categories, and totals are left out.</p>`,
   waypoints: `
     <p>The stops of a trail or a road trip, numbered in your manual order, each with a location, an optional mile marker and a contact. Rows show the straight-line distance from the stop before.</p>
     <p>To add stops quickly, type or paste lines like “Hauser Creek mile 15.4 32.6629, -116.5442” in the add field.</p>
@@ -45,7 +45,7 @@ export const helpListTypes = {
     <p>For a trip abroad, give the list its own currency in <b>Edit list</b>. That changes the symbol, never the number.</p>`,
   account: `
     <p>A register of deposits and withdrawals. Set the opening balance in <b>Edit list</b>. Each row shows the balance after it, in date order, however you sort or search.</p>
-    <p>Tick an entry once it has cleared. Import your bank’s CSV statement, and add next month’s to the same list from <b>Review</b>.</p>`,
+    <p>Tick an entry once it has cleared. Import your bank’s CSV statement, and add next month’s to the same list from <b>Review</b>. What the bank has posted arrives ticked, and declined payments are left out.</p>`,
   contacts: `
     <p>People by letter, with phone numbers, email, address and birthday. Call straight from the row, and attach a photo to replace the initials.</p>
     <p>Contacts exported from Google or Outlook as CSV import as they are. This list is separate from your phone’s own contacts.</p>`,

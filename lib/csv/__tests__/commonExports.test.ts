@@ -72,8 +72,8 @@ describe('bank statements', () => {
     ]);
   });
 
-  test('amounts that are all positive are expenses', async () => {
-    const content = 'Date,Description,Amount\n2026-01-20,Tea,3.00\n';
+  test('positive amounts with categories are expenses', async () => {
+    const content = 'Date,Description,Amount,Category\n2026-01-20,Tea,3.00,Food\n';
 
     expect((await importFile(content)).list.type).toBe('expenditures');
   });

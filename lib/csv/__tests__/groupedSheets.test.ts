@@ -13,6 +13,10 @@ const importRows = (text: string, setup?: Parameters<typeof importFile>[1]) =>
 
 test.each([
   ['a colon', 'Item,g / Shelter:, / Tent,560 / Stakes,60 / Kitchen:, / Stove,80 / Pot,120'],
+  [
+    'a colon, in numbered rows',
+    '#,Item,g / 1,Shelter:, / 2,Tent,560 / 3,Stakes,60 / 4,Kitchen:, / 5,Stove,80 / 6,Pot,120',
+  ],
   ['blank rows', 'Item,g / Shelter, / Tent,560 / Stakes,60 / , / Kitchen, / Stove,80 / Pot,120'],
   [
     'their totals',
@@ -103,4 +107,10 @@ test.each([
   ['1 lb 4 oz', { quantity: '20', unit: 'oz' }],
 ])('the shopping quantity "%s" gives %j', async (text, row) => {
   expect((await importRows(`Item,Qty / Rice,${text}`)).rows).toMatchObject([row]);
+});
+
+test('template rows with only an unticked box and a zero give no items', async () => {
+  const { items } = await importRows('Packed,Item,g / TRUE,Tent,560 / FALSE,,0 / FALSE,,0');
+
+  expect(items).toHaveLength(1);
 });

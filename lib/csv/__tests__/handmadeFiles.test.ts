@@ -50,3 +50,11 @@ test('a day in "Completed At" completes the task', async () => {
 
   expect(rows.map(({ state }) => state)).toEqual(['completed', 'normal']);
 });
+
+test('three dated amounts that are all positive are expenses', async () => {
+  const { list } = await importFile(
+    `Date,Description,Amount\n${'2026-01-20,Tea,3.00\n'.repeat(3)}`,
+  );
+
+  expect(list.type).toBe('expenditures');
+});
