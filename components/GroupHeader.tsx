@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
 
 import { useIsLargeText } from '@/contexts/LargeTextContext';
+import { getNameLineCount } from '@/lib/design/getNameLineCount';
 import { sizes, spacing } from '@/lib/design/metrics';
 import type { ColorRole } from '@/lib/design/theme';
 
@@ -56,7 +57,11 @@ export function GroupHeader({
         style={[styles.row, styles.header]}
       >
         <View style={styles.title}>
-          <AppText variant="groupLabel" color={titleColor} numberOfLines={2}>
+          <AppText
+            variant="groupLabel"
+            color={titleColor}
+            numberOfLines={isLargeText ? 2 : getNameLineCount(title)}
+          >
             {title}
           </AppText>
           {isLargeText && amount}

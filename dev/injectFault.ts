@@ -10,7 +10,6 @@ const FAULT_INJECTORS: Partial<Record<string, (services: Services) => void>> = {
   },
   load({ repository, fileStore }) {
     repository.loadItems = rejectCall;
-    repository.loadItemsById = rejectCall;
     repository.loadItemsWithMedia = rejectCall;
     repository.loadTrashSummaries = rejectCall;
     repository.searchItems = rejectCall;

@@ -5,8 +5,9 @@ import { AppText } from '@/components/AppText';
 import { FittedMascotScene, type SceneName } from '@/components/mascot/MascotScene';
 import { sizes, spacing } from '@/lib/design/metrics';
 
-const MIN_SCENE_HEIGHT = 88;
-const MAX_SCENE_HEIGHT = 210;
+/** A lower window, in points at normal text size, gets a smaller scene and less padding. */
+const MIN_REGULAR_WINDOW_HEIGHT = 700;
+const SCENE_HEIGHTS = { min: 88, compactMax: 148, regularMax: 210 };
 const MAX_TITLE_WIDTH = 260;
 const MAX_MESSAGE_WIDTH = 300;
 
@@ -22,14 +23,18 @@ interface EmptyStateProps {
 
 /** Fills its parent with an empty, error or not-found state. */
 export function EmptyState({ scene, title, message, isAboveAddButton, children }: EmptyStateProps) {
-  const { fontScale } = useWindowDimensions();
+  const { height, fontScale } = useWindowDimensions();
+  const isCompact = height / fontScale < MIN_REGULAR_WINDOW_HEIGHT;
+  const maxSceneHeight = isCompact ? SCENE_HEIGHTS.compactMax : SCENE_HEIGHTS.regularMax;
+  const compactPadding = isAboveAddButton ? sizes.addButton + spacing.lg : spacing.lg;
+  const paddingBottom = isCompact ? compactPadding : sizes.addButtonClearance;
   return (
     <ScrollView
       focusable
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.content}
+      contentContainerStyle={[styles.content, { paddingBottom }]}
     >
-      <View style={styles.scene}>
+      <View style={[styles.scene, { maxHeight: maxSceneHeight }]}>
         <FittedMascotScene name={scene} />
       </View>
       <AppText
@@ -48,7 +53,6 @@ export function EmptyState({ scene, title, message, isAboveAddButton, children }
         </AppText>
       ) : null}
       {children}
-      <View style={[styles.bottomSpacer, isAboveAddButton && styles.addButtonClearance]} />
     </ScrollView>
   );
 }
@@ -60,18 +64,14 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: spacing.sm,
     paddingHorizontal: spacing.gutter,
-    paddingTop: spacing.sm,
+    paddingTop: spacing.md,
   },
   // The scene takes the height that the texts and buttons leave, so that they need no scrolling.
   scene: {
     alignSelf: 'stretch',
-    flexGrow: 4,
-    height: MIN_SCENE_HEIGHT,
-    maxHeight: MAX_SCENE_HEIGHT,
+    flexGrow: 1,
+    height: SCENE_HEIGHTS.min,
   },
-  // Where there is room, this lifts the content to the optical centre.
-  bottomSpacer: { flexGrow: 1, height: spacing.sm, maxHeight: sizes.addButtonClearance },
-  addButtonClearance: { height: sizes.addButton + spacing.sm },
   text: { textAlign: 'center' },
   title: { marginTop: spacing.xs },
   message: { marginBottom: spacing.xs },

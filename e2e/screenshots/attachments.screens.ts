@@ -75,6 +75,9 @@ test('an interrupted recording and its player', async ({ page }) => {
 
 test('a recording on a full disk', async ({ page }) => {
   await openPreview(page, `${NEW_ITEM_URL}&microphone=interrupted&fault=diskFull`);
+  // The daily backup fails too, and its notice would cover the editor.
+  await page.getByRole('alert').waitFor();
+  await page.getByRole('alert').waitFor({ state: 'hidden' });
   await pressButton(page, 'Audio');
   await getButton(page, 'Try again').waitFor();
   await captureEditor(page, 'attachments-editor-disk-full');

@@ -98,6 +98,8 @@ test('Documents', async ({ page }) => {
 
 test('saving a document on a full disk', async ({ page }) => {
   await openPreview(page, '/?sampleData&fault=diskFull');
+  // The daily backup fails too, and its notice would replace the expected one.
+  await page.getByRole('alert').waitFor();
   await openListActions(page);
   await pressButton(page, 'Save to Documents');
   await captureScreen(page, 'files-save-formats');

@@ -74,6 +74,13 @@ test('Get GPS without permission', async ({ page }) => {
   await captureScreen(page, 'gps-denied');
 });
 
+test('Get GPS without a signal', async ({ page }) => {
+  await openPreview(page, `${NEW_WAYPOINT_URL}&location=noSignal`);
+  await pressButton(page, 'Get GPS');
+  await page.getByText(/^No GPS signal/).waitFor();
+  await captureScreen(page, 'gps-no-signal');
+});
+
 test('Place Search', async ({ page }) => {
   await openPreview(page, NEW_BUSINESS_URL);
   await page.getByRole('textbox', { name: 'Address', exact: true }).fill('18 Pier Lane');

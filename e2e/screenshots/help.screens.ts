@@ -1,5 +1,7 @@
 import { test } from '@playwright/test';
 
+import type { HelpTopicId } from '@/lib/help/helpTopics';
+
 import { openPreview } from '../preview';
 import { captureScreen } from './captureScreen';
 
@@ -12,7 +14,26 @@ test('the help topics and their search', async ({ page }) => {
   await captureScreen(page, 'help-no-results');
 });
 
-for (const topicId of ['gettingStarted', 'gestures', 'outline', 'packWeight']) {
+/** Every general topic, and two of the list types, which share one layout. */
+const TOPIC_IDS: HelpTopicId[] = [
+  'gettingStarted',
+  'gestures',
+  'listOptions',
+  'threeStates',
+  'search',
+  'today',
+  'attachments',
+  'places',
+  'watch',
+  'tablets',
+  'files',
+  'backups',
+  'privacy',
+  'outline',
+  'packWeight',
+];
+
+for (const topicId of TOPIC_IDS) {
   test(`the help topic ${topicId}`, async ({ page }) => {
     await openPreview(page, `/help/${topicId}`);
     await captureScreen(page, `help-topic-${topicId}`);

@@ -64,11 +64,13 @@ test('a bundle', async ({ page }) => {
   await pressButton(page, /^Iceland trip, Bundle/);
   await captureScreen(page, 'lists-bundle');
   await pressButton(page, 'Add to this bundle');
+  await captureScreen(page, 'lists-bundle-add');
   await pressButton(page, 'Add existing lists');
   await page.getByRole('checkbox', { name: 'Groceries' }).click();
   await captureScreen(page, 'lists-bundle-picker');
   await pressButton(page, 'Add');
   await pressButton(page, 'More actions');
+  await captureScreen(page, 'lists-bundle-menu');
   await pressButton(page, 'Delete');
   await captureScreen(page, 'lists-bundle-delete');
 });

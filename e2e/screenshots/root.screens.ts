@@ -3,7 +3,7 @@ import { expect, test } from '@playwright/test';
 import { openPreview } from '../preview';
 import { captureScreen } from './captureScreen';
 
-const CELEBRATION_ELAPSED_MS = 900;
+const CELEBRATION_ELAPSED_MS = 700;
 
 test('a link that leads nowhere', async ({ page }) => {
   await openPreview(page, '/nowhere');
@@ -30,16 +30,16 @@ test('the celebration of a finished list', async ({ page }) => {
   // The burst ends sooner than two screenshots take, so its clock stops in the middle.
   await page.evaluate((elapsedLimitMs) => {
     const getNow = Date.now;
-    addEventListener(
-      'click',
-      () => {
-        const limit = getNow() + elapsedLimitMs;
-        Date.now = () => Math.min(getNow(), limit);
-      },
-      { capture: true },
-    );
+    new MutationObserver((_records, observer) => {
+      if (!document.body.textContent.includes('All done')) return;
+      observer.disconnect();
+      const limit = getNow() + elapsedLimitMs;
+      Date.now = () => Math.min(getNow(), limit);
+    }).observe(document.body, { childList: true, subtree: true });
   }, CELEBRATION_ELAPSED_MS);
   await openCheckBoxes.click();
+  await page.getByText('All done').waitFor();
+  await page.waitForTimeout(CELEBRATION_ELAPSED_MS);
   await captureScreen(page, 'root-celebration');
 });
 

@@ -32,5 +32,6 @@ test('Recently deleted', async ({ page }) => {
   await page.getByRole('button', { name: 'Delete all forever' }).click();
   await captureScreen(page, 'trash-confirmation');
   await page.getByRole('button', { name: 'Delete forever', exact: true }).click();
+  await page.getByText('Nothing deleted lately').waitFor();
   await captureScreen(page, 'trash-empty');
 });

@@ -16,6 +16,9 @@ test('Settings → Watch before a watch is set up', async ({ page }) => {
   await captureScreen(page, 'watch-intro');
   await page.getByRole('button', { name: 'Choose your watch' }).click();
   await captureScreen(page, 'watch-denied');
+  await openPreview(page, '/settings/watch?watch=bluetoothOff');
+  await page.getByRole('button', { name: 'Choose your watch' }).click();
+  await captureScreen(page, 'watch-bluetooth-off');
 });
 
 test('Settings → Watch with a queue', async ({ page }) => {

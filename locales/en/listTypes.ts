@@ -118,6 +118,7 @@ export const listTypes = {
     noLocation: 'No location',
     fromPrevious: 'from previous',
     trip: 'Trip',
+    fromOdometer: 'From {{reading}}',
     inProgress: 'In progress',
     refund: 'Refund',
     rating: 'Rated {{rating}} of {{maxRating}}',

@@ -53,5 +53,5 @@ export function LevelGroup({ target }: { target: EditorTarget }) {
 }
 
 const styles = StyleSheet.create({
-  chips: { flex: 1, paddingVertical: spacing.sm },
+  chips: { flex: 1, paddingVertical: spacing.md },
 });

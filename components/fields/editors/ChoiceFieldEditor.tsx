@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import { spacing } from '@/lib/design/metrics';
 import { getFieldLabel } from '@/lib/fields/fieldAccess';
 
@@ -9,6 +10,7 @@ import type { FieldEditorProps } from '../fieldEditorProps';
 
 /** Tapping the selected choice clears the field. */
 export function ChoiceFieldEditor({ field, context, text, onChange }: FieldEditorProps) {
+  const isNarrow = useIsNarrowWindow();
   const label = getFieldLabel(field, context);
   const options = (field.choices ?? []).map(({ value, labelKey }) => ({
     value,
@@ -16,7 +18,7 @@ export function ChoiceFieldEditor({ field, context, text, onChange }: FieldEdito
   }));
   return (
     <View>
-      <AppText color="secondaryText" style={styles.label}>
+      <AppText variant={isNarrow ? 'secondary' : 'body'} color="secondaryText" style={styles.label}>
         {label}
       </AppText>
       <ChipStrip

@@ -83,11 +83,16 @@ export const mileage: ListTypeDefinition = {
       const meters = getNumber(item, key);
       return meters === undefined ? undefined : formatDistanceNumber(meters, context);
     });
+    const rangeText =
+      startText &&
+      (endText
+        ? `${startText} – ${endText}`
+        : t('listTypes.row.fromOdometer', { reading: startText }));
     return {
       title: item.title || t('listTypes.row.trip'),
       leading: { kind: 'date', date: item.date },
       includesDate: true,
-      detail: joinTexts(getText(item, 'vehicle'), startText && `${startText} – ${endText ?? '…'}`),
+      detail: joinTexts(getText(item, 'vehicle'), rangeText),
       badge:
         endText === undefined ? { text: t('listTypes.row.inProgress'), tint: 'yellow' } : undefined,
       amount:
