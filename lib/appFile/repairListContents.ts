@@ -17,13 +17,9 @@ export function repairListContents(
   mediaIds: ReadonlySet<string>,
 ): ListContents {
   const sectionIds = new Set(sections.map(({ id }) => id));
-  const linkedItems = sortByOrder(items).map((item) => ({
-    ...item,
-    listId: list.id,
-    sectionId: item.sectionId && sectionIds.has(item.sectionId) ? item.sectionId : undefined,
-    category: item.category.trim() === '' ? NO_CATEGORY : item.category,
-    mediaIds: [...new Set(item.mediaIds)].filter((mediaId) => mediaIds.has(mediaId)),
-  }));
+  const linkedItems = sortByOrder(items).map((item) =>
+    linkItem(item, list.id, sectionIds, mediaIds),
+  );
 
   const categories = new Set(list.categories.filter((category) => category.trim() !== ''));
   for (const { category } of linkedItems) categories.add(category);
@@ -41,6 +37,27 @@ export function assertUniqueIds(tables: Record<string, readonly { id: string }[]
   for (const [tableName, rows] of Object.entries(tables)) {
     if (!hasUniqueIds(rows)) throw new FileRefusedError('damaged', `Duplicate id in ${tableName}`);
   }
+}
+
+/** Returns `item` itself if it is consistent, so that a long list is not in memory twice. */
+function linkItem(
+  item: Item,
+  listId: string,
+  sectionIds: ReadonlySet<string>,
+  mediaIds: ReadonlySet<string>,
+): Item {
+  const links = {
+    listId,
+    sectionId: item.sectionId && sectionIds.has(item.sectionId) ? item.sectionId : undefined,
+    category: item.category.trim() === '' ? NO_CATEGORY : item.category,
+    mediaIds: [...new Set(item.mediaIds)].filter((mediaId) => mediaIds.has(mediaId)),
+  };
+  const isConsistent =
+    links.listId === item.listId &&
+    links.sectionId === item.sectionId &&
+    links.category === item.category &&
+    links.mediaIds.length === item.mediaIds.length;
+  return isConsistent ? item : { ...item, ...links };
 }
 
 function closeGapsInEachSection(items: readonly Item[]): Item[] {

@@ -10,6 +10,7 @@ import { MAX_UNPACKED_ARCHIVE_BYTE_COUNT } from '@/lib/files/limits';
 import type { ListContents } from '@/lib/files/listContents';
 import type { OpenedFile } from '@/lib/files/openedFile';
 import type { Item } from '@/lib/model/item';
+import { shareCommonValues } from '@/lib/model/shareCommonValues';
 import type { TrashEntry } from '@/lib/model/trashEntry';
 import type { Instant } from '@/lib/model/values';
 
@@ -108,7 +109,7 @@ function createItemReader(
   return async (itemBlocks: readonly Block[]): Promise<Item[]> => {
     const pages: Item[][] = [];
     for (const block of itemBlocks) {
-      pages.push(await reader.readJson(block, v.array(itemSchema)));
+      pages.push(shareCommonValues(await reader.readJson(block, v.array(itemSchema))));
       await countBlocks(1);
     }
     return pages.flat();

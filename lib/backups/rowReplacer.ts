@@ -8,7 +8,7 @@ import { indexById } from '@/lib/collections/indexById';
  * unchanged one is not retained, so a large table is never in memory twice.
  */
 export function createRowReplacer<Row extends { id: string }>(nextRows: readonly Row[]) {
-  const unmatchedRowsById = new Map(indexById(nextRows));
+  const unmatchedRowsById = indexById(nextRows);
   const changes: RowChange<Row>[] = [];
   return {
     addCurrentRows(rows: Iterable<Row>) {

@@ -1,3 +1,5 @@
 export function indexById<Row extends { id: string }>(rows: readonly Row[]): Map<string, Row> {
-  return new Map(rows.map((row) => [row.id, row]));
+  const rowsById = new Map<string, Row>();
+  for (const row of rows) rowsById.set(row.id, row);
+  return rowsById;
 }

@@ -39,8 +39,9 @@ export function insertListContents(context: OperationContext, contents: Contents
       order: firstOrder + (copiesByBundleId.size + index) * ORDER_GAP,
       currency: list.currency ?? getCurrencyOverride(list, contents, context),
     };
-    const taggedItems = items.map((item) => applyDefaultDateKind(item, list.type));
-    const rows = copyListContents({ sections, items: taggedItems }, listCopy.id, context.createId);
+    const rows = copyListContents({ sections, items }, listCopy.id, context.createId, (item) =>
+      applyDefaultDateKind(item, list.type),
+    );
     return { list: listCopy, ...rows };
   });
 

@@ -42,12 +42,14 @@ export function copyList(
 ): { copy: List; contentChanges: ChangeSet } {
   const copy = { ...list, id: context.createId(), createdAt: context.now.toISOString() };
   const contents = getChildRows(context, list.id);
-  const { sections, items } = copyListContents(contents, copy.id, context.createId);
+  const { sections, items } = copyListContents(contents, copy.id, context.createId, (item) =>
+    isUnticked ? uncheckItem(item) : item,
+  );
   return {
     copy,
     contentChanges: {
       sections: sections.map(insertRow),
-      items: (isUnticked ? items.map(uncheckItem) : items).map(insertRow),
+      items: items.map(insertRow),
     },
   };
 }

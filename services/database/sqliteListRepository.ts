@@ -3,6 +3,7 @@ import type { Commit } from '@/lib/changes/prepareCommit';
 import { splitIntoBatches } from '@/lib/collections/splitIntoBatches';
 import type { Item } from '@/lib/model/item';
 import type { Settings } from '@/lib/model/settings';
+import { shareCommonValues } from '@/lib/model/shareCommonValues';
 import type { DeletedRows, TrashEntry, TrashSummary } from '@/lib/model/trashEntry';
 import type { Instant, LocalDate } from '@/lib/model/values';
 import type { Totals } from '@/lib/totals/totals';
@@ -117,7 +118,7 @@ export class SqliteListRepository implements ListRepository {
 
   private async queryItems(clauses: string, parameters: SqlValue[]): Promise<Item[]> {
     const records = await this.driver.query<ItemRecord>(`${SELECT_ITEMS} ${clauses}`, parameters);
-    return records.map(toItem);
+    return shareCommonValues(records.map(toItem));
   }
 
   private async loadJsonRows<Row>(tableName: string): Promise<Row[]> {
