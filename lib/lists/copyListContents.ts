@@ -14,7 +14,7 @@ export function copyListContents(
   { sections, items }: ChildRows,
   listId: string,
   createId: () => string,
-  adaptItem: (item: Item) => Item,
+  adaptItem = (item: Item) => item,
 ): ChildRows {
   const copiesBySectionId = new Map(
     sections.map((section) => [section.id, { ...section, id: createId(), ownerId: listId }]),
