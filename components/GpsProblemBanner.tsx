@@ -6,7 +6,7 @@ import type { GpsState } from '@/hooks/useGps';
 import { openAppSettings } from '@/stores/actions/links';
 
 import { Banner } from './Banner';
-import { IconButton } from './IconButton';
+import { Button } from './Button';
 
 interface GpsProblemBannerProps {
   status: GpsState['status'];
@@ -26,9 +26,10 @@ export function GpsProblemBanner({ status, style }: GpsProblemBannerProps) {
         message={t(`gps.${status}`)}
         trailing={
           status === 'denied' && (
-            <IconButton
-              icon="cog-outline"
-              label={t('gps.openSettings')}
+            <Button
+              variant="link"
+              label={t('common.tabs.settings')}
+              accessibilityLabel={t('gps.openSettings')}
               onPress={() => openAppSettings(store)}
             />
           )

@@ -14,6 +14,7 @@ export const textStyles = {
   headlineAmount: { fontFamily: fontFamilies.displayBold, fontSize: 28, lineHeight: 34 },
   heading: { fontFamily: fontFamilies.displaySemiBold, fontSize: 22, lineHeight: 28 },
   cardTitle: { fontFamily: fontFamilies.displayMedium, fontSize: 18, lineHeight: 24 },
+  tileTitle: { fontFamily: fontFamilies.displayMedium, fontSize: 16, lineHeight: 22 },
   body: { fontFamily: fontFamilies.regular, fontSize: 16, lineHeight: 22 },
   bodyStrong: { fontFamily: fontFamilies.bold, fontSize: 16, lineHeight: 22 },
   amount: {

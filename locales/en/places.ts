@@ -1,7 +1,7 @@
 export const places = {
   lookup: 'Lookup',
   title: 'Place Search',
-  searchLabel: 'Town, airport or business',
+  searchLabel: 'Town or business',
   introTitle: 'Where to?',
   introMessage:
     'Pick a result to fill in the address, location and website. Try “Portland Maine”, “Heathrow” or “Starbucks”.',

@@ -1,7 +1,7 @@
 import { router, useFocusEffect, useLocalSearchParams } from 'expo-router';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { ChipGroup } from '@/components/ChipGroup';
 import { IconButton } from '@/components/IconButton';
@@ -52,12 +52,7 @@ export function FilesScreen() {
           onPress={importFile}
         />
       </TabHeader>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        style={styles.chipStrip}
-        contentContainerStyle={styles.chips}
-      >
+      <View style={styles.chips}>
         <ChipGroup
           label={t('files.areaGroup')}
           isRound
@@ -71,7 +66,7 @@ export function FilesScreen() {
                 : t(`files.areas.${id}`),
           }))}
         />
-      </ScrollView>
+      </View>
       {area ? <area.Area /> : <LoadingState />}
     </Screen>
   );
@@ -91,7 +86,6 @@ function useSelectedArea(waitingCount: number | undefined) {
 }
 
 const styles = StyleSheet.create({
-  chipStrip: { flexGrow: 0, flexShrink: 0 },
-  // Each chip has 2 points of padding around it.
-  chips: { paddingHorizontal: spacing.gutter - 2 },
+  // Each chip has 2 points of padding. At 320 points, the chips need the end gutter to fit one line.
+  chips: { paddingStart: spacing.gutter - 2 },
 });

@@ -86,9 +86,7 @@ function TypeCard({ definition: { id, defaultOptions }, isSelected, onPress }: T
         >
           <IconTile icon={defaultOptions.icon} tint={defaultOptions.tint} size={38} />
           <View style={styles.texts}>
-            <AppText variant="cardTitle" style={styles.name}>
-              {t(`listTypes.${id}.name`)}
-            </AppText>
+            <AppText variant="tileTitle">{t(`listTypes.${id}.name`)}</AppText>
             <AppText variant="caption" color="secondaryText">
               {t(`listTypes.${id}.tagline`)}
             </AppText>
@@ -116,5 +114,4 @@ const styles = StyleSheet.create({
     borderRadius: radii.card,
   },
   texts: { flex: 1 },
-  name: { fontSize: 16, lineHeight: 22 },
 });
