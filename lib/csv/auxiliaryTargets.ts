@@ -46,7 +46,7 @@ export function isVoidStatus(text: string): boolean {
 
 export const parseState = createKeywordParser({
   completed:
-    'completed|complete|done|checked|closed|packed|bought|cleared|posted|reconciled|true|yes|y|x|1|✓|✔|☑|✅|ja|erledigt|gebucht|umsatz gebucht|abgeschlossen',
+    'completed|complete|done|checked|closed|packed|bought|cleared|posted|settled|booked|processed|paid|reconciled|true|yes|y|x|1|✓|✔|☑|✅|ja|erledigt|gebucht|umsatz gebucht|abgeschlossen',
   normal:
     'normal|open|todo|to do|not started|incomplete|unchecked|pending|uncleared|false|no|n|0|☐|nein|offen|vorgemerkt|umsatz vorgemerkt|ausstehend',
   inactive: `inactive|${VOID_WORDS}`,

@@ -23,7 +23,7 @@ export const COLUMN_SYNONYMS: Readonly<Record<string, readonly string[] | undefi
     'content note notes memo description desc comment comments remarks details body entry text verwendungszweck notiz notizen bemerkung mededelingen',
   ),
   date: splitNames(
-    'date duedate due deadline transactiondate transdate bookingdate buchungstag buchungsdatum buchung datum fecha data dateoperation startdate start datetime posteddate postingdate postdate starteddate completeddate valuedate day when timestamp',
+    'date duedate due deadline transactiondate transdate bookingdate buchungstag buchungsdatum buchung datum fecha data dateoperation startdate start datetime posteddate postingdate postdate starteddate datestartedutc completeddate valuedate day when timestamp',
   ),
   phone: splitNames(
     'phone primaryphone mobilephone mobile cell cellphone phonenumber telephone tel telefon phone1value phone1 homephone businessphone workphone phone2value phone2 phone3value otherphone',
@@ -62,7 +62,7 @@ export const COLUMN_SYNONYMS: Readonly<Record<string, readonly string[] | undefi
   balance: splitNames(
     'runningbalance runningbal accountbalance closingbalance endingbalance kontostand saldo saldonachbuchung saldonamutatie solde',
   ),
-  currency: splitNames('currencycode ccy wahrung waehrung devise moneda'),
+  currency: splitNames('currencycode paymentcurrency ccy wahrung waehrung devise moneda'),
   referenceNumber: splitNames('checknumber checkno check checkorslip chequenumber reference ref'),
   payee: splitNames('merchant vendor store paidto'),
   paymentMethod: splitNames('payment paidwith paymenttype method'),
@@ -119,6 +119,10 @@ export const SOURCE_PROFILES: readonly SourceProfile[] = [
   // PayPal. Elsewhere "Net" and "Value" need not be money.
   { requiredNames: ['gross', 'fee', 'net'], meaningsByName: { net: 'amount' } },
   { requiredNames: ['brutto', 'gebuhr', 'netto'], meaningsByName: { netto: 'amount' } },
+  // Barclays.
+  { requiredNames: ['amount', 'subcategory', 'memo'], meaningsByName: { memo: 'description' } },
+  // RBC.
+  { requiredNames: ['accounttype', 'cad'], meaningsByName: { cad: 'amount' } },
   // NatWest and RBS.
   { requiredNames: ['date', 'value', 'balance'], meaningsByName: { value: 'amount' } },
 ];

@@ -23,8 +23,7 @@ import { splitParts } from './cellText';
 import type { RowValues } from './createRowReader';
 import { resolveCurrency } from './currencyMarkers';
 import { findMappedColumn } from './mapColumns';
-import { addMoney, getOutflowSign } from './moneyFlow';
-import { splitNumberText } from './numberText';
+import { addMoney, getOutflowSign, getUsualSign } from './moneyFlow';
 import type { ColumnPlan } from './planColumns';
 
 /** The parsed values by target key. Each has the type that its target's kind parses to. */
@@ -71,13 +70,9 @@ export function createItemAssembler(
   const { t, currency } = listContext;
   const definition = listTypes[plan.type];
   const itemFields = getItemFields({ type: plan.type, columns: plan.dataColumns });
-  const creditSign = -getOutflowSign(plan.type);
-  const debitSamples = findMappedColumn(plan.mapping, 'debit')?.samples ?? [];
-  const negativeCount = debitSamples.filter((text) => splitNumberText(text)?.isNegative).length;
-  const hasSignedDebits =
-    negativeCount > 0 &&
-    negativeCount * 2 >= debitSamples.filter((text) => /[1-9]/.test(text)).length;
-  const debitSign = hasSignedDebits ? creditSign : -creditSign;
+  const outflowSign = getOutflowSign(plan.type);
+  const debitFactor = outflowSign * getUsualSign(findMappedColumn(plan.mapping, 'debit'));
+  const creditFactor = -outflowSign * getUsualSign(findMappedColumn(plan.mapping, 'credit'));
   const hasNameParts = [...plan.mapping.values()].some(({ field }) =>
     NAME_PART_KEYS.includes(field.key),
   );
@@ -86,9 +81,9 @@ export function createItemAssembler(
   /** Adds up all mapped columns, so that a tax mapped to "Money out" counts too. */
   function getAmount({ amount, debit, credit, direction }: TypedValues): Money | undefined {
     const isDirected = direction !== undefined && amount !== undefined && amount.minorUnits > 0;
-    const directionSign = direction === 'credit' ? creditSign : -creditSign;
+    const directionSign = direction === 'credit' ? -outflowSign : outflowSign;
     const signedAmount = isDirected ? addMoney(undefined, amount, directionSign) : amount;
-    return addMoney(addMoney(signedAmount, credit, creditSign), debit, debitSign);
+    return addMoney(addMoney(signedAmount, credit, creditFactor), debit, debitFactor);
   }
 
   function getSubitems(subitems: string, subitemStates = ''): Subitem[] {

@@ -5,6 +5,7 @@ import type { ImportOptions, ImportQuestion } from '@/lib/import/importTypes';
 
 import { parseState } from './auxiliaryTargets';
 import { splitDateCell } from './dateText';
+import { isDecorated, isGearCategory, isUpperCase, removeDecoration } from './headingText';
 import { findMappedColumn, findTitleColumn } from './mapColumns';
 import type { CsvRow } from './parseCsvRows';
 import type { ColumnPlan } from './planColumns';
@@ -21,9 +22,6 @@ interface Candidate {
 }
 
 const QUESTION_ID = 'headings';
-const DECORATION_PATTERN = /^[-=#*_~> ]+|[-=#*_~<: ]+$/g;
-const GEAR_CATEGORY_PATTERN =
-  /\b(big (3|4|three|four)|shelter|sleep(ing| system)?|kitchen|cooking|clothing|clothes|packing|electronics|hygiene|toiletries|essentials)$/i;
 
 function findOnlyCellIndex(
   cells: readonly string[],
@@ -49,9 +47,10 @@ function findFilledDownIndexes(rows: readonly CsvRow[], plan: ColumnPlan): numbe
 function findCandidates(rows: readonly CsvRow[], plan: ColumnPlan): Candidate[] {
   const ignoredIndexes = findFilledDownIndexes(rows, plan);
   const candidates: Candidate[] = [];
-  // Nothing follows the last row, so it is no heading.
-  rows.slice(0, -1).forEach((row, index) => {
-    const columnIndex = findOnlyCellIndex(row.cells, ignoredIndexes);
+  const columnIndexes = rows.map(({ cells }) => findOnlyCellIndex(cells, ignoredIndexes));
+  // The rows after the last full one are a footer, or items without details.
+  rows.slice(0, columnIndexes.lastIndexOf(undefined) + 1).forEach((row, index) => {
+    const columnIndex = columnIndexes[index];
     if (columnIndex === undefined) return;
     const text = cleanText(row.cells[columnIndex] ?? '');
     if (!/\p{L}/u.test(text) || splitDateCell(text) || parseState(text)) return;
@@ -59,14 +58,6 @@ function findCandidates(rows: readonly CsvRow[], plan: ColumnPlan): Candidate[] 
     candidates.push({ row, text, columnIndex, isFirstRow: index === 0, followsGap });
   });
   return candidates;
-}
-
-function isDecorated(text: string): boolean {
-  return /^([-=#*_~>])\1|^# |:$/.test(text);
-}
-
-function isUpperCase(text: string): boolean {
-  return text === text.toUpperCase() && text !== text.toLowerCase();
 }
 
 /** Where most `candidates` follow a gap, one that does not is an item such as "GPS". */
@@ -91,10 +82,6 @@ function findMarkedHeadings(candidates: readonly Candidate[], plan: ColumnPlan) 
   return isPattern ? headings : [];
 }
 
-function isGearCategory(text: string): boolean {
-  return GEAR_CATEGORY_PATTERN.test(text);
-}
-
 /**
  * Decides among the rows that have only a title. Without a mark in the spelling, only a gear sheet
  * that starts with such a row can have headings, because its items normally have weights.
@@ -113,9 +100,12 @@ function inferTitleHeadings(candidates: readonly Candidate[], plan: ColumnPlan) 
   return { headings, isLikely: hasGaps || hasCategoryName, isCertain: hasGaps && hasCategoryName };
 }
 
-/** True for a column in which text alone cannot be an item: its category, or its date. */
-function isHeadingColumn(columnIndex: number, { mapping }: ColumnPlan): boolean {
-  return ['category', 'date'].some((key) => findMappedColumn(mapping, key)?.index === columnIndex);
+/** True for text alone in the category or date column, left of the titles: it cannot be an item. */
+function isInHeadingColumn({ columnIndex }: Candidate, { mapping }: ColumnPlan): boolean {
+  return (
+    columnIndex < (findTitleColumn(mapping)?.index ?? 0) &&
+    ['category', 'date'].some((key) => findMappedColumn(mapping, key)?.index === columnIndex)
+  );
 }
 
 /** Finds the rows that name the group of the rows below them, as "SHELTER" does in a gear sheet. */
@@ -127,8 +117,8 @@ export function findHeadings(
 ): { textsByRow: Map<CsvRow, string>; questions: ImportQuestion[] } {
   const hasColumns = plan.layout.columns.length > 1;
   const candidates = hasColumns && !plan.isOwnExport ? findCandidates(rows, plan) : [];
-  const isCertainHeading = ({ row, columnIndex }: Candidate) =>
-    row.isAboveHeader || isHeadingColumn(columnIndex, plan);
+  const isCertainHeading = (candidate: Candidate) =>
+    candidate.row.isAboveHeader || isInHeadingColumn(candidate, plan);
   // A heading that spans the table is saved in the first column, whichever that is.
   const titleIndex = findTitleColumn(plan.mapping)?.index;
   const inference = inferTitleHeadings(
@@ -145,7 +135,7 @@ export function findHeadings(
   const textsByRow = new Map(
     [...candidates.filter(isCertainHeading), ...titleHeadings].map(({ row, text }) => [
       row,
-      text.replace(DECORATION_PATTERN, ''),
+      removeDecoration(text),
     ]),
   );
   if (!inference) return { textsByRow, questions: [] };

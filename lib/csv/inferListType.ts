@@ -40,6 +40,8 @@ const TYPE_RULES: readonly TypeRule[] = [
   { type: 'shopping', targetKeys: ['quantity'], names: ['quantity', 'qty', 'menge', 'anzahl'] },
   { type: 'expenditures', targetKeys: ['date', 'amount'] },
   { type: 'shopping', targetKeys: ['price|storeName'] },
+  { type: 'expenditures', targetKeys: ['amount'], isUnsigned: true },
+  { type: 'account', targetKeys: ['amount'] },
   { type: 'expenditures', targetKeys: ['amount'] },
   { type: 'diary', targetKeys: ['date'], names: ['mood', 'entry'] },
   { type: 'multiList', targetKeys: ['subitems'], names: ['task', 'steps'] },

@@ -9,6 +9,7 @@ import { isMeasurementUnit } from './columnName';
 import { isCurrencyMarker } from './currencyMarkers';
 import { splitDateText } from './dateText';
 import { getFilledCells, type CsvColumn } from './findTable';
+import { isDecorated, isGearCategory, isUpperCase } from './headingText';
 import type { CsvRow } from './parseCsvRows';
 import type { ColumnPlan } from './planColumns';
 import type { Entry } from './readEntries';
@@ -73,9 +74,11 @@ function findSummingHeadings(entries: readonly Entry[], plan: ColumnPlan): Entry
     group.itemCount += 1;
     group.isComplete = equalsSum(getValue(group.heading.item), group.sum);
   }
-  const isPattern =
-    groups.every(({ isComplete }) => isComplete) &&
-    groups.filter(({ itemCount }) => itemCount > 1).length > 1;
+  const convincingGroups = groups.filter(
+    ({ itemCount, heading: { item } }) =>
+      itemCount > 1 || [isUpperCase, isDecorated, isGearCategory].some((test) => test(item.title ?? '')),
+  );
+  const isPattern = groups.every(({ isComplete }) => isComplete) && convincingGroups.length > 1;
   return isPattern ? groups.map(({ heading }) => heading) : [];
 }
 
@@ -101,7 +104,7 @@ export function separateSubtotals(
     if (value === 0) return false;
     const sumsRows = (minCount: number) =>
       [group, table].some(({ sum, itemCount }) => itemCount >= minCount && equalsSum(value, sum));
-    if (title === undefined) return !date && group.hasTitles && sumsRows(1);
+    if (title === undefined) return !date && group.hasTitles && sumsRows(group.name ? 1 : 2);
     if (date) return sumsRows(2);
     const namesGroup = title.replace(TOTAL_WORD_PATTERN, '').trim().toLowerCase() === group.name;
     return isLedger || namesGroup || isLabel || sumsRows(2);

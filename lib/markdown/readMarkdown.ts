@@ -126,15 +126,16 @@ function collectEntries(lines: readonly ParsedLine[], builder: ListBuilder) {
       return;
     }
     const text = removeMarkup(line.text);
-    if (line.kind === 'listItem' || isPlainList) {
+    const isIndented = line.indent > (indents[0] ?? Infinity);
+    if (line.kind === 'text' && !isIndented && /.:$/.test(text)) {
+      sectionId = builder.ensureSection(text.slice(0, -1), String(index));
+      indents = [];
+    } else if (line.kind === 'listItem' || isPlainList) {
       indents = [...indents.filter((indent) => indent < line.indent), line.indent];
       const state = line.kind === 'listItem' ? line.state : undefined;
       entries.push({ depth: indents.length, text, state, contentLines: [], sectionId });
-    } else if (line.indent > (indents[0] ?? Infinity)) {
+    } else if (isIndented) {
       entries.at(-1)?.contentLines.push(text);
-    } else if (text.endsWith(':') && text.length > 1) {
-      sectionId = builder.ensureSection(text.slice(0, -1), String(index));
-      indents = [];
     } else {
       skippedTexts.push(text);
     }

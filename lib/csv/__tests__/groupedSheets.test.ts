@@ -114,3 +114,16 @@ test('template rows with only an unticked box and a zero give no items', async (
 
   expect(items).toHaveLength(1);
 });
+
+test('"OJ" and "TP" without quantities are items, also from the first row', async () => {
+  expect((await importRows('Item,Qty / OJ, / Milk,2 / TP, / Eggs,6')).items).toHaveLength(4);
+});
+
+test('a month in the date column is a section, and a footer there is a row error', async () => {
+  const { rows, errors } = await importRows(
+    'Date,Name,Amount / January,, / 2026-01-14,Tea,-3 / Made by Bank,, / End,,',
+  );
+
+  expect(rows).toMatchObject([{ title: 'Tea', section: 'January' }]);
+  expect(errors).toMatchObject([{ row: 4 }, { row: 5 }]);
+});

@@ -114,6 +114,12 @@ describe('signs', () => {
     expect(rows).toMatchObject([{ amount: '-12.00' }, { amount: '5.00' }]);
   });
 
+  test('a negative number in the credit column is money in', async () => {
+    const { rows } = await importFile('Date,Name,Debit,Credit\n2026-01-14,Shop,20,\n2026-01-15,Payment,,-100\n');
+
+    expect(rows).toMatchObject([{ amount: '-20.00' }, { amount: '100.00' }]);
+  });
+
   test('a withdrawal read as Expenditures is a positive expense', async () => {
     const { rows } = await importFile('Date,Name,Amount\n2026-01-14,Shop,-12\n', {
       listType: 'expenditures',

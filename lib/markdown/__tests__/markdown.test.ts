@@ -97,3 +97,9 @@ test('a Markdown table is read by its columns', async () => {
 
   expect(rows).toMatchObject([{ title: 'Tent', weight: '560 g' }]);
 });
+
+test('a line that ends in a colon heads a section of a plain list', async () => {
+  const { rows } = await importText('Dairy:\nMilk\nEggs\n');
+
+  expect(rows).toMatchObject([{ title: 'Milk', section: 'Dairy' }, { title: 'Eggs' }]);
+});
