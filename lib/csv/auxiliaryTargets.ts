@@ -129,3 +129,7 @@ export type AuxiliaryTargetKey = keyof typeof targets;
 export const auxiliaryTargets: Record<AuxiliaryTargetKey, AuxiliaryTarget> = targets;
 
 export const AUXILIARY_TARGET_KEYS = Object.keys(targets) as AuxiliaryTargetKey[];
+
+export function isDegreesKey(targetKey: string): boolean {
+  return targetKey === 'latitude' || targetKey === 'longitude';
+}

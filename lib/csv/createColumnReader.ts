@@ -1,8 +1,10 @@
 import type { FieldKindId } from '@/lib/fields/fieldDefinition';
-import { acceptValue } from '@/lib/fields/fieldKind';
+import { acceptValue, rejectValue } from '@/lib/fields/fieldKind';
 import { fieldKinds } from '@/lib/fields/fieldKinds';
+import { parseDegreesText } from '@/lib/geo/parseCoordinateText';
+import { createExcerpt } from '@/lib/import/cleanText';
 
-import { parseState } from './auxiliaryTargets';
+import { isDegreesKey, parseState } from './auxiliaryTargets';
 import type { ColumnInput, ColumnReader } from './columnReader';
 import { createDateColumnReader } from './dateColumnReader';
 import { createNumberColumnReader } from './numberColumnReader';
@@ -26,6 +28,18 @@ function createBooleanColumnReader(input: ColumnInput): ColumnReader {
   };
 }
 
+/** Degrees have no thousands, so either separator is the decimal one in every cell. */
+function createDegreesColumnReader({ context }: ColumnInput): ColumnReader {
+  return {
+    questions: [],
+    parseCell(text) {
+      const degrees = parseDegreesText(text);
+      if (degrees !== undefined) return acceptValue(degrees);
+      return rejectValue(context.t('fields.errors.notNumber', { text: createExcerpt(text) }));
+    },
+  };
+}
+
 /** The kinds whose spelling is decided per column. */
 const READER_FACTORIES: Partial<Record<FieldKindId, (input: ColumnInput) => ColumnReader>> = {
   integer: createNumberColumnReader,
@@ -42,5 +56,6 @@ export function isTextKind(kind: FieldKindId): boolean {
 }
 
 export function createColumnReader(input: ColumnInput): ColumnReader {
+  if (isDegreesKey(input.field.key)) return createDegreesColumnReader(input);
   return (READER_FACTORIES[input.field.kind] ?? createPlainColumnReader)(input);
 }

@@ -42,6 +42,7 @@ const TYPE_RULES: readonly TypeRule[] = [
   { type: 'shopping', targetKeys: ['price|storeName'] },
   { type: 'expenditures', targetKeys: ['amount'], isUnsigned: true },
   { type: 'account', targetKeys: ['amount'] },
+  // Only expenses take a "Cost" column as their amount, and it can have refunds.
   { type: 'expenditures', targetKeys: ['amount'] },
   { type: 'diary', targetKeys: ['date'], names: ['mood', 'entry'] },
   { type: 'multiList', targetKeys: ['subitems'], names: ['task', 'steps'] },

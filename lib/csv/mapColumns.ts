@@ -1,7 +1,9 @@
 import { fieldKinds } from '@/lib/fields/fieldKinds';
+import { parseDegreesText } from '@/lib/geo/parseCoordinateText';
 import type { FormatContext } from '@/lib/i18n/formatContext';
 import { FRACTION_SOURCE } from '@/lib/numbers/fractions';
 
+import { isDegreesKey } from './auxiliaryTargets';
 import { SOURCE_PROFILES } from './columnSynonyms';
 import type { ColumnTarget } from './columnTargets';
 import { splitDateCell } from './dateText';
@@ -28,6 +30,7 @@ function fitsValues(target: ColumnTarget, { samples }: CsvColumn, context: Forma
   if (parseKeyword)
     return samples.filter((text) => parseKeyword(text)).length * 2 >= samples.length;
   return samples.some((text) => {
+    if (isDegreesKey(field.key)) return parseDegreesText(text) !== undefined;
     if (field.kind === 'date') return splitDateCell(text) !== undefined;
     if (field.kind === 'money') return isNumberText(text);
     if (field.key === 'quantity' && LEADING_NUMBER_PATTERN.test(text)) return true;

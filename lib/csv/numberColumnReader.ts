@@ -17,20 +17,10 @@ import {
 } from './numberText';
 
 const UNIT_CHOICES = { weight: ['g', 'kg', 'oz', 'lb'], distance: ['km', 'mi'] } as const;
-const DEGREE_UNIT_PATTERN = /^°? ?[NSEW]?$/;
-
-function getOwnSeparator(digits: string): DecimalSeparator {
-  return digits.includes(',') ? ',' : '.';
-}
-
-/** Degrees have no thousands, so either separator is the decimal one. */
-function isDegreeColumn({ field }: ColumnInput): boolean {
-  return field.key === 'latitude' || field.key === 'longitude';
-}
 
 /** The separator that a value such as "1,234" most likely means, if no other value tells. */
 function guessSeparator(input: ColumnInput, digits: string): DecimalSeparator {
-  const separator = getOwnSeparator(digits);
+  const separator = digits.includes(',') ? ',' : '.';
   if (input.isOwnExport) return separator;
   // Amounts and counts rarely have three decimals.
   if (input.field.kind === 'money' || input.field.kind === 'integer')
@@ -63,7 +53,7 @@ function decideSeparator(
     chosen ?? (isTie && ambiguousCell ? guessSeparator(input, ambiguousCell.digits) : majority);
   const isAmbiguous = isTie && ambiguousCell !== undefined && !input.isOwnExport;
   const isMixed = votes['.'] > 0 && votes[','] > 0;
-  if (isDegreeColumn(input) || (!isAmbiguous && !isMixed)) return { answer, questions: [] };
+  if (!isAmbiguous && !isMixed) return { answer, questions: [] };
 
   const { t } = context;
   const text = ambiguousCell?.text ?? '';
@@ -124,7 +114,6 @@ export function createNumberColumnReader(input: ColumnInput): ColumnReader {
   const { t, currency } = context;
   const kind = fieldKinds[field.kind];
   const isMeasurement = field.kind === 'weight' || field.kind === 'distance';
-  const isDegrees = isDegreeColumn(input);
   const partsByText = new Map(texts.map((text) => [text, splitNumberText(text)]));
   const separator = decideSeparator(input, partsByText);
   const isBareNumber = (text: string) => {
@@ -148,20 +137,13 @@ export function createNumberColumnReader(input: ColumnInput): ColumnReader {
           context,
         );
       }
-      const digits = joinNumberParts(
-        parts,
-        isDegrees ? getOwnSeparator(parts.digits) : separator.answer,
-      );
+      const digits = joinNumberParts(parts, separator.answer);
       if (!digits) return rejectValue(t('fileImport.errors.otherSeparator', { text }));
 
       if (isMeasurement) {
         return kind.parseCsv(`${digits} ${parts.unit ?? defaultUnit}`, field, context);
       }
       if (!parts.unit) return kind.parseCsv(digits, field, context);
-      if (isDegrees && DEGREE_UNIT_PATTERN.test(parts.unit)) {
-        const isNegated = /[SW]/.test(parts.unit) && !parts.isNegative;
-        return kind.parseCsv(isNegated ? `-${digits}` : digits, field, context);
-      }
       if (field.kind !== 'money') return rejectValue(t('fields.errors.notNumber', { text }));
       const cellCurrency = resolveCurrency(parts.unit, currency);
       if (cellCurrency === currency) return kind.parseCsv(digits, field, context);

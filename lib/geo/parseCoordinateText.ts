@@ -48,6 +48,13 @@ export function parseCoordinateText(text: string): Coordinate | undefined {
   return readings.size === 1 ? [...readings.values()][0] : undefined;
 }
 
+/** Reads one latitude or longitude in the spellings of `parseCoordinateText`. */
+export function parseDegreesText(text: string): number | undefined {
+  if (text.length > MAX_COORDINATE_TEXT_LENGTH) return undefined;
+  // Some programs write both signs, as in "-116.5 W".
+  return parseAngle(normalizeSymbols(text).replace(/^-(?=.*[SW]$)/, ''))?.degrees;
+}
+
 function parseMapLink(link: string): Coordinate | undefined {
   const decodedLink = link.replace(/%2C/gi, ',').replaceAll('%20', ' ');
   const match = LINK_PATTERNS.map((pattern) => pattern.exec(decodedLink)).find(Boolean);

@@ -58,3 +58,11 @@ test('three dated amounts that are all positive are expenses', async () => {
 
   expect(list.type).toBe('expenditures');
 });
+
+test('degrees and minutes in two columns give a coordinate', async () => {
+  const { rows } = await importFile(
+    "Name,Latitude,Longitude\nHut,46°30'N,8°15'W\nPeak,47°0'N,8°45'E\n",
+  );
+
+  expect(rows).toMatchObject([{ coordinate: '46.5, -8.25' }, { coordinate: '47, 8.75' }]);
+});
