@@ -128,8 +128,20 @@ function publishItemIndex(
   index: ItemIndex,
   requiredListIds: readonly string[],
 ) {
-  const keptEntries = [...store.getState().itemIndexesByListId].filter(
-    ([id]) => store.retainCountsByListId.get(id) || requiredListIds.includes(id),
+  const itemIndexesByListId = getRetainedIndexes(store, requiredListIds).set(listId, index);
+  store.setState({ itemIndexesByListId });
+}
+
+/** Frees the items of the lists that are not on screen, before a task that needs much memory. */
+export function unloadHiddenLists(store: AppStore): Promise<void> {
+  return store.enqueue(async () => {
+    store.setState({ itemIndexesByListId: getRetainedIndexes(store, []) });
+  });
+}
+
+function getRetainedIndexes(store: AppStore, requiredListIds: readonly string[]) {
+  const entries = [...store.getState().itemIndexesByListId];
+  return new Map(
+    entries.filter(([id]) => store.retainCountsByListId.get(id) || requiredListIds.includes(id)),
   );
-  store.setState({ itemIndexesByListId: new Map(keptEntries).set(listId, index) });
 }

@@ -7,7 +7,7 @@ import { MAX_MAGNITUDE } from '@/lib/model/values';
 import { MAX_MONEY_EXPONENT } from '@/lib/money/money';
 
 const MAX_ORDER = 1e15;
-const INSTANT_PATTERN = /^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d(\.\d{3})?Z$/;
+const INSTANT_PATTERN = /^\d{4}-\d\d-(\d\d)T\d\d:\d\d:\d\d(\.\d{3})?Z$/;
 
 export function createIntegerSchema(minimum: number, maximum: number) {
   return v.pipe(v.number(), v.integer(), v.minValue(minimum), v.maxValue(maximum));
@@ -33,7 +33,8 @@ export const nameSchema = v.pipe(v.string(), v.trim(), v.nonEmpty(), titleSchema
 export const localDateSchema = v.pipe(v.string(), v.check(isLocalDate));
 export const instantSchema = v.pipe(
   v.string(),
-  v.check((text) => INSTANT_PATTERN.test(text) && !Number.isNaN(Date.parse(text))),
+  // `Date` reads February 30 as a day in March.
+  v.check((text) => new Date(text).getUTCDate() === Number(INSTANT_PATTERN.exec(text)?.[1])),
 );
 /** Any well-formed code, because the sender's app may know a currency that this one does not. */
 export const currencySchema = v.pipe(v.string(), v.regex(/^[A-Z]{3}$/));

@@ -35,6 +35,11 @@ export class NewerDatabaseError extends Error {
   }
 }
 
+/** Recognizes SQLite's own messages for SQLITE_CORRUPT and SQLITE_NOTADB, which it never translates. */
+export function isDatabaseCorruptError(error: unknown): boolean {
+  return /database disk image is malformed|file is not a database/.test(String(error));
+}
+
 export interface ListRepository {
   /** Opens and migrates the store. It changes nothing in a newer or unreadable one, and rejects. */
   open(): Promise<void>;

@@ -4,6 +4,7 @@ import type { Bundle } from '@/lib/model/bundle';
 import type { List } from '@/lib/model/list';
 
 import type { AppStore } from '../appStore';
+import { unloadHiddenLists } from '../itemLoading';
 import { runOperation } from '../runOperation';
 
 export interface LoadedLists {
@@ -17,6 +18,7 @@ export async function loadListContents(
   contents: ContentsToLoad,
   reportProgress?: ReportProgress,
 ): Promise<LoadedLists | undefined> {
+  await unloadHiddenLists(store);
   const changeSet = await runOperation(store, {
     computeChanges: (context) => insertListContents(context, contents),
     reportProgress,

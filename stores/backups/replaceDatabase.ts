@@ -4,6 +4,14 @@ import { showFileError } from '../actions/fileErrors';
 import { startApp } from '../actions/startApp';
 import type { AppStore } from '../appStore';
 
+/** Shows the recovery screen, for a database that opened but has a corrupt page further in. */
+export function markDatabaseUnreadable(store: AppStore): Promise<void> {
+  return store.enqueue(async () => {
+    const { settings } = store.getState();
+    store.setState({ ...store.getInitialState(), settings, status: 'unreadableDatabase' });
+  });
+}
+
 /**
  * Renames the unreadable database, runs `fillDatabase` on a new one and starts the app. On failure
  * the unreadable one gets its name back. A readable or newer database is refused.

@@ -4,14 +4,16 @@ import { DRAFT_KEY_PREFIX } from '@/lib/drafts/draftKey';
 import { sumByteCounts } from '@/lib/files/bytes';
 import { FileRefusedError, type RefusalReason } from '@/lib/files/fileRefusal';
 import { t } from '@/locales/i18n';
+import { isDatabaseCorruptError } from '@/services/database/listRepository';
 
 import { showFileError } from '../actions/fileErrors';
 import { showError } from '../actions/notices';
 import type { AppStore } from '../appStore';
+import { unloadHiddenLists } from '../itemLoading';
 import { refreshBackups } from './backupFiles';
 import { getBackupStore } from './backupStore';
 import { replaceAllData } from './replaceAllData';
-import { replaceUnreadableDatabase } from './replaceDatabase';
+import { markDatabaseUnreadable, replaceUnreadableDatabase } from './replaceDatabase';
 import { writeDeviceBackup } from './writeBackup';
 
 /** The general messages for these reasons speak of a file that someone sent. */
@@ -41,6 +43,7 @@ export function restoreBackup(
   return getBackupStore(store).enqueue(async () => {
     const addedFileNames: string[] = [];
     try {
+      await unloadHiddenLists(store);
       const rows = await readBackupRows(archive, scaleProgress(reportProgress, 0, 0.3));
       await addMediaFiles(store, archive, addedFileNames, scaleProgress(reportProgress, 0.3, 0.5));
       await storeRows(store, rows, scaleProgress(reportProgress, 0.5, 1));
@@ -48,7 +51,9 @@ export function restoreBackup(
       return true;
     } catch (error) {
       await Promise.allSettled(addedFileNames.map((name) => fileStore.deleteFile('media', name)));
-      showRestoreError(store, error);
+      // Corrupt data cannot be backed up first, so the user must agree to set it aside.
+      if (isDatabaseCorruptError(error)) await markDatabaseUnreadable(store);
+      else showRestoreError(store, error);
       return false;
     } finally {
       await refreshBackups(store);

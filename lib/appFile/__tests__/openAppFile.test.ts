@@ -93,6 +93,7 @@ describe('validation', () => {
   test.each([
     ['a date that does not exist', [{ date: '2027-02-30' }]],
     ['an invalid creation time', [{ createdAt: '2027-13-01T00:00:00Z' }]],
+    ['a creation time on February 30', [{ createdAt: '2027-02-30T00:00:00Z' }]],
     ['a duplicate id', [{ id: 'same' }, { id: 'same' }]],
     ['a huge number', [{ fields: { weight: 1e300 } }]],
     ['a fraction of a minor unit', [{ fields: { amount: { minorUnits: 0.5, exponent: 2 } } }]],

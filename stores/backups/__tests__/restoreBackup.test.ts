@@ -190,3 +190,30 @@ describe('on a database that does not open', () => {
     expect(moveAside).not.toHaveBeenCalled();
   });
 });
+
+describe('on a database that opens but has corrupt items', () => {
+  async function startWithCorruptItems() {
+    const services = createFakeServices();
+    const store = await createTestStore(currentData, services);
+    jest
+      .spyOn(services.repository, 'loadItems')
+      .mockRejectedValue(new Error('Error code 11: database disk image is malformed'));
+    return store;
+  }
+
+  test('a restore leads to the recovery screen, which can set the database aside', async () => {
+    const store = await startWithCorruptItems();
+
+    await restoreBytes(store, backupBytes);
+
+    expect(store.getState().status).toBe('unreadableDatabase');
+  });
+
+  test('the recovery screen compares a backup with no list of the corrupt database', async () => {
+    const store = await startWithCorruptItems();
+
+    await restoreBytes(store, backupBytes);
+
+    expect(store.getState().lists.size).toBe(0);
+  });
+});
