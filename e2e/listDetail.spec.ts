@@ -18,6 +18,7 @@ test('the add field keeps the focus, and its items survive a reload', async ({ p
 test('typing in the add field scrolls to where the item will appear', async ({ page }) => {
   await page.setViewportSize({ width: 390, height: 420 });
   await openPreview(page, '/lists/sample-outline?sampleData');
+  await expect(page.getByRole('checkbox').first()).toBeInViewport();
 
   await page.getByRole('textbox', { name: 'Add a row' }).pressSequentially('P');
 

@@ -64,9 +64,9 @@ export function BrowseView({ list, listRows, search, reveal, onStartSelecting }:
   // The rows around the new item render while the user types, and Return then adds only one row.
   function scrollToNewItemRow() {
     const rowIndex = findRowIndexBeforeNewItem(list, rows);
-    if (isComplete && rowIndex !== undefined) scrollIntoView(reveal.listRef, rowIndex);
+    if (rowIndex !== undefined) scrollIntoView(reveal.listRef, rowIndex);
   }
-  const addFieldProps = { list, onStartTyping: scrollToNewItemRow, onAdded: reveal.revealItem };
+  const addFieldProps = { list, onStartTyping: isComplete ? scrollToNewItemRow : undefined, onAdded: reveal.revealItem };
 
   const addBar = canAdd && hasLevels && (
     <OutlineAddBar

@@ -14,7 +14,7 @@ interface AddFieldProps {
   fieldText: AddFieldText;
   /** Gets the trimmed, non-empty lines. If it resolves to false, the text returns to the field. */
   onSubmit(lines: string[]): Promise<boolean>;
-  /** Called at the first change of the text each time that the field has taken the focus. */
+  /** Called on a change of the text, once for each time that the field takes the focus. */
   onStartTyping?(): void;
   label?: string;
   placeholder?: string;
@@ -36,7 +36,7 @@ export function AddField({
   inputRef,
 }: AddFieldProps) {
   const { t } = useTranslation();
-  const hasTypedSinceFocus = useRef(false);
+  const hasReportedTyping = useRef(false);
 
   function submitLines(submittedText: string) {
     const lines = submittedText
@@ -48,8 +48,10 @@ export function AddField({
   }
 
   function handleTextChange(nextText: string) {
-    if (!hasTypedSinceFocus.current) onStartTyping?.();
-    hasTypedSinceFocus.current = true;
+    if (onStartTyping && !hasReportedTyping.current) {
+      hasReportedTyping.current = true;
+      onStartTyping();
+    }
     const hasNewLineBreak = LINE_BREAK_PATTERN.test(nextText) && !LINE_BREAK_PATTERN.test(text);
     if (hasNewLineBreak) submitLines(nextText);
     else setText(nextText);
@@ -75,7 +77,7 @@ export function AddField({
       submitBehavior="submit"
       returnKeyType="done"
       onFocus={() => {
-        hasTypedSinceFocus.current = false;
+        hasReportedTyping.current = false;
       }}
       onChangeText={handleTextChange}
       onSubmitEditing={() => submitLines(text)}

@@ -6,7 +6,7 @@ import { useAddItems } from './useAddItems';
 
 export interface ListAddFieldProps {
   list: List;
-  onStartTyping(): void;
+  onStartTyping?(): void;
   /** Gets the id of the item to scroll to. */
   onAdded(itemId: string): void;
 }
