@@ -22,7 +22,7 @@ test('typing in the add field scrolls to where the item will appear', async ({ p
 
   await page.getByRole('textbox', { name: 'Add a row' }).pressSequentially('P');
 
-  await expect(page.getByRole('button', { name: '3.2, Trip notes' })).toBeInViewport();
+  await expect(page.getByRole('button', { name: '3, Coming home' })).toBeInViewport();
 });
 
 test('a swipe offers Indent, which renumbers the row', async ({ page }) => {

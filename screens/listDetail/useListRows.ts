@@ -1,6 +1,6 @@
 import { useMemo, useState } from 'react';
 
-import { useServices } from '@/contexts/ServicesContext';
+import { useFormatContext } from '@/contexts/FormatContext';
 import { useAppState } from '@/contexts/StoreContext';
 import { useItemLoading, useManualItems, type ItemLoading } from '@/hooks/useListData';
 import { createDeferred } from '@/lib/async/createDeferred';
@@ -29,7 +29,7 @@ export interface ListRows {
 /** Loads the list's rows. A tick renders the caller again only in a list with a Completed section. */
 export function useListRows(list: List, query: string, revealedItemId?: string): ListRows {
   const { id: listId, type, sortMode, categories, collapsedGroupKeys } = list;
-  const { languageTag } = useServices().locale.getLocale();
+  const { languageTag } = useFormatContext();
   const [firstRowsShown] = useState(createDeferred);
   const loading = useItemLoading(listId, firstRowsShown.promise);
   const manualItems = useManualItems(listId);
