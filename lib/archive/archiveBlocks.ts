@@ -9,6 +9,7 @@ import { decryptWithKey } from '@/lib/files/encryptionKey';
 import { FileRefusedError } from '@/lib/files/fileRefusal';
 import { MAX_UNPACKED_BLOCK_BYTE_COUNT } from '@/lib/files/limits';
 import { parseJson, parseOrRefuse } from '@/lib/files/parseJson';
+import type { Item } from '@/lib/model/item';
 
 // The container: a signature line, blocks, and a trailer that locates the manifest block.
 // It is not ZIP, because a streamed ZIP entry ends at a marker that an attachment may contain, and
@@ -26,6 +27,8 @@ export const blockSchema = v.object({
   byteCount: countSchema,
   unpackedByteCount: countSchema,
   checksum: v.string(),
+  /** Lets a later archive find a block with the same items. Only item blocks have it. */
+  unpackedChecksum: v.optional(v.string()),
 });
 export type Block = v.InferOutput<typeof blockSchema>;
 
@@ -39,12 +42,16 @@ export function hasArchiveSignature(firstBytes: Uint8Array): boolean {
   return decodeUtf8(firstBytes.subarray(0, SIGNATURE.length)) === SIGNATURE;
 }
 
+/** Resolves to the deflated form of the JSON with `unpackedChecksum`, if it is at hand. */
+export type FindDeflatedItems = (unpackedChecksum: string) => Promise<Uint8Array | undefined>;
+
 export type BlockWriter = Awaited<ReturnType<typeof startBlockWriter>>;
 
 export async function startBlockWriter(
   appendChunk: (chunk: Uint8Array) => Promise<void>,
   cryptography: Cryptography,
   key: Uint8Array | undefined,
+  findDeflatedItems?: FindDeflatedItems,
 ) {
   await appendChunk(encodeUtf8(SIGNATURE));
   let offset = SIGNATURE.length;
@@ -58,22 +65,29 @@ export async function startBlockWriter(
     return block;
   }
 
-  function writeJson(value: unknown): Promise<Block> {
-    const bytes = encodeUtf8(JSON.stringify(value));
-    // Without a JIT, higher levels cost much time for little gain.
-    return writeBytes(deflateSync(bytes, { level: 1 }), bytes.length);
+  async function writeItems(items: readonly Item[]): Promise<Block> {
+    const bytes = encodeUtf8(JSON.stringify(items));
+    const unpackedChecksum = await computeChecksum(bytes, cryptography);
+    const deflatedBytes = (await findDeflatedItems?.(unpackedChecksum)) ?? deflateBytes(bytes);
+    return { ...(await writeBytes(deflatedBytes, bytes.length)), unpackedChecksum };
   }
 
   async function finish(manifest: unknown): Promise<void> {
+    const bytes = encodeUtf8(JSON.stringify(manifest));
     const trailer: v.InferOutput<typeof trailerSchema> = {
       version: ARCHIVE_VERSION,
       isEncrypted: key !== undefined,
-      manifest: await writeJson(manifest),
+      manifest: await writeBytes(deflateBytes(bytes), bytes.length),
     };
     await appendChunk(encodeUtf8(JSON.stringify(trailer).padEnd(TRAILER_BYTE_COUNT) + SIGNATURE));
   }
 
-  return { writeBytes, writeJson, finish };
+  return { writeBytes, writeItems, finish };
+}
+
+/** Without a JIT, higher levels cost much time for little gain. */
+function deflateBytes(bytes: Uint8Array): Uint8Array {
+  return deflateSync(bytes, { level: 1 });
 }
 
 export type BlockReader = Awaited<ReturnType<typeof openBlockReader>>;

@@ -14,7 +14,12 @@ import { shareCommonValues } from '@/lib/model/shareCommonValues';
 import type { TrashEntry } from '@/lib/model/trashEntry';
 import type { Instant } from '@/lib/model/values';
 
-import { openBlockReader, type Block, type BlockReader } from './archiveBlocks';
+import {
+  openBlockReader,
+  type Block,
+  type BlockReader,
+  type FindDeflatedItems,
+} from './archiveBlocks';
 import {
   getAllBlocks,
   getItemBlocks,
@@ -27,6 +32,8 @@ export interface OpenedArchive extends OpenedFile {
   createdAt: Instant;
   backup?: Pick<BackupManifest, 'settings' | 'listsTabSections' | 'linkedMedia'>;
   readTrashEntries(reportProgress: ReportProgress): Promise<TrashEntry[]>;
+  /** Finds nothing in a block that is damaged or unreadable. */
+  findDeflatedItems: FindDeflatedItems;
   /** Checks the checksum of every block and the schema of every item, one block at a time. */
   verify(reportProgress: ReportProgress): Promise<void>;
 }
@@ -42,6 +49,9 @@ export async function openArchive(
   checkManifest(manifest, source.byteCount);
   const { createdAt, currency, bundles, lists, attachments, backup } = manifest;
   const blocksByMediaId = new Map(attachments.map(({ media, blocks }) => [media.id, blocks]));
+  const itemBlocksByChecksum = new Map(
+    getItemBlocks(manifest).map((block) => [block.unpackedChecksum, block]),
+  );
 
   return {
     createdAt,
@@ -60,6 +70,10 @@ export async function openArchive(
       for (const block of blocksByMediaId.get(mediaId) ?? []) {
         await onChunk(await reader.readBytes(block));
       }
+    },
+    async findDeflatedItems(unpackedChecksum) {
+      const block = itemBlocksByChecksum.get(unpackedChecksum);
+      return block && reader.readBytes(block).catch(() => undefined);
     },
     async verify(reportProgress) {
       const countBytes = createProgressCounter(reportProgress, source.byteCount);

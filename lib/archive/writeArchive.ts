@@ -8,7 +8,12 @@ import type { Section } from '@/lib/model/section';
 import type { Settings } from '@/lib/model/settings';
 import type { TrashEntry } from '@/lib/model/trashEntry';
 
-import { startBlockWriter, type Block, type BlockWriter } from './archiveBlocks';
+import {
+  startBlockWriter,
+  type Block,
+  type BlockWriter,
+  type FindDeflatedItems,
+} from './archiveBlocks';
 import type { BackupManifest, Manifest } from './archiveManifest';
 
 const ATTACHMENT_BLOCK_BYTE_COUNT = 1_048_576;
@@ -32,6 +37,8 @@ export interface ArchiveOptions {
   /** Encrypts the archive. */
   key?: Uint8Array;
   backup?: BackupSource;
+  /** From an earlier archive. Deflating is over half of the time that a backup takes. */
+  findDeflatedItems?: FindDeflatedItems;
   reportProgress: ReportProgress;
 }
 
@@ -41,9 +48,9 @@ type CountWork = (work: number) => Promise<void>;
 export async function writeArchive(
   source: ExportSource,
   appendChunk: (chunk: Uint8Array) => Promise<void>,
-  { cryptography, now, key, backup, reportProgress }: ArchiveOptions,
+  { cryptography, now, key, backup, findDeflatedItems, reportProgress }: ArchiveOptions,
 ): Promise<void> {
-  const writer = await startBlockWriter(appendChunk, cryptography, key);
+  const writer = await startBlockWriter(appendChunk, cryptography, key, findDeflatedItems);
   const totalWork = source.attachments.reduce(
     (sum, attachment) => sum + attachment.source.byteCount,
     source.itemCount * WORK_PER_ITEM,
@@ -73,7 +80,7 @@ async function writeLists(
     let itemCount = 0;
     await source.readItemPages(list.id, async (items) => {
       const writtenItems = keepsHiddenValues ? items : omitHiddenItemValues(items, list);
-      itemBlocks.push(await writer.writeJson(writtenItems));
+      itemBlocks.push(await writer.writeItems(writtenItems));
       itemCount += items.length;
       await countWork(items.length * WORK_PER_ITEM);
     });
@@ -113,7 +120,7 @@ async function writeBackupRows(
     const { rows, ...summary } = entry;
     const itemBlocks: Block[] = [];
     for (const items of splitIntoBatches(rows.items, TRASH_BLOCK_ITEM_COUNT)) {
-      itemBlocks.push(await writer.writeJson(items));
+      itemBlocks.push(await writer.writeItems(items));
       // The size of the trash is not in the total, but the call still yields and can cancel.
       await countWork(0);
     }

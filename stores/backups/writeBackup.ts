@@ -8,7 +8,7 @@ import type { FileAddress } from '@/services/fileStore/fileStore';
 
 import type { FileExport } from '../actions/exportFile';
 import type { AppStore } from '../appStore';
-import { openBackup } from './backupFiles';
+import { listBackups, openBackup } from './backupFiles';
 import { withSnapshot, type MediaMode } from './snapshot';
 
 const FINGERPRINT_LENGTH = 16;
@@ -34,6 +34,11 @@ export async function computeFingerprint(store: AppStore): Promise<string> {
   return checksum.slice(0, FINGERPRINT_LENGTH);
 }
 
+async function openNewestBackup(store: AppStore) {
+  const backup = (await listBackups(store)).find(({ overview }) => overview);
+  return backup && openBackup(store, { directory: 'backups', fileName: backup.fileName });
+}
+
 async function writeVerifiedBackup(
   store: AppStore,
   address: FileAddress,
@@ -41,11 +46,13 @@ async function writeVerifiedBackup(
   reportProgress: ReportProgress,
 ) {
   const { cryptography, fileStore, getNow } = store.services;
+  const previousBackup = await openNewestBackup(store).catch(() => undefined);
   await withSnapshot(store, mediaMode, ({ source, backup }) =>
     fileStore.writeChunks(address.directory, address.fileName, (appendChunk) =>
       writeArchive(source, appendChunk, {
         cryptography,
         backup,
+        findDeflatedItems: previousBackup?.findDeflatedItems,
         now: getNow(),
         reportProgress: scaleProgress(reportProgress, 0, 0.6),
       }),

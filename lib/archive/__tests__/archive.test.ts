@@ -174,3 +174,32 @@ test('a block that unpacks to more than it states is refused', async () => {
 test('an archive starts with a line that names its format', () => {
   expect(decodeUtf8(fixture).split('\n')[0]).toBe('PUFFLING-ARCHIVE');
 });
+
+describe('an archive that is written after another', () => {
+  const items = Array.from({ length: 201 }, () => buildItem(list));
+  const changedItems = [...items.slice(0, 200), { ...items[200], title: 'Changed' }];
+
+  async function writeAfter(previousBytes: Uint8Array) {
+    const findDeflatedItems = jest.fn((await open(previousBytes)).findDeflatedItems);
+    const bytes = await createArchive(
+      { lists: [list], items: changedItems },
+      { findDeflatedItems },
+    );
+    const foundBlocks = await Promise.all(findDeflatedItems.mock.results.map(({ value }) => value));
+    const [contents] = await (await open(bytes)).readLists(ignoreProgress);
+    return { reusedBlockCount: foundBlocks.filter(Boolean).length, items: contents.items };
+  }
+
+  test('reuses the unchanged block and writes the changed one', async () => {
+    const previousBytes = await createArchive({ lists: [list], items });
+
+    expect(await writeAfter(previousBytes)).toEqual({ reusedBlockCount: 1, items: changedItems });
+  });
+
+  test('does not reuse a damaged block', async () => {
+    const previousBytes = await createArchive({ lists: [list], items });
+    previousBytes[100] ^= 1;
+
+    expect(await writeAfter(previousBytes)).toEqual({ reusedBlockCount: 0, items: changedItems });
+  });
+});
