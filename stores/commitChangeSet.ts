@@ -13,10 +13,13 @@ export async function commitChangeSet(
   reportProgress?: ReportProgress,
 ): Promise<void> {
   const { repository, getNow } = store.services;
+  const { lists, itemIndexesByListId } = store.getState();
   const reshapedItems = await Promise.all(
-    getReshapedListIds(changeSet).map((listId) => repository.loadItems(listId)),
+    getReshapedListIds(changeSet).map(async (listId) => {
+      const index = itemIndexesByListId.get(listId);
+      return index?.isComplete ? [...index.itemsById.values()] : repository.loadItems(listId);
+    }),
   );
-  const { lists } = store.getState();
   const commit = prepareCommit(changeSet, lists, reshapedItems.flat(), getNow().toISOString());
 
   await repository.commit([commit], reportProgress);

@@ -15,15 +15,21 @@ import { CREATE_ROW_WRITES_VIEW } from './rowWrites';
 import type { SqlDriver, SqlValue } from './sqlDriver';
 import { ROWS_PER_STATEMENT, writeCommits } from './writeCommits';
 
+/**
+ * `synchronous` keeps its default of FULL, so the log is flushed before a commit resolves. Without
+ * the size limit, the log would keep the size of the largest import.
+ */
+const CONNECTION_PRAGMAS = `
+  PRAGMA journal_mode = WAL;
+  PRAGMA journal_size_limit = 4194304;
+  PRAGMA foreign_keys = ON`;
+
 export class SqliteListRepository implements ListRepository {
   constructor(private readonly driver: SqlDriver) {}
 
   async open(): Promise<void> {
     await migrateDatabase(this.driver);
-    // `synchronous` keeps its default of FULL, so the log is flushed before a commit resolves.
-    await this.driver.runScript(
-      `PRAGMA journal_mode = WAL; PRAGMA foreign_keys = ON; ${CREATE_ROW_WRITES_VIEW}`,
-    );
+    await this.driver.runScript(`${CONNECTION_PRAGMAS}; ${CREATE_ROW_WRITES_VIEW}`);
   }
 
   commit(commits: readonly Commit[], reportProgress?: ReportProgress): Promise<void> {
