@@ -73,7 +73,9 @@ function createMergingSorter<Key>({
   return (items) => {
     const { removedItems, addedItems } = diffItems(previousItems, items);
     sortedItems = mergeSorted(
-      sortedItems.filter(({ item }) => !removedItems.has(item)),
+      removedItems.size > 0
+        ? sortedItems.filter(({ item }) => !removedItems.has(item))
+        : sortedItems,
       addedItems.map((item) => ({ item, key: getKey(item) })).sort(compareItems),
       compareItems,
     );
@@ -107,13 +109,13 @@ function mergeSorted<Value>(
   compareValues: (first: Value, second: Value) => number,
 ): Value[] {
   if (keptValues.length === 0) return newValues;
-  const runs: Value[][] = [];
+  const mergedValues: Value[] = [];
   let runStart = 0;
   for (const newValue of newValues) {
     const runEnd = findSortedIndex(keptValues, newValue, compareValues);
-    runs.push(keptValues.slice(runStart, runEnd), [newValue]);
+    for (const keptValue of keptValues.slice(runStart, runEnd)) mergedValues.push(keptValue);
+    mergedValues.push(newValue);
     runStart = runEnd;
   }
-  runs.push(keptValues.slice(runStart));
-  return runs.flat();
+  return mergedValues.concat(keptValues.slice(runStart));
 }
