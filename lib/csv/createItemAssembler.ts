@@ -23,7 +23,7 @@ import { splitParts } from './cellText';
 import type { RowValues } from './createRowReader';
 import { resolveCurrency } from './currencyMarkers';
 import { findMappedColumn } from './mapColumns';
-import { addMoney, getOutflowSign, getUsualSign } from './moneyFlow';
+import { addMoney, getOutflowSign, getUsualCreditSign, getUsualDebitSign } from './moneyFlow';
 import type { ColumnPlan } from './planColumns';
 
 /** The parsed values by target key. Each has the type that its target's kind parses to. */
@@ -71,8 +71,8 @@ export function createItemAssembler(
   const definition = listTypes[plan.type];
   const itemFields = getItemFields({ type: plan.type, columns: plan.dataColumns });
   const outflowSign = getOutflowSign(plan.type);
-  const debitFactor = outflowSign * getUsualSign(findMappedColumn(plan.mapping, 'debit'));
-  const creditFactor = -outflowSign * getUsualSign(findMappedColumn(plan.mapping, 'credit'));
+  const debitFactor = outflowSign * getUsualDebitSign(plan.mapping);
+  const creditFactor = -outflowSign * getUsualCreditSign(plan.mapping);
   const hasNameParts = [...plan.mapping.values()].some(({ field }) =>
     NAME_PART_KEYS.includes(field.key),
   );

@@ -88,8 +88,13 @@ function findMarkedHeadings(candidates: readonly Candidate[], plan: ColumnPlan) 
  */
 function inferTitleHeadings(candidates: readonly Candidate[], plan: ColumnPlan) {
   const markedHeadings = findMarkedHeadings(candidates, plan);
-  if (markedHeadings.length > 0)
-    return { headings: markedHeadings, isLikely: true, isCertain: true };
+  if (markedHeadings.length > 0) {
+    // Outside a gear sheet, upper case alone can also be a brand or an urgent task.
+    const isCertain =
+      plan.type === 'packWeight' ||
+      markedHeadings.every(({ text, followsGap }) => followsGap || isDecorated(text));
+    return { headings: markedHeadings, isLikely: true, isCertain };
+  }
 
   const [first] = candidates;
   if (plan.type !== 'packWeight' || !first?.isFirstRow) return undefined;

@@ -3,7 +3,7 @@ import type { ListTypeId } from '@/lib/model/list';
 import type { Money } from '@/lib/model/values';
 import { fromSumUnits, toSumUnits } from '@/lib/money/money';
 
-import type { CsvColumn } from './findTable';
+import { findMappedColumn, type ColumnMapping } from './mapColumns';
 import { splitNumberText } from './numberText';
 
 /** Money that leaves is negative in an account, and positive in a list of expenses. */
@@ -11,11 +11,23 @@ export function getOutflowSign(type: ListTypeId): number {
   return listTypes[type].hasPositiveOutflows ? 1 : -1;
 }
 
-/** Banks write debits and credits with either sign. The rarer sign marks a reversal. */
-export function getUsualSign(column: CsvColumn | undefined): number {
-  const amounts = column?.samples.filter((text) => /[1-9]/.test(text)) ?? [];
+/** The share of the non-zero amounts in the column of `targetKey` that are negative. */
+function getNegativeShare(mapping: ColumnMapping, targetKey: string): number {
+  const samples = findMappedColumn(mapping, targetKey)?.samples ?? [];
+  const amounts = samples.filter((text) => /[1-9]/.test(text));
   const negativeCount = amounts.filter((text) => splitNumberText(text)?.isNegative).length;
-  return negativeCount > 0 && negativeCount * 2 >= amounts.length ? -1 : 1;
+  return negativeCount / Math.max(amounts.length, 1);
+}
+
+/** Banks write debits with either sign. The rarer sign marks a reversal. */
+export function getUsualDebitSign(mapping: ColumnMapping): number {
+  return getNegativeShare(mapping, 'debit') >= 0.5 ? -1 : 1;
+}
+
+/** Only card statements, which have no running balance, write their credits as negative. */
+export function getUsualCreditSign(mapping: ColumnMapping): number {
+  const hasBalance = findMappedColumn(mapping, 'balance') !== undefined;
+  return !hasBalance && getNegativeShare(mapping, 'credit') > 0.5 ? -1 : 1;
 }
 
 /** Returns `first + sign * second`, or undefined if both are absent. */

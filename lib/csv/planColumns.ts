@@ -69,7 +69,8 @@ function mapPoundsAndOunces(
     targets.find(({ field }) => field.key === key),
   );
   if (!weightTarget || !poundsTarget) return;
-  const findByUnit = (pattern: RegExp) => columns.find(({ key, unit = key }) => pattern.test(unit));
+  const findByUnit = (pattern: RegExp) =>
+    columns.find(({ key, unit = key, samples }) => pattern.test(unit) && samples.length > 0);
   const poundsColumn = findByUnit(/^(lbs?|pounds?)$/i);
   const ouncesColumn = findByUnit(/^(oz|ounces?)$/i);
   const isSplitWeight =
@@ -78,7 +79,8 @@ function mapPoundsAndOunces(
 
   if (!poundsColumn || !ouncesColumn || !isSplitWeight) return;
   const weightColumn = findMappedColumn(mapping, 'weight');
-  if (weightColumn) mapping.delete(weightColumn);
+  // A third column, such as one of grams, has the whole weight.
+  if (weightColumn && weightColumn !== poundsColumn && weightColumn !== ouncesColumn) return;
   mapping.set(ouncesColumn, weightTarget).set(poundsColumn, poundsTarget);
 }
 

@@ -10,9 +10,18 @@ export interface BalanceStep {
   balance?: Money;
 }
 
-const OPENING_ROW_PATTERN =
-  /^((opening|beginning|previous) balance|(balance )?brought forward|anfangssaldo)\b/i;
-const CLOSING_ROW_PATTERN = /^((closing|ending) balance|(balance )?carried forward|endsaldo)\b/i;
+/** Only a date or a page may follow `labels`, because "Previous balance payment" is a transaction. */
+function createBalanceRowPattern(labels: string): RegExp {
+  const suffix = String.raw`[^a-z]*$|\W+(\d|(as of|as at|at|on|per|am|from previous|to next) )`;
+  return new RegExp(`^(${labels})(${suffix})`, 'i');
+}
+
+const OPENING_ROW_PATTERN = createBalanceRowPattern(
+  '(opening|beginning|previous) balance|(balance )?brought forward|anfangssaldo',
+);
+const CLOSING_ROW_PATTERN = createBalanceRowPattern(
+  '(closing|ending) balance|(balance )?carried forward|endsaldo',
+);
 
 /** Splits off rows such as "Opening balance", which state a balance and are no transactions. */
 export function separateBalanceRows(entries: readonly Entry[]) {

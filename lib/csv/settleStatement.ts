@@ -10,7 +10,7 @@ import { findMappedColumn } from './mapColumns';
 import type { CsvRow } from './parseCsvRows';
 import type { ColumnPlan } from './planColumns';
 import type { Entry } from './readEntries';
-import { createRowExcerpt } from './rowNotices';
+import { createEntryExcerpt, createRowExcerpt, describeSkippedRows } from './rowNotices';
 import {
   deriveOpeningBalance,
   getEntryAmount,
@@ -84,16 +84,22 @@ function settleAccount(
   // The bank's balance leaves out a pending row, wherever the file lists it.
   const isPending = ({ item, balance }: Entry) =>
     hasStatus && hasBalances && !balance && item.state !== 'completed';
+  const [openingRow, ...laterOpeningRows] = sortChronologically(openingRows);
+  const [closingRow, ...earlierClosingRows] = [...sortChronologically(closingRows)].reverse();
+  const unusedRows = [...laterOpeningRows, ...earlierClosingRows].map(createEntryExcerpt);
   const derivation = deriveOpeningBalance([
-    toStatedBalance(sortChronologically(openingRows)[0]),
+    toStatedBalance(openingRow),
     ...chronologicalEntries.filter((entry) => !isPending(entry)).map(toBalanceStep),
-    toStatedBalance(sortChronologically(closingRows).at(-1)),
+    toStatedBalance(closingRow),
   ]);
   const isMismatch = derivation?.isConsistent === false;
   return {
     entries: transactions,
     listValues: derivation ? { openingBalance: derivation.openingBalance } : {},
-    notices: isMismatch ? [context.t('fileImport.notices.balanceMismatch')] : [],
+    notices: [
+      ...describeSkippedRows('balanceRows', unusedRows, context.t),
+      ...(isMismatch ? [context.t('fileImport.notices.balanceMismatch')] : []),
+    ],
     questions,
   };
 }

@@ -6,6 +6,7 @@ import { toSumUnits } from '@/lib/money/money';
 
 import { findMappedColumn } from './mapColumns';
 import { addMoney, getOutflowSign } from './moneyFlow';
+import { splitNumberText } from './numberText';
 import type { ColumnPlan } from './planColumns';
 import type { Entry } from './readEntries';
 import { getEntryAmount, separateBalanceRows } from './runningBalance';
@@ -15,6 +16,11 @@ const CARD_PAYMENT_PATTERN = /payment.*thank you|directpay/i;
 
 function setEntryAmount({ item }: Entry, amount: Money | undefined): void {
   item.fields = { ...item.fields, amount };
+}
+
+function negateAmounts(entries: readonly Entry[]): void {
+  for (const entry of entries)
+    setEntryAmount(entry, addMoney(undefined, getEntryAmount(entry), -1));
 }
 
 function getSign(money: Money | undefined): number {
@@ -45,6 +51,13 @@ export function applySignConvention(
   );
   if (!column || hasOtherEvidence) return [];
 
+  const { hasPositiveOutflows } = listTypes[plan.type];
+  // "CR" is money in, and was read as positive.
+  if (column.samples.some((text) => splitNumberText(text)?.isCredit)) {
+    if (hasPositiveOutflows) negateAmounts(entries);
+    return [];
+  }
+
   const outflowSign = getOutflowSign(plan.type);
   const { transactions } = separateBalanceRows(entries);
   const filterBySign = (sign: number) =>
@@ -52,18 +65,15 @@ export function applySignConvention(
   const outflows = filterBySign(outflowSign);
   if (filterBySign(-outflowSign).length <= outflows.length) return [];
 
-  const { hasPositiveOutflows } = listTypes[plan.type];
   const isReversed = hasPositiveOutflows || isCardStatement(outflows, plan);
   const [listAnswer, reversedAnswer] = hasPositiveOutflows ? ['out', 'in'] : ['in', 'out'];
   const id = `positiveAmounts:${column.index}`;
   const chosenAnswer = answersByQuestionId[id];
   const answer = chosenAnswer ?? (isReversed ? reversedAnswer : listAnswer);
-  if (answer === reversedAnswer) {
-    for (const entry of entries)
-      setEntryAmount(entry, addMoney(undefined, getEntryAmount(entry), -1));
-  }
+  if (answer === reversedAnswer) negateAmounts(entries);
 
-  const isOpen = !chosenAnswer && !isReversed && outflows.length > 0;
+  const isOpen = !chosenAnswer && outflows.length > 0;
+  const messageKey = isReversed ? 'reversedSigns' : 'ambiguousSigns';
   return [
     {
       id,
@@ -73,7 +83,7 @@ export function applySignConvention(
         { value: 'out', label: t('fileImport.targets.debit') },
       ],
       answer,
-      openMessage: isOpen ? t('fileImport.questions.ambiguousSigns') : undefined,
+      openMessage: isOpen ? t(`fileImport.questions.${messageKey}`) : undefined,
     },
   ];
 }

@@ -13,7 +13,7 @@ import { isDecorated, isGearCategory, isUpperCase } from './headingText';
 import type { CsvRow } from './parseCsvRows';
 import type { ColumnPlan } from './planColumns';
 import type { Entry } from './readEntries';
-import type { RowExcerpt } from './rowNotices';
+import { createEntryExcerpt, type RowExcerpt } from './rowNotices';
 
 const TOTAL_LABELS = [
   '(grand |sub[- ]?)?totals?( (base |pack |worn )?(weight|cost|amount|price|spent|expenses|debits|credits|worn|consumables?))?',
@@ -30,7 +30,9 @@ const WEIGHT_TOLERANCE = 0.01;
 
 function isFigure(cell: string): boolean {
   if (isMeasurementUnit(cell) || isCurrencyMarker(cell)) return true;
-  return /^\P{L}*(\p{L}{1,3} ?)?[\d¼-¾]/u.test(cell) && !splitDateText(cell);
+  // "12 items" is a figure, and "12 Main Street" is not.
+  const wordCount = cell.match(/\p{L}{4,}/gu)?.length ?? 0;
+  return wordCount <= 1 && /^\P{L}*(\p{L}{1,3} ?)?[\d¼-¾]/u.test(cell) && !splitDateText(cell);
 }
 
 /** True for a row of figures whose only text is a label such as "Total" or "Base weight". */
@@ -76,7 +78,8 @@ function findSummingHeadings(entries: readonly Entry[], plan: ColumnPlan): Entry
   }
   const convincingGroups = groups.filter(
     ({ itemCount, heading: { item } }) =>
-      itemCount > 1 || [isUpperCase, isDecorated, isGearCategory].some((test) => test(item.title ?? '')),
+      itemCount > 1 ||
+      [isUpperCase, isDecorated, isGearCategory].some((test) => test(item.title ?? '')),
   );
   const isPattern = groups.every(({ isComplete }) => isComplete) && convincingGroups.length > 1;
   return isPattern ? groups.map(({ heading }) => heading) : [];
@@ -132,7 +135,10 @@ export function separateSubtotals(
   });
 
   if (plan.type === 'packWeight') {
-    for (const entry of findSummingHeadings(entries, plan)) entry.isHeading = true;
+    for (const entry of findSummingHeadings(entries, plan)) {
+      entry.isHeading = true;
+      totalRows.push(createEntryExcerpt(entry));
+    }
   }
   return { entries, totalRows };
 }

@@ -10,6 +10,6 @@ export function isUnsetCell(cell: string): boolean {
 /** Drops the rows of a template that were never filled in. */
 export function dropUnusedRows(rows: readonly CsvRow[], plan: ColumnPlan): readonly CsvRow[] {
   const titleIndex = findTitleColumn(plan.mapping)?.index;
-  if (titleIndex === undefined) return rows;
+  if (titleIndex === undefined || plan.isOwnExport) return rows;
   return rows.filter(({ cells }) => cells[titleIndex]?.trim() || !cells.every(isUnsetCell));
 }

@@ -13,8 +13,9 @@ export type ParsedLine =
 const TAB_WIDTH = 4;
 /** A line that is all bold heads a section, and never names the list. */
 const BOLD_HEADING_DEPTH = 2;
-/** "**bold**" and "~~struck~~", unless a backslash escapes the mark. */
-const EMPHASIS_PATTERN = /(?<!\\)(\*\*|~~)(?=\S)(.{1,500}?)\1/g;
+/** "~~struck~~" keeps its marks, because without them it would read as valid. */
+const BOLD_PATTERN = /\*\*(?=\S)(.{1,500}?)\*\*/g;
+const ESCAPED_BOLD_MARK = String.raw`\*\*`;
 const BULLET_PATTERN = /^(?:[-*+•◦▪–]|\d{1,6}[.)])(?:\s+|$|(?=\[[ xX]?\]))/;
 const CHECK_BOX_PATTERN = /^(?:\[([ xX-]?)\](?!\()|([☐☑☒✓✔])\uFE0F?)\s*/;
 
@@ -51,16 +52,16 @@ export function isListLine(line: string): boolean {
 
 /** Adds backslashes where `parseLine` or `removeMarkup` would take `text` for syntax. */
 export function escapeLine(text: string): string {
-  const escapedText = text.replace(EMPHASIS_PATTERN, (match) => match.replace(/[*~]/g, '\\$&'));
+  const escapedText = text.replace(BOLD_PATTERN, `${ESCAPED_BOLD_MARK}$1${ESCAPED_BOLD_MARK}`);
   const isSyntax = text !== '' && (text.startsWith('\\') || parseLine(escapedText).kind !== 'text');
   // In "1. Step" the backslash goes before the point, as Markdown requires.
   return isSyntax ? escapedText.replace(/^\d*/, '$&\\') : escapedText;
 }
 
-/** Removes emphasis marks and the backslashes of `escapeLine`. */
+/** Removes bold marks and the backslashes of `escapeLine`. */
 export function removeMarkup(text: string): string {
   return text
-    .replace(EMPHASIS_PATTERN, '$2')
-    .replace(/^(\d*)\\(?=[^\p{L}\p{N}])/u, '$1')
-    .replace(/\\([*~])/g, '$1');
+    .replace(BOLD_PATTERN, '$1')
+    .replaceAll(ESCAPED_BOLD_MARK, '**')
+    .replace(/^(\d*)\\(?=[^\p{L}\p{N}])/u, '$1');
 }

@@ -113,6 +113,8 @@ function collectEntries(lines: readonly ParsedLine[], builder: ListBuilder) {
   const hasMarkers = lines.some(({ kind }) => kind === 'listItem');
   const isPlainList = !hasMarkers || countTopLevelLines('text') > countTopLevelLines('listItem');
 
+  const lastLineIndex = lines.map(({ kind }) => kind !== 'blank').lastIndexOf(true);
+
   const entries: Entry[] = [];
   const skippedTexts: string[] = [];
   let indents: number[] = [];
@@ -127,7 +129,7 @@ function collectEntries(lines: readonly ParsedLine[], builder: ListBuilder) {
     }
     const text = removeMarkup(line.text);
     const isIndented = line.indent > (indents[0] ?? Infinity);
-    if (line.kind === 'text' && !isIndented && /.:$/.test(text)) {
+    if (line.kind === 'text' && !isIndented && /.:$/.test(text) && index < lastLineIndex) {
       sectionId = builder.ensureSection(text.slice(0, -1), String(index));
       indents = [];
     } else if (line.kind === 'listItem' || isPlainList) {

@@ -42,6 +42,9 @@ export const fileImport = {
     voidRows_one: 'Row {{row}} (“{{text}}”) moved no money and was left out.',
     voidRows_other:
       '{{count, number}} rows, such as declined payments, moved no money and were left out, starting with row {{row}}.',
+    balanceRows_one: 'Row {{row}} (“{{text}}”) only states a balance and was left out.',
+    balanceRows_other:
+      '{{count, number}} rows only state a balance and were left out, starting with row {{row}} (“{{text}}”).',
     uncertainHeader:
       'Row {{row}} (“{{text}}”) was read as column names. If it is an item, turn off “Has column names”.',
     unitsRow: 'Row {{row}} (“{{text}}”) gives units and is not an item.',
@@ -72,10 +75,12 @@ export const fileImport = {
     unit: 'Unit of “{{column}}”',
     missingUnit: '“{{column}}” doesn’t give its unit. It was read as {{unit}}.',
     headings: 'Rows such as “{{text}}” are',
-    ambiguousHeadings: 'A row with only a name can be a heading, or an item without a weight.',
+    ambiguousHeadings: 'A row with only a name can be a heading, or an item without details.',
     positiveAmounts: 'Positive numbers in “{{column}}” are',
     ambiguousSigns:
       'Most amounts are positive and were read as money in. On a credit card statement, they can be purchases.',
+    reversedSigns:
+      'Most rows look like spending, so the signs of the amounts were reversed. Check them before loading.',
     fees: 'Charges in “{{column}}” are',
     ambiguousFees:
       'The file doesn’t show whether its amounts include the fees. They were charged on top.',

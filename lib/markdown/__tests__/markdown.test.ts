@@ -103,3 +103,18 @@ test('a line that ends in a colon heads a section of a plain list', async () => 
 
   expect(rows).toMatchObject([{ title: 'Milk', section: 'Dairy' }, { title: 'Eggs' }]);
 });
+
+test.each(['~~Tent~~ Tarp', 'Delete C:\\*.txt'])(
+  'the title "%s" keeps its marks',
+  async (title) => {
+    const { items } = await importText(`- ${title}\n`);
+
+    expect(items).toMatchObject([{ title }]);
+  },
+);
+
+test('the last line of a plain list is an item even if it ends in a colon', async () => {
+  const { items } = await importText('Milk\nAsk Bob about:\n');
+
+  expect(items).toMatchObject([{ title: 'Milk' }, { title: 'Ask Bob about:' }]);
+});
