@@ -17,6 +17,8 @@ export interface Operation {
   /** Runs inside the queue, so it sees every earlier operation. It must not run another one. */
   computeChanges(context: OperationContext): ChangeSet | Promise<ChangeSet>;
   undoMessage?: UndoMessage;
+  /** What Undo runs in place of `undoChangeSet`. */
+  undo?: typeof undoChangeSet;
   /** Follows the writing of items. Cancel rolls it back, as a failure that shows no error. */
   reportProgress?: ReportProgress;
 }
@@ -36,7 +38,7 @@ export function runOperation(
       if (isChangeSetEmpty(changeSet)) return changeSet;
 
       await commitChangeSet(store, changeSet, operation.reportProgress);
-      offerUndo(store, changeSet, operation.undoMessage);
+      offerUndo(store, changeSet, operation);
       return changeSet;
     } catch (error) {
       if (!(error instanceof CancelledError)) showError(store, t('common.saveFailed'), error);
@@ -66,7 +68,7 @@ async function runOptimisticBatch(store: AppStore, operations: readonly Optimist
       operations.map((operation) => () => operation.computeChanges(createOperationContext(store))),
     );
     for (const [index, changeSet] of changeSets.entries()) {
-      if (!isChangeSetEmpty(changeSet)) offerUndo(store, changeSet, operations[index]?.undoMessage);
+      if (!isChangeSetEmpty(changeSet)) offerUndo(store, changeSet, operations[index]);
     }
     return changeSets;
   } catch (error) {
@@ -75,18 +77,25 @@ async function runOptimisticBatch(store: AppStore, operations: readonly Optimist
   }
 }
 
-export function undoChangeSet(store: AppStore, changeSet: ChangeSet) {
+export function undoChangeSet(
+  store: AppStore,
+  changeSet: ChangeSet,
+): Promise<ChangeSet | undefined> {
   return runOperation(store, {
     computeChanges: async () => invertChangeSet(changeSet, await findCurrentRows(store, changeSet)),
   });
 }
 
-function offerUndo(store: AppStore, changeSet: ChangeSet, undoMessage?: UndoMessage) {
+function offerUndo(
+  store: AppStore,
+  changeSet: ChangeSet,
+  { undoMessage, undo = undoChangeSet }: Pick<Operation, 'undoMessage' | 'undo'> = {},
+) {
   const message = typeof undoMessage === 'function' ? undoMessage(changeSet) : undoMessage;
   if (message === undefined) return;
   showNotice(store, {
     message,
-    action: { label: t('common.undo'), run: () => void undoChangeSet(store, changeSet) },
+    action: { label: t('common.undo'), run: () => void undo(store, changeSet) },
   });
 }
 

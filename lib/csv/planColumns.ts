@@ -2,7 +2,7 @@ import type { FieldKindId } from '@/lib/fields/fieldDefinition';
 import { createExcerpt } from '@/lib/import/cleanText';
 import type { ImportContext, ImportOptions, TableLayout } from '@/lib/import/importTypes';
 import { truncateText } from '@/lib/lists/names';
-import { listTypes } from '@/lib/listTypes/listTypes';
+import { findTransactionAmountField, listTypes } from '@/lib/listTypes/listTypes';
 import { MAX_NAME_LENGTH, type DataColumn, type ListTypeId } from '@/lib/model/list';
 import { OUNCES_PER_POUND } from '@/lib/units/convertPoundsAndOunces';
 
@@ -178,7 +178,7 @@ export function planColumns(
     // A padded header shows that the file was retyped, so its spaces are not part of its values.
     isOwnExport:
       isOwnExport(table.columns) && !table.header?.cells.some((name) => name !== name.trim()),
-    hasAmounts: targets.some(({ field }) => field.key === 'amount'),
+    hasAmounts: findTransactionAmountField(type) !== undefined,
     mapping,
     labelledColumns,
     dataColumns,

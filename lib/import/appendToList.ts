@@ -6,7 +6,7 @@ import { applyDefaultDateKind } from '@/lib/items/adaptItem';
 import { getOrderedItems } from '@/lib/items/itemIndex';
 import { parseCategories } from '@/lib/lists/categories';
 import { matchColumns, remapColumnValues } from '@/lib/lists/matchColumns';
-import { getTypeFields, listTypes } from '@/lib/listTypes/listTypes';
+import { findTransactionAmountField, getTypeFields, listTypes } from '@/lib/listTypes/listTypes';
 import type { Item } from '@/lib/model/item';
 import type { List } from '@/lib/model/list';
 import type { FieldValue } from '@/lib/model/values';
@@ -42,7 +42,7 @@ export function findDuplicateItemIds(
 ): Set<string> {
   const typeFields = getTypeFields(list);
   // People add notes to transactions, and the date, amount and title identify one without its note.
-  const isLedger = typeFields.some(({ key }) => key === 'amount');
+  const isLedger = findTransactionAmountField(list.type) !== undefined;
   const fields = typeFields.filter(({ property }) => !isLedger || property !== 'content');
   const createKey = (item: Item) =>
     JSON.stringify([item.date, ...fields.map((field) => toComparable(getFieldValue(item, field)))]);

@@ -8,6 +8,7 @@ import type { FormatContext } from '@/lib/i18n/formatContext';
 import { getItemFields, listTypes } from '@/lib/listTypes/listTypes';
 import type { DateKind, Item, OutlineLevel, Repeat, Subitem } from '@/lib/model/item';
 import type { List } from '@/lib/model/list';
+import type { UnitSelection } from '@/lib/units/units';
 
 import { mergeSubitems } from './mergeSubitems';
 
@@ -34,6 +35,8 @@ export interface ItemFormEdit {
 export interface ItemDraft extends ItemFormEdit {
   /** Media clean-up reads this, so that it keeps the attachments of an unsaved item. */
   mediaIds: readonly string[];
+  /** The units of the weights and distances that were typed without one. Older drafts lack it. */
+  units?: UnitSelection;
 }
 
 /**
@@ -72,18 +75,41 @@ export function hasChanges({ initialValues, values }: ItemFormEdit): boolean {
 }
 
 /** Returns undefined if there is nothing to keep. */
-export function toDraft(edit: ItemFormEdit): ItemDraft | undefined {
-  return hasChanges(edit) ? { ...edit, mediaIds: edit.values.mediaIds } : undefined;
+export function toDraft(edit: ItemFormEdit, units: UnitSelection): ItemDraft | undefined {
+  return hasChanges(edit) ? { ...edit, mediaIds: edit.values.mediaIds, units } : undefined;
 }
 
 /** Repeats the changes of `draft` on `currentValues`, since the item may have changed meanwhile. */
 export function restoreDraft(
   currentValues: ItemFormValues,
-  { initialValues, values }: ItemFormEdit,
+  { initialValues, values, units }: ItemDraft,
+  list: List,
+  context: FormatContext,
 ): ItemFormValues {
+  const texts = { ...copyChangedValues(currentValues.texts, initialValues.texts, values.texts) };
+  for (const field of getItemFields(list)) {
+    const textKey = getTextKey(field);
+    const text = values.texts[textKey];
+    if (units && text && text !== initialValues.texts[textKey]) {
+      texts[textKey] = convertUnits(text, field, units, context);
+    }
+  }
   return {
     ...copyChangedValues(currentValues, initialValues, values),
-    texts: copyChangedValues(currentValues.texts, initialValues.texts, values.texts),
+    texts,
     subitems: [...mergeSubitems(currentValues.subitems, initialValues.subitems, values.subitems)],
   };
+}
+
+/** Rewrites `text` only if it has another value in `context.units` than in `typedUnits`. */
+function convertUnits(
+  text: string,
+  field: FieldDefinition,
+  typedUnits: UnitSelection,
+  context: FormatContext,
+): string {
+  const kind = fieldKinds[field.kind];
+  const typedResult = kind.parse(text, field, { ...context, units: typedUnits });
+  if (!typedResult.isValid || isEqual(typedResult, kind.parse(text, field, context))) return text;
+  return kind.formatForEditing(typedResult.value, field, context);
 }

@@ -63,3 +63,8 @@ export function getItemFields(list: ListShape): readonly FieldDefinition[] {
   );
   return [...typeFields, ...remainingFields];
 }
+
+/** The signed amount of a type whose items are transactions. Undefined for any other type. */
+export function findTransactionAmountField(type: ListTypeId): FieldDefinition | undefined {
+  return listTypes[type].fields.find(({ kind, signChoice }) => kind === 'money' && signChoice);
+}

@@ -35,7 +35,9 @@ export function useItemForm(
   const { initialItem, isNew } = target;
   const [initialValues] = useState(() => toFormValues(initialItem, list, context));
   const [defaultValues] = useState(() =>
-    draft.restoredValue ? restoreDraft(initialValues, draft.restoredValue) : initialValues,
+    draft.restoredValue
+      ? restoreDraft(initialValues, draft.restoredValue, list, context)
+      : initialValues,
   );
   const [isDraftRestored, setIsDraftRestored] = useState(() =>
     hasChanges({ initialValues, values: defaultValues }),
@@ -62,7 +64,7 @@ export function useItemForm(
 
   const handleValuesChange = useEffectEvent((values: ItemFormValues) => {
     if (isClosed.current) return;
-    const nextDraft = toDraft({ initialValues, values });
+    const nextDraft = toDraft({ initialValues, values }, context.units);
     draft.write(nextDraft);
     const isEmptyErrorShown =
       form.getFieldState('texts.title').error?.type === EMPTY_ITEM_ERROR_TYPE;

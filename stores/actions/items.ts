@@ -18,6 +18,7 @@ import { t } from '@/locales/i18n';
 
 import type { AppStore } from '../appStore';
 import { runOperation, runOptimisticOperation } from '../runOperation';
+import { undoItemDeletion } from './trash';
 
 const MAX_NOTICE_LABEL_LENGTH = 40;
 
@@ -58,6 +59,7 @@ export function deleteItems(store: AppStore, listId: string, itemIds: readonly s
   return runOperation(store, {
     listIds: [listId],
     undoMessage: describeDeletion,
+    undo: undoItemDeletion,
     computeChanges: (context) => trashItems(context, listId, itemIds),
   });
 }
@@ -66,6 +68,7 @@ export function deleteCompletedItems(store: AppStore, listId: string) {
   return runOperation(store, {
     listIds: [listId],
     undoMessage: describeDeletion,
+    undo: undoItemDeletion,
     computeChanges: (context) => trashCompletedItems(context, listId),
   });
 }

@@ -43,7 +43,11 @@ export async function recoverSubmittedText({ services: { repository } }: AppStor
       const { listId, text } = values.get(key) as SubmittedText;
       const draftKey = getDraftKey(`addField:${listId}`);
       const draft = (await repository.readValue(draftKey)) as { text: string } | undefined;
-      await repository.writeValue(draftKey, { text: draft ? `${text}\n${draft.text}` : text });
+      // The draft is written with a delay, so it can still hold the start of the submitted text.
+      const hasNewerText = draft && !text.startsWith(draft.text);
+      await repository.writeValue(draftKey, {
+        text: hasNewerText ? `${text}\n${draft.text}` : text,
+      });
       await repository.writeValue(key, undefined);
     }
   } catch (error) {

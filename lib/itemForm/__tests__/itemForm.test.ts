@@ -209,11 +209,11 @@ describe('drafts', () => {
   const item = buildItem(standardList, { title: 'Tent' });
 
   test('an unchanged form has no draft', () => {
-    expect(toDraft(buildEdit(standardList, item, {}))).toBeUndefined();
+    expect(toDraft(buildEdit(standardList, item, {}), METRIC.units)).toBeUndefined();
   });
 
   test('a draft lists its attachments at the top level', () => {
-    const draft = toDraft(buildEdit(standardList, item, { mediaIds: ['photo'] }));
+    const draft = toDraft(buildEdit(standardList, item, { mediaIds: ['photo'] }), METRIC.units);
 
     expect(draft?.mediaIds).toEqual(['photo']);
   });
@@ -222,10 +222,22 @@ describe('drafts', () => {
     const draft = buildEdit(standardList, item, { texts: { title: 'Tarp' } });
     const currentValues = buildEdit(standardList, { ...item, date: '2027-01-16' }, {}).values;
 
-    expect(restoreDraft(currentValues, draft).texts).toMatchObject({
+    expect(restoreDraft(currentValues, draft, standardList, METRIC).texts).toMatchObject({
       title: 'Tarp',
       date: '2027-01-16',
     });
+  });
+
+  test.each([
+    ['typed in ounces', UNIT_PRESETS.us, '16', '453.592'],
+    ['with its own unit', UNIT_PRESETS.us, '1 lb', '1 lb'],
+    ['in a draft without units', undefined, '16', '16'],
+  ])('a weight %s keeps its meaning in grams', (_name, units, text, expectedText) => {
+    const edit = buildEdit(packList, buildItem(packList), { texts: { field_weight: text } });
+
+    const values = restoreDraft(edit.initialValues, { ...edit, units }, packList, METRIC);
+
+    expect(values.texts.field_weight).toBe(expectedText);
   });
 });
 

@@ -36,3 +36,15 @@ test('text whose item was stored does not return after a restart', async () => {
 
   expect(await store.services.repository.readValue(draftKey)).toBeUndefined();
 });
+
+test('a draft that was not yet cleared does not repeat its submitted text', async () => {
+  const store = await createTestStore({ lists: [list] });
+  const { repository } = store.services;
+  jest.spyOn(repository, 'loadItems').mockReturnValue(new Promise(() => undefined));
+  await repository.writeValue(draftKey, { text: 'Ten' });
+  void submitText(store, 'Tent');
+
+  await startApp(createAppStore(store.services));
+
+  expect(await repository.readValue(draftKey)).toEqual({ text: 'Tent' });
+});

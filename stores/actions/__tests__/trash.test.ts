@@ -15,6 +15,7 @@ import {
 } from '@/test/builders';
 import { createTestStore } from '@/test/createTestStore';
 
+import { addItems, deleteItems } from '../items';
 import { saveListEdits } from '../listEditor';
 import { eraseExpiredTrashEntries, restoreTrashEntry } from '../trash';
 
@@ -101,6 +102,26 @@ test('an outline row whose parent is gone is restored without a level gap', asyn
   await restoreTrashEntry(store, childEntry);
 
   expect(await store.services.repository.loadItems(outline.id)).toMatchObject([{ level: 1 }]);
+});
+
+test('undoing an outline deletion after rows were added keeps each row’s children', async () => {
+  const outline = buildList({ type: 'outline' });
+  const store = await createTestStore({ lists: [outline] });
+  const addSubtree = (parent: string, child: string) =>
+    addItems(store, outline.id, [
+      { id: parent, level: 1 },
+      { id: child, level: 2 },
+    ]);
+  await addSubtree('shelter', 'tent');
+  await deleteItems(store, outline.id, ['shelter']);
+  const undoAction = store.getState().notice.action;
+  store.services.getNow = () => addDays(TEST_NOW, 1);
+  await addSubtree('kitchen', 'stove');
+
+  undoAction.run();
+
+  const items = await store.enqueue(() => store.services.repository.loadItems(outline.id));
+  expect(items.map(({ id }) => id)).toEqual(['shelter', 'tent', 'kitchen', 'stove']);
 });
 
 test('an item whose list is gone is restored into a new list of the same name', async () => {
