@@ -1,6 +1,6 @@
 import { expect, test, type Page } from '@playwright/test';
 
-import { dragBy, openPreview } from './preview';
+import { dragBy, longPress, openPreview } from './preview';
 
 const LANDSCAPE = { width: 1194, height: 834 };
 const PORTRAIT = { width: 834, height: 1194 };
@@ -70,4 +70,19 @@ test('text in the add field survives resizing to the phone layout', async ({ pag
 
   await expect(page.getByRole('button', { name: 'Back' })).toBeVisible();
   await expect(addField).toHaveValue('Oat milk');
+});
+
+test('the sidebar scrolls to a list that was opened from a link', async ({ page }) => {
+  await openPreview(page, '/lists/sample-faq?sampleData');
+
+  await expect(page.getByRole('button', { name: /^Studio handbook/ })).toBeInViewport();
+});
+
+test('the sidebar scrolls to a list that was opened from Today', async ({ page }) => {
+  await openPreview(page, '/today?sampleData');
+  await longPress(page.getByRole('button', { name: /^Pick up the permit/ }));
+
+  await page.getByRole('button', { name: 'Show in “Camping trip”' }).click();
+
+  await expect(page.getByRole('button', { name: /^Camping trip/ })).toBeInViewport();
 });

@@ -5,6 +5,7 @@ import { BundleCard } from './BundleCard';
 import { cardListProps } from './cardListProps';
 import { ListCard } from './ListCard';
 import { TabSectionHeader } from './TabSectionHeader';
+import { useSelectedCardReveal } from './useSelectedCardReveal';
 
 interface CardListProps {
   rows: readonly ListsTabRow[];
@@ -12,6 +13,8 @@ interface CardListProps {
 }
 
 export function CardList({ rows, selectedListId }: CardListProps) {
+  const revealProps = useSelectedCardReveal(rows, selectedListId);
+
   function renderRow({ item: row }: { item: ListsTabRow }) {
     switch (row.kind) {
       case 'section':
@@ -26,6 +29,7 @@ export function CardList({ rows, selectedListId }: CardListProps) {
   return (
     <SlidingList
       {...cardListProps}
+      {...revealProps}
       data={rows}
       getItemType={({ kind }) => kind}
       renderItem={renderRow}
