@@ -12,8 +12,7 @@ export function formatMoment(instant: Instant, context: FormatContext): string {
   const relativeDays = [t('backups.today'), t('backups.yesterday')];
   return t('backups.moment', {
     day: relativeDays[differenceInCalendarDays(now, instant)] ?? formatDay(localDate, context),
-    // A no-break space keeps "AM" on the line of its time.
-    time: formatTime(getTime(localDate) ?? '', context).replace(' ', '\u00a0'),
+    time: formatTime(getTime(localDate) ?? '', context),
   });
 }
 

@@ -34,8 +34,8 @@ export function applyHeadings(
 
   let category = NO_CATEGORY;
   let sectionId: string | undefined;
-  for (const { item, isHeading, rowNumber } of entries) {
-    if (isHeading && headingsAreCategories) {
+  for (const { item, isHeading, isCategoryHeading, rowNumber } of entries) {
+    if (isCategoryHeading || (isHeading && headingsAreCategories)) {
       category = builder.ensureCategory(item.title ?? '');
     } else if (isHeading) {
       sectionId = builder.ensureSection(item.title ?? '', `row ${rowNumber}`);

@@ -8,6 +8,7 @@ import type { FieldValue, Money } from '@/lib/model/values';
 
 import { createItemAssembler } from './createItemAssembler';
 import { createRowReader, type RowValues } from './createRowReader';
+import { findMappedColumn } from './mapColumns';
 import type { CsvRow } from './parseCsvRows';
 import type { ColumnPlan } from './planColumns';
 
@@ -17,6 +18,8 @@ export interface Entry {
   item: Item;
   /** True if `item.title` names the group of the entries below. */
   isHeading?: boolean;
+  /** True for a heading in the column of categories. */
+  isCategoryHeading?: boolean;
   /** The bank's running balance after this row. */
   balance?: Money;
   /** With the file's sign, and never zero. */
@@ -92,11 +95,20 @@ export async function readEntries(
     });
   }
 
+  function addHeading({ number, cells }: CsvRow, title: string) {
+    const categoryColumn = findMappedColumn(plan.mapping, 'category');
+    entries.push({
+      rowNumber: number,
+      item: builder.createItem({ title }),
+      isHeading: true,
+      isCategoryHeading: categoryColumn && Boolean(cells[categoryColumn.index]?.trim()),
+    });
+  }
+
   await visitInBatches(rows, context, PROGRESS_START_FRACTION, (row) => {
     const title = headingTextsByRow.get(row);
     if (title === undefined) addEntry(row);
-    else
-      entries.push({ rowNumber: row.number, item: builder.createItem({ title }), isHeading: true });
+    else addHeading(row, title);
     row.cells = NO_CELLS;
   });
   return { entries, errors, listValues, questions };

@@ -1,19 +1,18 @@
 import type { FormatContext } from '@/lib/i18n/formatContext';
 import { createExcerpt } from '@/lib/import/cleanText';
-import { formatAmount } from '@/lib/listTypes/formatTotals';
-import { listTypes } from '@/lib/listTypes/listTypes';
-import { getAmount } from '@/lib/listTypes/storedValues';
+import { getNumber } from '@/lib/listTypes/storedValues';
 import { NO_CATEGORY, type Item } from '@/lib/model/item';
 
 import { isMeasurementUnit } from './columnName';
+import { createMeasure } from './createMeasure';
 import { isCurrencyMarker } from './currencyMarkers';
 import { splitDateText } from './dateText';
 import { getFilledCells, type CsvColumn } from './findTable';
-import { isDecorated, isGearCategory, isUpperCase } from './headingText';
 import type { CsvRow } from './parseCsvRows';
 import type { ColumnPlan } from './planColumns';
 import type { Entry } from './readEntries';
 import { createEntryExcerpt, type RowExcerpt } from './rowNotices';
+import { markSummingHeadings } from './summingHeadings';
 
 const TOTAL_LABELS = [
   '(grand |sub[- ]?)?totals?( (base |pack |worn )?(weight|cost|amount|price|spent|expenses|debits|credits|worn|consumables?))?',
@@ -25,8 +24,6 @@ const TOTAL_LABEL_PATTERN = new RegExp(`^ *(${TOTAL_LABELS.join('|')})( ?\\(.*\\
 const TOTAL_WORD_PATTERN = /^(sub[- ]?)?totals?\b:?|\b(sub[- ]?)?totals?:?$/i;
 /** Our export writes an empty section or list as a row with only these, and either can be "Total". */
 const NAME_COLUMN_KEYS = ['section', 'listcategories'];
-/** Sheets round each weight and its total separately. */
-const WEIGHT_TOLERANCE = 0.01;
 
 function isFigure(cell: string): boolean {
   if (isMeasurementUnit(cell) || isCurrencyMarker(cell)) return true;
@@ -41,48 +38,6 @@ export function isTotalRow(row: CsvRow, columns: readonly CsvColumn[]): boolean 
   if (labelIndex < 0 || NAME_COLUMN_KEYS.includes(columns[labelIndex]?.key ?? '')) return false;
   const cells = getFilledCells(row);
   return cells.length > 1 && cells.filter((cell) => !isFigure(cell)).length === 1;
-}
-
-/** The value that the list adds up, and how it is compared with a sum. */
-function createMeasure({ type }: ColumnPlan) {
-  const tolerance = type === 'packWeight' ? WEIGHT_TOLERANCE : 0;
-  const { subtotal } = listTypes[type];
-  return {
-    getValue: (item: Item) => getAmount(item, 'amount') ?? subtotal?.getValue(item) ?? 0,
-    formatValue: subtotal?.format ?? formatAmount,
-    equalsSum: (value: number, sum: number) =>
-      value !== 0 && Math.abs(value - sum) <= Math.abs(value) * tolerance,
-  };
-}
-
-/**
- * Returns the entries that head a group and hold its total, as in "Shelter 620, Tent 560, Stakes
- * 60". One such sum can be chance, so the whole table must divide into several groups.
- */
-function findSummingHeadings(entries: readonly Entry[], plan: ColumnPlan): Entry[] {
-  const { getValue, equalsSum } = createMeasure(plan);
-  const groups: { heading: Entry; sum: number; itemCount: number; isComplete: boolean }[] = [];
-  for (const entry of entries) {
-    const group = groups.at(-1);
-    const value = getValue(entry.item);
-    if (
-      !group ||
-      (group.isComplete && !equalsSum(getValue(group.heading.item), group.sum + value))
-    ) {
-      groups.push({ heading: entry, sum: 0, itemCount: 0, isComplete: false });
-      continue;
-    }
-    group.sum += value;
-    group.itemCount += 1;
-    group.isComplete = equalsSum(getValue(group.heading.item), group.sum);
-  }
-  const convincingGroups = groups.filter(
-    ({ itemCount, heading: { item } }) =>
-      itemCount > 1 ||
-      [isUpperCase, isDecorated, isGearCategory].some((test) => test(item.title ?? '')),
-  );
-  const isPattern = groups.every(({ isComplete }) => isComplete) && convincingGroups.length > 1;
-  return isPattern ? groups.map(({ heading }) => heading) : [];
 }
 
 /** Sets aside the totals that `isTotalRow` cannot tell from items without the rows above them. */
@@ -110,7 +65,9 @@ export function separateSubtotals(
     if (title === undefined) return !date && group.hasTitles && sumsRows(group.name ? 1 : 2);
     if (date) return sumsRows(2);
     const namesGroup = title.replace(TOTAL_WORD_PATTERN, '').trim().toLowerCase() === group.name;
-    return isLedger || namesGroup || isLabel || sumsRows(2);
+    // A backpack can be listed as "Pack weight", with a quantity like any other gear.
+    const isBareLabel = isLabel && getNumber(item, 'quantity') !== 1;
+    return isLedger || namesGroup || isBareLabel || sumsRows(2);
   }
 
   const entries = allEntries.filter(({ item, isHeading, rowNumber }) => {
@@ -134,11 +91,6 @@ export function separateSubtotals(
     return !isTotal;
   });
 
-  if (plan.type === 'packWeight') {
-    for (const entry of findSummingHeadings(entries, plan)) {
-      entry.isHeading = true;
-      totalRows.push(createEntryExcerpt(entry));
-    }
-  }
-  return { entries, totalRows };
+  const headings = plan.type === 'packWeight' ? markSummingHeadings(entries, plan) : [];
+  return { entries, totalRows: [...totalRows, ...headings.map(createEntryExcerpt)] };
 }

@@ -32,7 +32,7 @@ export function parseLine(line: string): ParsedLine {
   const [, hashes, headingText] = /^(#{1,6})\s+(\S.*)$/.exec(text) ?? [];
   if (hashes && headingText)
     return { kind: 'heading', depth: hashes.length, text: headingText.replace(/ #+$/, '') };
-  const [, boldText] = /^\*\*([^*]+?):?\*\*:?$/.exec(line.trimEnd()) ?? [];
+  const [, boldText] = /^\*\*(?=\S)([^*]+?):?\*\*:?$/.exec(line.trimEnd()) ?? [];
   if (boldText) return { kind: 'heading', depth: BOLD_HEADING_DEPTH, text: cleanText(boldText) };
 
   const indentText = line.slice(0, line.length - line.trimStart().length);

@@ -30,6 +30,10 @@ test.each([
     'their own column',
     'Category,Item,g / Shelter,, / ,Tent,560 / ,Stakes,60 / Kitchen,, / ,Stove,80 / ,Pot,120',
   ],
+  [
+    'their own column and their totals',
+    'Category,Item,g / Shelter,,620 / ,Tent,560 / ,Stakes,60 / Kitchen,,200 / ,Stove,80 / ,Pot,120',
+  ],
   ['merged cells', 'Category,Item,g / Shelter,Tent,560 / ,Stakes,60 / Kitchen,Stove,80 / ,Pot,120'],
 ])('headings marked by %s become categories', async (_mark, text) => {
   const { rows, openQuestions } = await importRows(text);

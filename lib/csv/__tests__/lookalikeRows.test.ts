@@ -104,6 +104,33 @@ describe('headings and totals', () => {
     expect(notices).toEqual([expect.stringContaining('Tent')]);
   });
 
+  test('gear with its own category stays gear if it weighs as much as the rows below', async () => {
+    const { items } = await importLines(
+      'Item,Category,g',
+      ...['Pack,Big,1200', 'Quilt,Big,700', 'Pad,Big,500'],
+      ...['Stove,Food,300', 'Pot,Food,200', 'Fuel,Food,100'],
+    );
+
+    expect(items).toHaveLength(6);
+  });
+
+  test('"Pack weight" with a category and a quantity is an item', async () => {
+    const { items } = await importLines('Item,Category,Qty,g', 'Pack weight,Big,1,900');
+
+    expect(items).toHaveLength(1);
+  });
+
+  test('a category without items is no section for the rows below it', async () => {
+    const { list, sections } = await importLines(
+      'Category,Item,Price',
+      'Snacks,,',
+      'Produce,Apples,3',
+    );
+
+    expect(sections).toEqual([]);
+    expect(list.categories).toContain('Snacks');
+  });
+
   test('a shop named "Total" with a street address is an item', async () => {
     const { items } = await importLines('Name,Address', 'Total,12 Main Street');
 
