@@ -2,7 +2,7 @@ import { test, type Page } from '@playwright/test';
 
 import { openPreview } from '../preview';
 import { pressButton } from './buttons';
-import { captureScreen } from './captureScreen';
+import { captureScreen, waitForNoticeTimeout } from './captureScreen';
 
 async function turnOnCloudSave(page: Page, parameters: string) {
   await openPreview(page, `/files/cloud?sampleData&${parameters}`);
@@ -25,6 +25,7 @@ test('Backups and a restore', async ({ page }) => {
   await pressButton(page, 'Restore this backup');
   await page.getByText(/^Before restore/).waitFor();
   await captureScreen(page, 'backups-restored');
+  await waitForNoticeTimeout(page, /^Restored/);
   await pressButton(page, 'Back up everything');
   await page.getByText('Did you save the file?').waitFor();
   await captureScreen(page, 'backups-confirm-save');

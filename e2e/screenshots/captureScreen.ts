@@ -33,3 +33,8 @@ async function findSeriousViolations(page: Page): Promise<string[]> {
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .map(({ id, nodes }) => `${id} (${nodes.length}): ${nodes[0].html.slice(0, 200)}`);
 }
+
+/** Waits for the snackbar's timeout, so that the notice of an earlier step covers nothing. */
+export async function waitForNoticeTimeout(page: Page, message: string | RegExp) {
+  await page.getByRole('status').filter({ hasText: message }).waitFor({ state: 'hidden' });
+}

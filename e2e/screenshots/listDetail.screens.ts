@@ -2,7 +2,10 @@ import { test, type Page } from '@playwright/test';
 
 import { dragBy, longPress, openPreview } from '../preview';
 import { getButton, pressButton } from './buttons';
-import { captureScreen } from './captureScreen';
+import { captureScreen, waitForNoticeTimeout } from './captureScreen';
+
+/** The tint of a new row fades out over this time. */
+const HIGHLIGHT_DURATION_MS = 2000;
 
 async function chooseMenuAction(page: Page, name: string) {
   // The menu offers a selection only once the rows have loaded.
@@ -31,7 +34,7 @@ test('an outline with its row actions', async ({ page }) => {
 
   await dragBy(getButton(page, '1.1, Permits and fees'), -160);
   await captureScreen(page, 'list-detail-swipe');
-  await pressButton(page, 'Indent').last();
+  await pressButton(page, 'Indent');
   await captureScreen(page, 'list-detail-refused-indent');
 
   await longPress(getButton(page, '1.2, Weather windows'));
@@ -51,6 +54,7 @@ test('an outline with bullets and a long row', async ({ page }) => {
     .getByRole('textbox', { name: 'Add a row' })
     .fill('Write down what worked, what stayed in the pack all week, and what to buy\n');
   await getButton(page, /Write down what worked/).waitFor();
+  await page.waitForTimeout(HIGHLIGHT_DURATION_MS);
   await captureScreen(page, 'list-detail-outline-bullets');
 });
 
@@ -112,5 +116,6 @@ test('a list whose only item is inactive and hidden', async ({ page }) => {
   await longPress(getButton(page, /^Snowshoes/));
   await pressButton(page, 'Mark inactive');
   await getButton(page, 'Show inactive items').waitFor();
+  await waitForNoticeTimeout(page, /^Marked/);
   await captureScreen(page, 'list-detail-all-hidden');
 });
