@@ -6,7 +6,6 @@ import type { GpsState } from '@/hooks/useGps';
 import { openAppSettings } from '@/stores/actions/links';
 
 import { Banner } from './Banner';
-import { Button } from './Button';
 
 interface GpsProblemBannerProps {
   status: GpsState['status'];
@@ -19,21 +18,17 @@ export function GpsProblemBanner({ status, style }: GpsProblemBannerProps) {
   const store = useAppStore();
 
   if (status !== 'denied' && status !== 'noSignal') return null;
+  const settingsAction = {
+    label: t('common.tabs.settings'),
+    accessibilityLabel: t('gps.openSettings'),
+    run: () => openAppSettings(store),
+  };
   return (
     <View style={style}>
       <Banner
         icon={status === 'denied' ? 'crosshairs-off' : 'crosshairs-question'}
         message={t(`gps.${status}`)}
-        trailing={
-          status === 'denied' && (
-            <Button
-              variant="link"
-              label={t('common.tabs.settings')}
-              accessibilityLabel={t('gps.openSettings')}
-              onPress={() => openAppSettings(store)}
-            />
-          )
-        }
+        action={status === 'denied' ? settingsAction : undefined}
       />
     </View>
   );

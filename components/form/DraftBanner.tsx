@@ -1,10 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
-import { AppText } from '@/components/AppText';
 import { Banner } from '@/components/Banner';
-import { Touchable } from '@/components/Touchable';
-import { sizes, spacing } from '@/lib/design/metrics';
 
 /** Tells the user that an editor opened with unsaved changes from an earlier visit. */
 export function DraftBanner({ onDiscard }: { onDiscard(): void }) {
@@ -14,21 +10,11 @@ export function DraftBanner({ onDiscard }: { onDiscard(): void }) {
       icon="history"
       tint="teal"
       message={t('drafts.restored')}
-      trailing={
-        <Touchable
-          aria-label={t('drafts.discardRestored')}
-          onPress={() => onDiscard()}
-          style={styles.button}
-        >
-          <AppText variant="bodyStrong" tint="teal">
-            {t('drafts.discard')}
-          </AppText>
-        </Touchable>
-      }
+      action={{
+        label: t('drafts.discard'),
+        accessibilityLabel: t('drafts.discardRestored'),
+        run: onDiscard,
+      }}
     />
   );
 }
-
-const styles = StyleSheet.create({
-  button: { minHeight: sizes.touchTarget, justifyContent: 'center', paddingHorizontal: spacing.xs },
-});

@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
 import { Banner } from '@/components/Banner';
-import { IconButton } from '@/components/IconButton';
 import { useAppState, useAppStore } from '@/contexts/StoreContext';
 import { useSingleFlight } from '@/hooks/useSingleFlight';
 import { yieldToEventLoop } from '@/lib/async/yieldToEventLoop';
@@ -24,14 +23,7 @@ export function BackupProblems() {
       icon="alert-circle-outline"
       title={hasFailed ? t('backups.status.failed') : undefined}
       message={hasFailed ? failureMessage : t('backups.unreadable')}
-      trailing={
-        <IconButton
-          icon="refresh"
-          color="destructiveText"
-          label={t('common.tryAgain')}
-          onPress={retry}
-        />
-      }
+      action={{ label: t('common.tryAgain'), run: retry }}
     />
   );
 }

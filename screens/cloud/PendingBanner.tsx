@@ -1,9 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { Banner } from '@/components/Banner';
-import { Button } from '@/components/Button';
-import { spacing } from '@/lib/design/metrics';
 
 import { useCloudActions } from './useCloudActions';
 import { useCloudStatus } from './useCloudStatus';
@@ -40,21 +37,13 @@ export function PendingBanner() {
       {...APPEARANCES[cloud.status]}
       title={t('cloud.pendingTitle', { count: cloud.pendingCount })}
       message={t(`cloud.messages.${cloud.status}`)}
-      trailing={
-        action && (
-          <Button
-            isRound
-            label={t(`cloud.actions.${action.key}`)}
-            accessibilityLabel={t(`cloud.actionLabels.${action.key}`)}
-            onPress={action.run}
-            style={styles.button}
-          />
-        )
+      action={
+        action && {
+          label: t(`cloud.actions.${action.key}`),
+          accessibilityLabel: t(`cloud.actionLabels.${action.key}`),
+          run: action.run,
+        }
       }
     />
   );
 }
-
-const styles = StyleSheet.create({
-  button: { paddingHorizontal: spacing.lg },
-});

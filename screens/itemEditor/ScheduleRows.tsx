@@ -2,7 +2,6 @@ import { useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
 import { Banner } from '@/components/Banner';
-import { Button } from '@/components/Button';
 import { ButtonRow } from '@/components/form/ButtonRow';
 import { useFormatContext } from '@/contexts/FormatContext';
 import { useOverlays } from '@/contexts/OverlayContext';
@@ -58,7 +57,7 @@ export function ReminderRow({ date }: { date: LocalDate }) {
         <View style={styles.banner}>
           <Banner
             message={t('today.reminder.notificationsOff')}
-            trailing={<Button variant="link" label={t('today.reminder.turnOn')} onPress={turnOn} />}
+            action={{ label: t('today.reminder.turnOn'), run: turnOn }}
           />
         </View>
       )}

@@ -7,7 +7,6 @@ import { TileGrid } from '@/components/attachments/TileGrid';
 import { useAttachments } from '@/components/attachments/useAttachments';
 import { useMediaViewer } from '@/components/attachments/useMediaViewer';
 import { Banner } from '@/components/Banner';
-import { IconButton } from '@/components/IconButton';
 import { FormGroup } from '@/components/form/FormGroup';
 import { Icon } from '@/components/Icon';
 import { Touchable } from '@/components/Touchable';
@@ -72,16 +71,10 @@ function ProblemBanner({ message, isPermissionDenied, retry }: AttachmentProblem
   const { t } = useTranslation();
   const store = useAppStore();
 
-  const button = isPermissionDenied ? (
-    <IconButton
-      icon="cog-outline"
-      label={t('attachments.openSettings')}
-      onPress={() => openAppSettings(store)}
-    />
-  ) : (
-    retry && <IconButton icon="refresh" label={t('common.tryAgain')} onPress={retry} />
-  );
-  return <Banner message={message} trailing={button} />;
+  const action = isPermissionDenied
+    ? { label: t('attachments.openSettings'), run: () => openAppSettings(store) }
+    : retry && { label: t('common.tryAgain'), run: retry };
+  return <Banner message={message} action={action} />;
 }
 
 interface SourceButtonProps {

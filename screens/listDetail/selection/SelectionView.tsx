@@ -6,7 +6,6 @@ import ReorderableList, { reorderItems } from 'react-native-reorderable-list';
 
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
-import { Chip } from '@/components/Chip';
 import { Screen } from '@/components/screen/Screen';
 import { ScreenHeader } from '@/components/screen/ScreenHeader';
 import { useAppStore } from '@/contexts/StoreContext';
@@ -120,13 +119,10 @@ export function SelectionView({
             tint="teal"
             icon="swap-vertical"
             message={t('listDetail.selection.sortedHint')}
-            trailing={
-              <Chip
-                isRound
-                label={t('listDetail.selection.sortManually')}
-                onPress={() => void updateListView(store, list.id, { sortMode: 'manual' })}
-              />
-            }
+            action={{
+              label: t('listDetail.selection.sortManually'),
+              run: () => void updateListView(store, list.id, { sortMode: 'manual' }),
+            }}
           />
         </View>
       )}
