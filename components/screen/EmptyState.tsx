@@ -3,10 +3,9 @@ import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 
 import { AppText } from '@/components/AppText';
 import { FittedMascotScene, type SceneName } from '@/components/mascot/MascotScene';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import { sizes, spacing } from '@/lib/design/metrics';
 
-/** A lower window, in points at normal text size, gets a smaller scene and less padding. */
-const MIN_REGULAR_WINDOW_HEIGHT = 700;
 const SCENE_HEIGHTS = { min: 88, compactMax: 148, regularMax: 210 };
 const MAX_TITLE_WIDTH = 260;
 const MAX_MESSAGE_WIDTH = 300;
@@ -23,8 +22,8 @@ interface EmptyStateProps {
 
 /** Fills its parent with an empty, error or not-found state. */
 export function EmptyState({ scene, title, message, isAboveAddButton, children }: EmptyStateProps) {
-  const { height, fontScale } = useWindowDimensions();
-  const isCompact = height / fontScale < MIN_REGULAR_WINDOW_HEIGHT;
+  const { fontScale } = useWindowDimensions();
+  const isCompact = useIsShortWindow();
   const maxSceneHeight = isCompact ? SCENE_HEIGHTS.compactMax : SCENE_HEIGHTS.regularMax;
   const compactPadding = isAboveAddButton ? sizes.addButton + spacing.lg : spacing.lg;
   const paddingBottom = isCompact ? compactPadding : sizes.addButtonClearance;
@@ -74,5 +73,5 @@ const styles = StyleSheet.create({
   },
   text: { textAlign: 'center' },
   title: { marginTop: spacing.xs },
-  message: { marginBottom: spacing.xs },
+  message: { marginBottom: spacing.sm },
 });

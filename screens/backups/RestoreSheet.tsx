@@ -5,6 +5,7 @@ import { AppText } from '@/components/AppText';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { useAppState } from '@/contexts/StoreContext';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import type { OpenedBackup } from '@/lib/backups/backupRows';
 import { BEFORE_RESTORE_DAY_COUNT } from '@/lib/backups/retention';
 import { spacing } from '@/lib/design/metrics';
@@ -13,6 +14,9 @@ import { FileLists } from '@/screens/files/FilePreviewBody';
 import { getBackupOverview } from '@/stores/backups/backupFiles';
 
 import { describeOverview } from './describeOverview';
+
+/** With more lists, the buttons are below the bottom edge of a short window. */
+const SHORT_WINDOW_LIST_COUNT = 3;
 
 interface RestoreSheetProps {
   archive: OpenedBackup;
@@ -24,6 +28,7 @@ interface RestoreSheetProps {
 export function RestoreSheet({ archive, onRestore, onDelete, onClose }: RestoreSheetProps) {
   const { t } = useTranslation();
   const isRecovery = useAppState((state) => state.status !== 'ready');
+  const isShortWindow = useIsShortWindow();
   const overview = getBackupOverview(archive);
   const count = overview.mediaIds.length;
   const details = [
@@ -40,7 +45,10 @@ export function RestoreSheet({ archive, onRestore, onDelete, onClose }: RestoreS
       <AppText variant="secondary" color="secondaryText">
         {joinTexts(...details)}
       </AppText>
-      <FileLists lists={archive.summary.lists} />
+      <FileLists
+        lists={archive.summary.lists}
+        initialCount={isShortWindow ? SHORT_WINDOW_LIST_COUNT : undefined}
+      />
       <Banner
         icon="information-outline"
         message={

@@ -13,7 +13,7 @@ import { refreshFileListing, type ListedDirectoryName } from '@/stores/fileListi
 
 interface FileListProps {
   directory: ListedDirectoryName;
-  /** Scrolls with the files, so that large text leaves room for them. */
+  /** Scrolls with the files. It follows the error state, so that "Try again" stays in view. */
   header?: ReactElement;
   errorTitle: string;
   emptyState: ReactElement;
@@ -42,7 +42,8 @@ export function FileList({ directory, header, errorTitle, emptyState, renderFile
       data={isUnreadable ? [] : files}
       keyExtractor={({ fileName, modifiedAt }) => `${fileName} ${modifiedAt}`}
       renderItem={({ item }) => <View style={styles.card}>{renderFile(item)}</View>}
-      ListHeaderComponent={header}
+      ListHeaderComponent={isUnreadable ? null : header}
+      ListFooterComponent={isUnreadable ? header : null}
       ListEmptyComponent={isUnreadable ? errorState : emptyState}
       contentContainerStyle={styles.content}
     />

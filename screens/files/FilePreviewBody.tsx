@@ -52,10 +52,15 @@ export function FilePreviewBody({ preview, title }: FilePreviewBodyProps) {
   }
 }
 
-export function FileLists({ lists }: Pick<FileSummary, 'lists'>) {
+interface FileListsProps extends Pick<FileSummary, 'lists'> {
+  /** The number of lists above "Show more". */
+  initialCount?: number;
+}
+
+export function FileLists({ lists, initialCount = INITIAL_LIST_COUNT }: FileListsProps) {
   const { t } = useTranslation();
   const isLargeText = useIsLargeText();
-  const [shownCount, setShownCount] = useState(INITIAL_LIST_COUNT);
+  const [shownCount, setShownCount] = useState(initialCount);
   const hiddenCount = lists.length - shownCount;
 
   return (

@@ -1,10 +1,11 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { AppText } from '@/components/AppText';
 import { Pill } from '@/components/Pill';
 import { useFormatContext } from '@/contexts/FormatContext';
 import { useServices } from '@/contexts/ServicesContext';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import { spacing } from '@/lib/design/metrics';
 import {
   formatBearing,
@@ -22,7 +23,6 @@ import { CompassDial } from './CompassDial';
 import { useTrueHeading } from './useTrueHeading';
 
 const DIAL_SIZES = { compact: 96, regular: 128 };
-const MIN_REGULAR_WINDOW_HEIGHT = 700;
 
 /** The dial, and the distance and bearing from the last fix to `item`. */
 export function WaypointCompass({ item }: { item: Item }) {
@@ -30,8 +30,7 @@ export function WaypointCompass({ item }: { item: Item }) {
   const { t } = context;
   const fix = useStore(useServices().gps.lastFixStore);
   const { heading, isSensorMissing } = useTrueHeading(fix?.coordinate ?? item.coordinate);
-  const { height, fontScale } = useWindowDimensions();
-  const isCompact = height / fontScale < MIN_REGULAR_WINDOW_HEIGHT;
+  const isCompact = useIsShortWindow();
   const mileMarker = getNumber(item, 'mileMarker');
   const course = fix &&
     item.coordinate && {
