@@ -6,6 +6,7 @@ import { FieldViewer, ValueRow } from '@/components/fields/FieldViewer';
 import { FormGroup } from '@/components/form/FormGroup';
 import { useFormatContext } from '@/contexts/FormatContext';
 import { useAppState } from '@/contexts/StoreContext';
+import { useScrollDivider } from '@/hooks/useScrollDivider';
 import { formatInstant } from '@/lib/dates/formatDate';
 import { spacing } from '@/lib/design/metrics';
 import { getFieldValue } from '@/lib/fields/fieldAccess';
@@ -23,6 +24,7 @@ import { SubitemChecklist } from './SubitemChecklist';
 export function ItemDetails({ list, item }: { list: List; item: Item }) {
   const { t } = useTranslation();
   const context = useFormatContext(list);
+  const dividerProps = useScrollDivider();
   const sectionTitle = useAppState((state) => state.sections.get(item.sectionId ?? '')?.title);
   const { hasLevels, hasLogDates, subitemStyle } = listTypes[list.type];
   const { typeFields, extraFields } = getEditorLayout(list);
@@ -30,7 +32,7 @@ export function ItemDetails({ list, item }: { list: List; item: Item }) {
   const fields = [...typeFields, ...extraFields].filter(({ property }) => property !== 'date');
 
   return (
-    <ScrollView focusable contentContainerStyle={styles.content}>
+    <ScrollView {...dividerProps} focusable contentContainerStyle={styles.content}>
       <ItemHeading list={list} item={item} />
       <ActionTiles item={item} fields={fields} />
       <FormGroup>
