@@ -9,7 +9,7 @@ test('a new list', async ({ page }) => {
   await page.getByRole('button', { name: 'Save' }).click();
   await captureScreen(page, 'list-editor-name-refused');
   await page.getByLabel('List name').fill('Camping trip');
-  await page.getByRole('button', { name: 'Icon and color' }).click();
+  await page.getByRole('button', { name: 'Icon & color' }).click();
   await page.getByRole('radio', { name: 'Green' }).click();
   await page.getByRole('radio', { name: 'Camping' }).click();
   await captureScreen(page, 'list-editor-icons');

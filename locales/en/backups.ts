@@ -44,7 +44,7 @@ export const backups = {
   damaged: 'Can’t be read',
   deleteAction: 'Delete backup',
   deleteTitle: 'Delete this backup?',
-  deleteMessage: 'The backup from {{moment}} is deleted for good. Your lists don’t change.',
+  deleteMessage: 'The backup from {{moment}} will be deleted forever. Your lists don’t change.',
   restore: {
     action: 'Restore',
     fromFile: 'Restore from a file',

@@ -1,14 +1,14 @@
 export const fileExport = {
   formats: {
-    csv: { label: 'CSV', description: 'For spreadsheets. Leaves out attachments.' },
+    csv: { label: 'CSV', description: 'For spreadsheets. No attachments.' },
     gpx: {
       label: 'GPX',
       description:
         'For GPS units and map apps. Leaves out attachments and waypoints with no location.',
     },
-    opml: { label: 'OPML', description: 'For outliners and mind maps. Leaves out attachments.' },
-    markdown: { label: 'Markdown', description: 'For notes apps. Leaves out attachments.' },
-    text: { label: 'Plain text', description: 'For messages and email. Leaves out attachments.' },
+    opml: { label: 'OPML', description: 'For outliners and mind maps. No attachments.' },
+    markdown: { label: 'Markdown', description: 'For notes apps. No attachments.' },
+    text: { label: 'Plain text', description: 'For messages. No attachments.' },
   },
   print: {
     label: 'Print or PDF',

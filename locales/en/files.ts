@@ -50,7 +50,7 @@ export const files = {
       'Files that you open or share in Puffling wait here, so you can look before you load them.',
     chooseFile: 'Choose a file',
     discarded: 'Discarded “{{name}}”',
-    unreadable: 'Shared Files can’t be opened',
+    unreadable: 'Couldn’t load Shared Files',
   },
   documents: {
     emptyTitle: 'No documents yet',
@@ -62,8 +62,8 @@ export const files = {
     nameTaken: 'Another document already has that name.',
     nameInvalid: 'A name can’t start with a period or contain / \\ : * ? " < > |',
     deleteTitle: 'Delete “{{name}}”?',
-    deleteMessage: 'This saved copy is deleted for good. Your lists don’t change.',
-    unreadable: 'Documents can’t be opened',
+    deleteMessage: 'This saved copy will be deleted forever. Your lists don’t change.',
+    unreadable: 'Couldn’t load Documents',
   },
   unreadableMessage: 'Puffling couldn’t read its files on this device. Nothing has been removed.',
   load: {
@@ -75,7 +75,7 @@ export const files = {
     title: 'Share “{{name}}”',
     saveTitle: 'Save “{{name}}” to Documents',
     appFile: 'Puffling file',
-    appFileDetail: 'Keeps everything, attachments included.',
+    appFileDetail: 'Everything, with attachments.',
     encryptedFile: 'Encrypted Puffling file',
     encryptedFileDetail: 'Opens only with a key that you send separately.',
     progress: 'Preparing “{{name}}”',

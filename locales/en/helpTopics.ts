@@ -14,7 +14,7 @@ export const helpTopics = {
       <h2>Keep things tidy</h2>
       <p><b>Sections</b> are headings that fold away, on the Lists tab and inside a list. A <b>bundle</b> holds lists that belong together, like everything for one trip, and is shared as one file.</p>
       <h2>Use a list again</h2>
-      <p>Choose <b>Uncheck all</b> from the list’s menu, or duplicate the list and choose <b>Copy unchecked</b> to keep the original as a template.</p>`,
+      <p>Choose <b>Uncheck all</b> from the list’s menu, or duplicate the list and choose <b>Copy and uncheck all</b> to keep the original as a template.</p>`,
   },
   gestures: {
     title: 'Gestures',

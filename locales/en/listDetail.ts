@@ -3,7 +3,7 @@ export const listDetail = {
   allHiddenTitle: 'Everything here is inactive',
   allHiddenMessage: 'This list hides its inactive items.',
   showInactive: 'Show inactive items',
-  loadFailedTitle: 'This list couldn’t be opened',
+  loadFailedTitle: 'Couldn’t load this list',
   loadFailedMessage: 'Nothing has been changed or removed.',
   newItem: 'New item',
   search: {

@@ -96,7 +96,7 @@ export const listEditor = {
     },
   },
   iconPicker: {
-    title: 'Icon and color',
+    title: 'Icon & color',
     color: 'Color',
     icon: 'Icon',
     tints: {

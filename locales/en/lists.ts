@@ -27,9 +27,9 @@ export const lists = {
   },
   duplicate: {
     title: 'Duplicate “{{name}}”',
-    message: 'Uncheck everything in the copy to start over, as from a template.',
-    exact: 'Copy as it is',
-    unticked: 'Copy unchecked',
+    message: 'To use it as a template, uncheck everything in the copy.',
+    exact: 'Copy as is',
+    unticked: 'Copy and uncheck all',
     done: '“{{name}}” created',
     open: 'Open',
   },

@@ -1,7 +1,7 @@
 export const media = {
   emptyTitle: 'No attachments yet',
   emptyMessage: 'Photos, PDFs and recordings that you add to items are listed here.',
-  unreadable: 'Your attachments can’t be listed',
+  unreadable: 'Couldn’t load Media',
   summary_one: '{{count, number}} file · {{size}}',
   summary_other: '{{count, number}} files · {{size}}',
   allInUse: 'Everything here is in use.',

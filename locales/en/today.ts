@@ -7,7 +7,7 @@ export const today = {
     title: 'Nothing coming up',
     message: 'Give any item a due date, reservation or appointment and it will show up here.',
   },
-  failed: { title: 'Today couldn’t be loaded', message: 'Your lists are safe. Try again.' },
+  failed: { title: 'Couldn’t load Today', message: 'Your lists are safe. Try again.' },
   dueOn: 'Due {{date}}',
   removeDate: 'Remove the date {{date}}',
   repeat: {

@@ -3,7 +3,7 @@ export const trash = {
   subtitle: 'Kept for {{dayCount}} days',
   emptyTitle: 'Nothing deleted lately',
   emptyMessage: 'Lists and items that you delete wait here for {{dayCount}} days.',
-  failed: 'Recently deleted couldn’t be loaded',
+  failed: 'Couldn’t load Recently deleted',
   failedMessage: 'Everything in it is still there.',
   kinds: { bundle: 'Bundle · {{items}}', list: 'List · {{items}}', items: 'From {{name}}' },
   andMore: '{{name}} and {{count, number}} more',
