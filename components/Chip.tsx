@@ -2,11 +2,14 @@ import { StyleSheet, View } from 'react-native';
 
 import { useTheme } from '@/contexts/ThemeContext';
 import type { IconName } from '@/lib/design/iconName';
-import { radii, sizes, spacing } from '@/lib/design/metrics';
+import { radii, sizes } from '@/lib/design/metrics';
 
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
+
+/** Between the edge of the touch target and the fill. */
+export const CHIP_PADDING = 2;
 
 export interface ChipProps {
   /** The name for screen readers, and the visible text unless `text` or `isIconOnly` is set. */
@@ -29,9 +32,11 @@ export function Chip({
   isRound,
   onPress,
 }: ChipProps) {
-  const { colors, tints } = useTheme();
+  const { colors, tints, scheme } = useTheme();
   const tint = isSelected ? 'yellow' : undefined;
   const backgroundColor = isSelected ? tints.yellow.fill : colors.mutedFill;
+  // The two dark fills are too similar to show the selection.
+  const borderColor = isSelected && scheme === 'dark' ? tints.yellow.text : backgroundColor;
 
   return (
     <Touchable
@@ -41,7 +46,7 @@ export function Chip({
       onPress={() => onPress()}
       style={styles.target}
     >
-      <View style={[styles.chip, isRound && styles.round, { backgroundColor }]}>
+      <View style={[styles.chip, isRound && styles.round, { backgroundColor, borderColor }]}>
         {icon && <Icon name={icon} size={18} tint={tint} />}
         {!isIconOnly && (
           <AppText variant="secondaryStrong" color="secondaryText" tint={tint} style={styles.text}>
@@ -59,7 +64,7 @@ const styles = StyleSheet.create({
     minHeight: sizes.touchTarget,
     maxWidth: '100%',
     justifyContent: 'center',
-    padding: 2,
+    padding: CHIP_PADDING,
   },
   chip: {
     flexDirection: 'row',
@@ -67,10 +72,11 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: 6,
     minHeight: 34,
-    paddingHorizontal: 10,
-    paddingVertical: 2,
+    paddingHorizontal: 9,
+    paddingVertical: 1,
+    borderWidth: 1,
     borderRadius: 10,
   },
-  round: { paddingHorizontal: spacing.md, borderRadius: radii.round },
+  round: { paddingHorizontal: 11, borderRadius: radii.round },
   text: { flexShrink: 1 },
 });

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Chip, type ChipProps } from './Chip';
+import { Chip, CHIP_PADDING, type ChipProps } from './Chip';
 
 export interface ChipOption<Value> extends Omit<ChipProps, 'isSelected' | 'isRound' | 'onPress'> {
   value: Value;
@@ -38,5 +38,6 @@ export function ChipGroup<Value extends string | number>({
 }
 
 const styles = StyleSheet.create({
-  group: { flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1 },
+  // The margin cancels the padding of the outer chips, so that their fills align with other content.
+  group: { flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1, marginHorizontal: -CHIP_PADDING },
 });

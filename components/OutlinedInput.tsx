@@ -9,13 +9,21 @@ import { AppTextInput, type AppTextInputProps } from './AppTextInput';
 export interface OutlinedInputProps extends AppTextInputProps {
   leading?: ReactNode;
   trailing?: ReactNode;
+  hasError?: boolean;
 }
 
 /** A text field that stands by itself: search, add and dialog fields. */
-export function OutlinedInput({ leading, trailing, style, ...props }: OutlinedInputProps) {
+export function OutlinedInput({
+  leading,
+  trailing,
+  hasError,
+  style,
+  ...props
+}: OutlinedInputProps) {
   const { colors } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
-  const borderColor = isFocused ? colors.focus : colors.hairline;
+  const regularBorderColor = isFocused ? colors.focus : colors.hairline;
+  const borderColor = hasError ? colors.destructiveText : regularBorderColor;
 
   return (
     <View

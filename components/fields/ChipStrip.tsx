@@ -16,5 +16,5 @@ export function ChipStrip<Value extends string | number>(
 }
 
 const styles = StyleSheet.create({
-  strip: { paddingHorizontal: spacing.md, paddingBottom: spacing.sm },
+  strip: { paddingStart: spacing.lg, paddingEnd: spacing.md, paddingBottom: spacing.sm },
 });

@@ -39,6 +39,7 @@ export function PromptDialog({
           aria-label={fieldLabel}
           placeholder={fieldLabel}
           value={text}
+          hasError={error !== undefined}
           autoFocus
           selectTextOnFocus
           returnKeyType="done"

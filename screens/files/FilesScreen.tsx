@@ -86,6 +86,6 @@ function useSelectedArea(waitingCount: number | undefined) {
 }
 
 const styles = StyleSheet.create({
-  // Each chip has 2 points of padding. At 320 points, the chips need the end gutter to fit one line.
-  chips: { paddingStart: spacing.gutter - 2 },
+  // At 320 points, the chips need the end gutter to fit one line.
+  chips: { paddingStart: spacing.gutter },
 });

@@ -39,6 +39,7 @@ export function KeyEntryDialog({ tryKey, onClose }: KeyEntryDialogProps) {
           aria-label={t('files.key.label')}
           placeholder={t('files.key.label')}
           value={text}
+          hasError={error !== undefined}
           multiline
           autoFocus
           autoCapitalize="characters"

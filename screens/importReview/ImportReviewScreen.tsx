@@ -70,9 +70,7 @@ interface UnreadableStateProps {
 function UnreadableState({ outcome, hasChangedOptions, onReadAgain }: UnreadableStateProps) {
   const { t } = useTranslation();
   const { goBack } = useNavigator();
-  const backButton = (
-    <Button variant="secondary" label={t('importReview.goBack')} onPress={goBack} />
-  );
+  const backButton = <Button label={t('importReview.goBack')} onPress={goBack} />;
 
   if (outcome.status === 'missing') {
     return (

@@ -5,7 +5,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
-import { Chip } from '@/components/Chip';
+import { Chip, CHIP_PADDING } from '@/components/Chip';
 import { ChipGroup } from '@/components/ChipGroup';
 import { SearchField } from '@/components/SearchField';
 import { useOverlays } from '@/contexts/OverlayContext';
@@ -137,8 +137,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,
-    // A chip's touch target extends 2 points beyond its fill.
-    paddingHorizontal: spacing.gutter - 2,
+    paddingHorizontal: spacing.gutter - CHIP_PADDING,
   },
   wrapping: { flexWrap: 'wrap', rowGap: 0 },
   searchBar: { paddingStart: spacing.gutter, paddingEnd: spacing.md, paddingVertical: spacing.xs },
@@ -146,7 +145,8 @@ const styles = StyleSheet.create({
   levelControl: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.xs,
+    gap: spacing.xs + CHIP_PADDING,
     marginStart: 'auto',
+    paddingEnd: CHIP_PADDING,
   },
 });

@@ -13,7 +13,7 @@ export function NoListsState() {
     <EmptyState
       isAboveAddButton
       scene="noLists"
-      title={t('lists.empty.title')}
+      title={t('lists.empty.title').replace('— ', '—\n')}
       message={t('lists.empty.message')}
     >
       <View>

@@ -1,9 +1,11 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { GroupHeader } from '@/components/GroupHeader';
 import { IconButton } from '@/components/IconButton';
 import { useAppStore } from '@/contexts/StoreContext';
 import { useSectionMenu } from '@/hooks/useSectionMenu';
+import { spacing } from '@/lib/design/metrics';
 import type { Section } from '@/lib/model/section';
 import { deleteTabSection } from '@/stores/actions/lists';
 import { toggleSection } from '@/stores/actions/sections';
@@ -36,12 +38,19 @@ export function TabSectionHeader({
       onToggle={() => void toggleSection(store, section.id)}
       onLongPress={showMenu}
       trailing={
-        <IconButton
-          icon="dots-horizontal"
-          label={t('sections.menuLabel', { title: section.title })}
-          onPress={showMenu}
-        />
+        <View style={styles.menuButton}>
+          <IconButton
+            icon="dots-horizontal"
+            label={t('sections.menuLabel', { title: section.title })}
+            onPress={showMenu}
+          />
+        </View>
       }
     />
   );
 }
+
+const styles = StyleSheet.create({
+  // Aligns the glyph with the edge of the cards.
+  menuButton: { marginEnd: -spacing.md },
+});
