@@ -42,7 +42,7 @@ const darkColors: Record<ColorRole, string> = {
   buttonFill: coral[400],
   labelOnFill: sand[825],
   focus: teal[400],
-  progressTrack: teal[800],
+  progressTrack: sand[750],
   completed: green[400],
   destructiveText: crimson[200],
   snackbar: sand[50],
