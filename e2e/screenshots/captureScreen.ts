@@ -3,6 +3,7 @@ import { expect, test, type Page } from '@playwright/test';
 
 /** Longer than any transition, sheet or theme change. */
 const ANIMATION_DURATION_MS = 400;
+const LAYOUT_SAMPLE_INTERVAL_MS = 50;
 /** Roles, names and contrast are the same at every size, so axe runs at one. */
 const AXE_VIEWPORT_NAME = 'phone';
 
@@ -18,10 +19,24 @@ export async function captureScreen(page: Page, name: string) {
     await page
       .getByRole('progressbar', { name: 'Loading', exact: true })
       .waitFor({ state: 'hidden' });
+    await waitForStableLayout(page);
     await page.screenshot({ path: `screenshots/${viewportName}/${name}-${colorScheme}.png` });
     if (viewportName !== AXE_VIEWPORT_NAME) continue;
     expect.soft(await findSeriousViolations(page), `axe on ${name}-${colorScheme}`).toEqual([]);
   }
+}
+
+/** On a busy machine, a sheet or a row can start to slide after `ANIMATION_DURATION_MS`. */
+async function waitForStableLayout(page: Page) {
+  const measureButtons = () =>
+    page
+      .locator('button')
+      .evaluateAll((buttons) => buttons.map((button) => button.getBoundingClientRect().top));
+  await expect(async () => {
+    const previousOffsets = await measureButtons();
+    await page.waitForTimeout(LAYOUT_SAMPLE_INTERVAL_MS);
+    expect(await measureButtons()).toEqual(previousOffsets);
+  }).toPass();
 }
 
 async function findSeriousViolations(page: Page): Promise<string[]> {
@@ -31,7 +46,7 @@ async function findSeriousViolations(page: Page): Promise<string[]> {
     .analyze();
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-    .map(({ id, nodes }) => `${id} (${nodes.length}): ${nodes[0].html.slice(0, 200)}`);
+    .map(({ id, nodes }) => `${id} (${nodes.length}): ${nodes[0]?.html.slice(0, 200)}`);
 }
 
 /** Waits for the snackbar's timeout, so that the notice of an earlier step covers nothing. */

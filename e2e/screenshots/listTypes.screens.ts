@@ -5,14 +5,19 @@ import { LIST_TYPE_IDS } from '@/lib/model/list';
 import { openPreview } from '../preview';
 import { captureScreen } from './captureScreen';
 
+const EXPANDABLE_TYPE_IDS = ['multiList', 'faq', 'faq2'];
+
 for (const type of LIST_TYPE_IDS) {
   test(`the sample ${type} list`, async ({ page }) => {
     await openPreview(page, `/lists/sample-${type}?sampleData`);
     await page.getByRole('button', { name: /^Sort by/ }).waitFor();
     await page.getByRole('progressbar').waitFor({ state: 'hidden' });
-    const expandButtons = page.getByRole('button', { name: /^Expand / });
-    if (type !== 'outline' && (await expandButtons.count()) > 0)
-      await expandButtons.first().click();
+    if (EXPANDABLE_TYPE_IDS.includes(type)) {
+      await page
+        .getByRole('button', { name: /^Expand / })
+        .first()
+        .click();
+    }
     await captureScreen(page, `types-${type}`);
   });
 }

@@ -56,5 +56,5 @@ export function HelpScreen() {
 }
 
 const styles = StyleSheet.create({
-  search: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.xs },
+  search: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.sm },
 });
