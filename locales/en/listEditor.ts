@@ -57,7 +57,7 @@ export const listEditor = {
   money: {
     title: 'Money',
     defaultCurrency: 'Default ({{code}})',
-    useDefaultCurrency: 'Use default',
+    useDefaultCurrency: 'Default',
     footnote: 'A currency changes the symbol, never the number.',
   },
   columns: {
