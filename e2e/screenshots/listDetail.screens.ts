@@ -36,6 +36,7 @@ test('an outline with its row actions', async ({ page }) => {
   await captureScreen(page, 'list-detail-swipe');
   await pressButton(page, 'Indent');
   await captureScreen(page, 'list-detail-refused-indent');
+  await waitForNoticeTimeout(page, /^A row can only/);
 
   await longPress(getButton(page, '1.2, Weather windows'));
   await captureScreen(page, 'list-detail-row-actions');

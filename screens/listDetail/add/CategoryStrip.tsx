@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
-import { Chip } from '@/components/Chip';
+import { Chip, CHIP_PADDING } from '@/components/Chip';
 import { ChipGroup } from '@/components/ChipGroup';
 import { useCategoryPrompt } from '@/hooks/useCategoryPrompt';
 import { addCategory } from '@/lib/lists/categories';
@@ -34,14 +35,20 @@ export function CategoryStrip({ list, category, onChange }: CategoryStripProps) 
         onPress={promptForCategory}
       />
       {options.length > 1 && (
-        <ChipGroup
-          isRound
-          label={t('fields.labels.category')}
-          options={options}
-          value={category}
-          onChange={onChange}
-        />
+        <View style={styles.categories}>
+          <ChipGroup
+            isRound
+            label={t('fields.labels.category')}
+            options={options}
+            value={category}
+            onChange={onChange}
+          />
+        </View>
       )}
     </ChipScrollView>
   );
 }
+
+const styles = StyleSheet.create({
+  categories: { paddingHorizontal: CHIP_PADDING },
+});
