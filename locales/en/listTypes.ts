@@ -153,6 +153,7 @@ export const listTypes = {
   },
   summary: {
     empty: 'No items',
+    allInactive: 'All items inactive',
     progress: '{{completedCount, number}} of {{activeCount, number}} done',
     packed: '{{completedCount, number}} of {{activeCount, number}} packed',
     open: '{{openCount, number}} open',

@@ -73,6 +73,15 @@ test.each([
   expect(buildListOfItems({ type }, [{}, { state: 'completed' }]).summary.text).toBe(expected);
 });
 
+test.each(['standard', 'shopping', 'packWeight', 'todo'] as const)(
+  'a %s list with only an inactive item reads "All items inactive"',
+  (type) => {
+    const { summary } = buildListOfItems({ type, threeState: true }, [{ state: 'inactive' }]);
+
+    expect(summary.text).toBe('All items inactive');
+  },
+);
+
 describe('a to-do list', () => {
   test.each([
     [{ date: '2027-01-09' }, '1 overdue'],

@@ -9,6 +9,7 @@ import { getTotalsKey } from '../keyedTotals';
 import type { ListTypeDefinition } from '../listTypeDefinition';
 import { parseGearText } from '../parseGearText';
 import { getNumber, getQuantity } from '../storedValues';
+import { summarizeNoActiveItems } from '../summarizeNoActiveItems';
 import { validateLineTotal } from '../validateLineTotal';
 
 const EXAMPLE_WEIGHTS = { g: '850 g', kg: '0.85 kg', oz: '30 oz', lb: '2 lb' };
@@ -56,9 +57,10 @@ export const packWeight: ListTypeDefinition = {
       [getTotalsKey('category', item.category)]: milligrams,
     };
   },
-  summarize({ activeCount = 0, completedCount = 0, milligrams = 0 }, _list, context) {
+  summarize(totals, _list, context) {
+    const { activeCount = 0, completedCount = 0, milligrams = 0 } = totals;
     const { t } = context;
-    if (activeCount === 0) return { text: t('listTypes.summary.empty') };
+    if (activeCount === 0) return summarizeNoActiveItems(totals, t);
     return {
       text: t('listTypes.summary.packed', { completedCount, activeCount }),
       amountText: formatTotalWeight(milligrams, context),

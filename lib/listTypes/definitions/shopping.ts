@@ -8,6 +8,7 @@ import { formatAmount } from '../formatTotals';
 import type { ListTypeDefinition } from '../listTypeDefinition';
 import type { PillDescription } from '../rowDescription';
 import { getAmount, getNumber, getQuantity, getText } from '../storedValues';
+import { summarizeNoActiveItems } from '../summarizeNoActiveItems';
 import { validateLineTotal } from '../validateLineTotal';
 
 /** `price` is per piece, or for the whole amount when `unit` is a weight or a volume. */
@@ -37,9 +38,10 @@ export const shopping: ListTypeDefinition = {
   getItemTotals: (item) => ({
     [item.state === 'completed' ? 'cartAmount' : 'remainingAmount']: getLineTotal(item),
   }),
-  summarize({ activeCount = 0, completedCount = 0, remainingAmount = 0 }, _list, context) {
+  summarize(totals, _list, context) {
+    const { activeCount = 0, completedCount = 0, remainingAmount = 0 } = totals;
     const { t } = context;
-    if (activeCount === 0) return { text: t('listTypes.summary.empty') };
+    if (activeCount === 0) return summarizeNoActiveItems(totals, t);
     const openCount = activeCount - completedCount;
     return {
       text: joinTexts(

@@ -8,6 +8,7 @@ import { getKeyedTotals, getTotalsKey } from '../keyedTotals';
 import type { ListTypeDefinition } from '../listTypeDefinition';
 import { formatRelativeDay, formatTimeOfDate } from '../rowDates';
 import type { RowDueDate } from '../rowDescription';
+import { summarizeNoActiveItems } from '../summarizeNoActiveItems';
 
 function isDueDateOpen(item: Item): boolean {
   return (item.dateKind ?? 'due') === 'due' && isOpen(item);
@@ -47,7 +48,7 @@ export const todo: ListTypeDefinition = {
     item.date && isDueDateOpen(item) ? { [getTotalsKey('due', item.date)]: 1 } : {},
   summarize(totals, _list, { t, now }) {
     const { activeCount = 0, completedCount = 0 } = totals;
-    if (activeCount === 0) return { text: t('listTypes.summary.empty') };
+    if (activeCount === 0) return summarizeNoActiveItems(totals, t);
     const openCount = activeCount - completedCount;
     const overdueCount = getKeyedTotals(totals, 'due')
       .filter(({ member }) => isPast(member, now))
