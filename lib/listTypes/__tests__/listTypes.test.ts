@@ -45,10 +45,11 @@ describe.each(LIST_TYPE_IDS)('the %s type', (type) => {
     };
 
     const { summary } = buildListOfItems({ type }, [
+      {},
       { state: 'inactive', date: '2027-01-01', fields },
     ]);
 
-    expect(summary).toEqual(buildListOfItems({ type }, []).summary);
+    expect(summary).toEqual(buildListOfItems({ type }, [{}]).summary);
   });
 });
 
