@@ -138,7 +138,9 @@ export function getEditedSettings(
     ...options,
     ...(name !== undefined && { name: name.trim() }),
     ...(categoriesText !== undefined && { categories: parseCategories(categoriesText) }),
-    ...(shownColumns && { columns: shownColumns.map((column) => ({ ...column, name: column.name.trim() })) }),
+    ...(shownColumns && {
+      columns: shownColumns.map((column) => ({ ...column, name: column.name.trim() })),
+    }),
     ...(currency !== undefined && { currency: currency || undefined }),
     ...(fieldTexts && { fields: parseEditedFields(initialValues, values, context) }),
   };

@@ -66,7 +66,11 @@ export function BrowseView({ list, listRows, search, reveal, onStartSelecting }:
     const rowIndex = findRowIndexBeforeNewItem(list, rows);
     if (rowIndex !== undefined) scrollIntoView(reveal.listRef, rowIndex);
   }
-  const addFieldProps = { list, onStartTyping: isComplete ? scrollToNewItemRow : undefined, onAdded: reveal.revealItem };
+  const addFieldProps = {
+    list,
+    onStartTyping: isComplete ? scrollToNewItemRow : undefined,
+    onAdded: reveal.revealItem,
+  };
 
   const addBar = canAdd && hasLevels && (
     <OutlineAddBar

@@ -115,7 +115,9 @@ describe('signs', () => {
   });
 
   test('a negative number in the credit column is money in', async () => {
-    const { rows } = await importFile('Date,Name,Debit,Credit\n2026-01-14,Shop,20,\n2026-01-15,Payment,,-100\n');
+    const { rows } = await importFile(
+      'Date,Name,Debit,Credit\n2026-01-14,Shop,20,\n2026-01-15,Payment,,-100\n',
+    );
 
     expect(rows).toMatchObject([{ amount: '-20.00' }, { amount: '100.00' }]);
   });
