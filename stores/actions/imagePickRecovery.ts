@@ -1,4 +1,5 @@
 import type { AppStore } from '../appStore';
+import { writeRecoveryValue } from '../writeRecoveryValue';
 import { describeAttachmentError, storeImage } from './attachFiles';
 import { showError } from './notices';
 import { addPendingAttachment, type EditorAddress } from './pendingAttachments';
@@ -7,19 +8,15 @@ const PICKING_EDITOR_KEY = 'imagePickerEditor';
 
 /** Runs `pickImages`, and stores `editor` meanwhile because Android may end the app during it. */
 export async function pickRecoverably<Result>(
-  { services: { repository } }: AppStore,
+  store: AppStore,
   editor: EditorAddress,
   pickImages: () => Promise<Result>,
 ): Promise<Result> {
-  const writeEditor = (value?: EditorAddress) =>
-    repository.writeValue(PICKING_EDITOR_KEY, value).catch((error: unknown) => {
-      console.warn(`Writing ${PICKING_EDITOR_KEY} failed`, error);
-    });
-  await writeEditor(editor);
+  await writeRecoveryValue(store, PICKING_EDITOR_KEY, editor);
   try {
     return await pickImages();
   } finally {
-    await writeEditor(undefined);
+    await writeRecoveryValue(store, PICKING_EDITOR_KEY, undefined);
   }
 }
 

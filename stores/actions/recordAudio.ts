@@ -9,7 +9,7 @@ import type { AppStore } from '../appStore';
 import type { EditorAddress } from './pendingAttachments';
 import {
   discardRecording,
-  rememberRecording,
+  persistUnsavedRecording,
   storeRecording,
   type UnsavedRecording,
 } from './unsavedRecordings';
@@ -76,12 +76,12 @@ function monitorSession(
       recentLevels: [...progress.recentLevels.slice(1), level],
     }));
     if (levels.length % POLLS_PER_STORED_WAVEFORM === 0) {
-      void rememberRecording(store, describeRecording());
+      void persistUnsavedRecording(store, describeRecording());
     }
     if (!isRecording) stop('interrupted');
     else if (durationMs >= MAX_DURATION_MS) stop('limitReached');
   }
-  void rememberRecording(store, describeRecording());
+  void persistUnsavedRecording(store, describeRecording());
   const interval = setInterval(pollStatus, POLL_INTERVAL_MS);
 
   async function finishRecording(end: RecordingEnd): Promise<FinishedRecording> {

@@ -1,6 +1,7 @@
 import { getDraftKey } from '@/lib/drafts/draftKey';
 
 import type { AppStore } from '../appStore';
+import { writeRecoveryValue } from '../writeRecoveryValue';
 
 const SUBMITTED_TEXT_KEY_PREFIX = 'submittedText:';
 
@@ -20,17 +21,13 @@ export async function submitRecoverably<Result>(
 ): Promise<Result> {
   if (store.getState().itemIndexesByListId.get(submittedText.listId)?.isComplete) return addItems();
 
-  const { createId, getNow, repository } = store.services;
+  const { createId, getNow } = store.services;
   const key = `${SUBMITTED_TEXT_KEY_PREFIX}${getNow().toISOString()}:${createId()}`;
-  const writeText = (value?: SubmittedText) =>
-    repository.writeValue(key, value).catch((error: unknown) => {
-      console.warn(`Writing ${key} failed`, error);
-    });
-  void writeText(submittedText);
+  void writeRecoveryValue(store, key, submittedText);
   try {
     return await addItems();
   } finally {
-    void writeText(undefined);
+    void writeRecoveryValue(store, key, undefined);
   }
 }
 

@@ -4,6 +4,7 @@ import { getDurationMs, parseAdts } from '@/lib/media/parseAdts';
 import { t } from '@/locales/i18n';
 
 import type { AppStore } from '../appStore';
+import { writeRecoveryValue } from '../writeRecoveryValue';
 import { describeAttachmentError, storeMedia } from './attachFiles';
 import { showError, showNotice } from './notices';
 import { addPendingAttachment, type EditorAddress } from './pendingAttachments';
@@ -19,11 +20,9 @@ export interface UnsavedRecording {
 }
 
 /** Lets the next start find `recording`. It never rejects, so that the recording goes on. */
-export async function rememberRecording({ services }: AppStore, recording: UnsavedRecording) {
+export function persistUnsavedRecording(store: AppStore, recording: UnsavedRecording) {
   const key = UNSAVED_RECORDING_KEY_PREFIX + recording.recordingPath;
-  await services.repository.writeValue(key, recording).catch((error: unknown) => {
-    console.warn(`Writing ${key} failed`, error);
-  });
+  return writeRecoveryValue(store, key, recording);
 }
 
 /** Deletes the recorder's file. It never rejects. */
