@@ -17,7 +17,7 @@ export async function commitChangeSet(
   const reshapedItems = await Promise.all(
     getReshapedListIds(changeSet).map(async (listId) => {
       const index = itemIndexesByListId.get(listId);
-      return index?.isComplete ? [...index.itemsById.values()] : repository.loadItems(listId);
+      return index?.isComplete ? index.orderedItems : repository.loadItems(listId);
     }),
   );
   const commit = prepareCommit(changeSet, lists, reshapedItems.flat(), getNow().toISOString());

@@ -25,7 +25,9 @@ export async function findCurrentRows(store: AppStore, changeSet: ChangeSet): Pr
 
   // A trash entry never changes, so it is enough to know that it exists.
   const trashChangesById = indexById(changeSet.trashEntries ?? []);
-  const trashSummariesById = indexById(await repository.loadTrashSummaries());
+  const trashSummariesById = indexById(
+    trashChangesById.size > 0 ? await repository.loadTrashSummaries() : [],
+  );
   function findTrashEntry(entryId: string) {
     const change = trashSummariesById.has(entryId) ? trashChangesById.get(entryId) : undefined;
     return change?.after ?? change?.before;
