@@ -42,7 +42,7 @@ export function hasArchiveSignature(firstBytes: Uint8Array): boolean {
   return decodeUtf8(firstBytes.subarray(0, SIGNATURE.length)) === SIGNATURE;
 }
 
-/** Resolves to the deflated form of the JSON with `unpackedChecksum`, if it is at hand. */
+/** Resolves to the deflated form of the JSON with `unpackedChecksum`, if an earlier archive has it. */
 export type FindDeflatedItems = (unpackedChecksum: string) => Promise<Uint8Array | undefined>;
 
 export type BlockWriter = Awaited<ReturnType<typeof startBlockWriter>>;

@@ -1,3 +1,5 @@
+import { normalizeSearchText } from '@/lib/search/normalizeSearchText';
+
 /** Each month in English, German, French, Spanish, Italian and Dutch, without accents. */
 const NAMES_BY_MONTH = [
   'january januar janvier enero gennaio januari',
@@ -16,7 +18,7 @@ const NAMES_BY_MONTH = [
 
 /** Returns the month from 1 to 12 whose name starts with the lower-case `text`. */
 export function parseMonthName(text: string): number | undefined {
-  const prefix = text.normalize('NFD').replace(/\p{M}/gu, '');
+  const prefix = normalizeSearchText(text);
   const index = NAMES_BY_MONTH.findIndex((names) => names.some((name) => name.startsWith(prefix)));
   return index < 0 ? undefined : index + 1;
 }

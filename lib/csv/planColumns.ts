@@ -4,7 +4,7 @@ import type { ImportContext, ImportOptions, TableLayout } from '@/lib/import/imp
 import { truncateText } from '@/lib/lists/names';
 import { findTransactionAmountField, listTypes } from '@/lib/listTypes/listTypes';
 import { MAX_NAME_LENGTH, type DataColumn, type ListTypeId } from '@/lib/model/list';
-import { OUNCES_PER_POUND } from '@/lib/units/convertPoundsAndOunces';
+import { OUNCES_PER_POUND } from '@/lib/units/units';
 
 import {
   DATA_COLUMN_TARGET_KEY,

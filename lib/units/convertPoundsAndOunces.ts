@@ -1,4 +1,5 @@
-export const OUNCES_PER_POUND = 16;
+import { OUNCES_PER_POUND } from './units';
+
 const POUNDS_AND_OUNCES_PATTERN = /(^| )(\d+) ?lbs?\.? ?(\d+)(?=(?:[.,]\d+)? ?oz\b)/i;
 
 /** Rewrites "1 lb 4 oz" in `text` as "20 oz", for a quantity that has only one unit. */

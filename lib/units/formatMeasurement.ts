@@ -1,10 +1,10 @@
 import type { FormatContext } from '@/lib/i18n/formatContext';
 import { formatNumber } from '@/lib/numbers/formatNumber';
 
-import { GRAMS_PER_UNIT, METERS_PER_UNIT, type UnitSelection } from './units';
+import { GRAMS_PER_UNIT, METERS_PER_UNIT, OUNCES_PER_POUND, type UnitSelection } from './units';
 
 const WEIGHT_DECIMAL_COUNTS = { g: 1, kg: 2, oz: 2, lb: 2 } as const;
-const OUNCE_TENTHS_PER_POUND = 160;
+const OUNCE_TENTHS_PER_POUND = OUNCES_PER_POUND * 10;
 
 export function formatWeight(
   grams: number,

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
+import { CHIP_PADDING } from '@/components/Chip';
 import { spacing } from '@/lib/design/metrics';
 
 /** A line of chips below the add field. It scrolls to the screen's edges and keeps the keyboard open. */
@@ -20,6 +21,5 @@ export function ChipScrollView({ children }: { children: ReactNode }) {
 
 const styles = StyleSheet.create({
   strip: { marginHorizontal: -spacing.gutter },
-  // Each chip has 2 points of padding around it.
-  content: { paddingHorizontal: spacing.gutter - 2 },
+  content: { paddingHorizontal: spacing.gutter - CHIP_PADDING },
 });
